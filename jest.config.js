@@ -1,0 +1,47 @@
+const UNTRANSPILED_PACKAGES = [
+  '@dr\\.pogodin',
+  '@notifee',
+  '@react-native',
+  '@react-navigation',
+  '@reduxjs',
+  'd3-',
+  'expo',
+  'immer',
+  'internmap',
+  'react-native',
+  'react-redux',
+];
+
+const commonOptions = {
+  roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/dev'],
+  testEnvironment: '<rootDir>/test/timeZoneEnvironment.js',
+  transformIgnorePatterns: [
+    `node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
+  ],
+};
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...commonOptions,
+      displayName: 'logic',
+      testMatch: ['**/*.test.ts'],
+      testPathIgnorePatterns: ['<rootDir>/src/platform/'],
+    },
+    {
+      ...commonOptions,
+      displayName: 'screens',
+      preset: '@react-native/jest-preset',
+      testMatch: ['**/*.test.tsx'],
+      testPathIgnorePatterns: ['<rootDir>/src/platform/'],
+      setupFilesAfterEnv: ['<rootDir>/test/setupScreenTests.ts'],
+    },
+    {
+      ...commonOptions,
+      displayName: 'adapters',
+      preset: '@react-native/jest-preset',
+      testMatch: ['<rootDir>/src/platform/**/*.test.{ts,tsx}'],
+    },
+  ],
+};
