@@ -1,0 +1,4 @@
+import type { parameters as english } from '../en/parameters';
+import type { Translation } from '../translation.type';
+
+export const parameters: Translation<typeof english> = {};
