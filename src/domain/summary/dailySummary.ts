@@ -1,0 +1,87 @@
+import type { ActiveInfusion } from '../entities/activeInfusion';
+import type { NutritionType } from '../entities/category';
+import type { NutritionEntry } from '../entities/nutritionEntry';
+import type { Prescription } from '../entities/prescription';
+import type { QolEntry } from '../entities/qolEntry';
+import { isScheduledOn } from '../prescriptionSchedule';
+import type { LocalDate } from '../time/localDate';
+import { getDatePart } from '../time/wallClock';
+import { computeFluidBalance, type FluidBalance } from './fluidBalance';
+import {
+  computeIntakeOutputTotals,
+  type IntakeOutputSubtotal,
+  type IntakeOutputTotals,
+} from './intakeOutputTotals';
+import {
+  computeNutritionSummary,
+  type NutritionSummary,
+} from './nutritionSummary';
+import {
+  type CareTargets,
+  computeTargetStatuses,
+  type TargetStatuses,
+} from './targetStatus';
+
+/** The records of one day. */
+type DayRecords = {
+  date: LocalDate;
+  nutritionEntries: NutritionEntry[];
+  subtotals: IntakeOutputSubtotal[];
+  qolEntry: QolEntry | null;
+  /** The latest weight value on or before `date`, else the profile's weight. */
+  weightKg: number | null;
+};
+
+/** The inputs that are the same for every day of a range. */
+export type SummaryContext = {
+  today: LocalDate;
+  prescriptions: Prescription[];
+  activeInfusions: ActiveInfusion[];
+  targets: CareTargets;
+};
+
+export type DailySummary = DayRecords & {
+  isPastDay: boolean;
+  nutrition: Record<NutritionType, NutritionSummary>;
+  totals: IntakeOutputTotals;
+  balance: FluidBalance | null;
+  targets: TargetStatuses;
+};
+
+/** The one source of daily figures for Today, Charts, the PDF and the CSV. */
+export function computeDailySummary(
+  day: DayRecords,
+  context: SummaryContext,
+): DailySummary {
+  const isPastDay = day.date < context.today;
+
+  const summarizeType = (type: NutritionType): NutritionSummary =>
+    computeNutritionSummary({
+      isPastDay,
+      entries: day.nutritionEntries.filter(entry => entry.type === type),
+      runningInfusions: context.activeInfusions.filter(
+        infusion =>
+          infusion.type === type && getDatePart(infusion.startAt) === day.date,
+      ),
+      scheduledPrescriptions: context.prescriptions.filter(
+        prescription =>
+          prescription.type === type && isScheduledOn(prescription, day.date),
+      ),
+    });
+
+  const nutrition = {
+    PN: summarizeType('PN'),
+    EN: summarizeType('EN'),
+    IV: summarizeType('IV'),
+  };
+  const totals = computeIntakeOutputTotals(day.subtotals);
+
+  return {
+    ...day,
+    isPastDay,
+    nutrition,
+    totals,
+    balance: computeFluidBalance(Object.values(nutrition), totals),
+    targets: computeTargetStatuses(day.subtotals, context.targets, isPastDay),
+  };
+}

@@ -1,0 +1,55 @@
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { formatISO } from 'date-fns/formatISO';
+
+/** A calendar day, as `2027-02-10`. String order is date order. */
+export type LocalDate = string;
+
+/** Both ends are inclusive. */
+export type DateRange = { from: LocalDate; to: LocalDate };
+
+export function toLocalDate(instant: Date): LocalDate {
+  return formatISO(instant, { representation: 'date' });
+}
+
+/** Returns the start of `date` in the current zone. */
+export function parseLocalDate(date: LocalDate): Date {
+  return new Date(`${date}T00:00:00`);
+}
+
+export function addDaysToDate(date: LocalDate, dayCount: number): LocalDate {
+  return toLocalDate(addDays(parseLocalDate(date), dayCount));
+}
+
+/** The result is negative when `to` precedes `from`. */
+export function countDaysBetween(from: LocalDate, to: LocalDate): number {
+  return differenceInCalendarDays(parseLocalDate(to), parseLocalDate(from));
+}
+
+/** Returns 0 for Sunday to 6 for Saturday. */
+export function getWeekday(date: LocalDate): number {
+  return parseLocalDate(date).getDay();
+}
+
+export function countRangeDays({ from, to }: DateRange): number {
+  return countDaysBetween(from, to) + 1;
+}
+
+export function createRangeEndingOn(
+  to: LocalDate,
+  dayCount: number,
+): DateRange {
+  return { from: addDaysToDate(to, 1 - dayCount), to };
+}
+
+/** Returns the dates in ascending order, and none for a reversed range. */
+export function listDates({ from, to }: DateRange): LocalDate[] {
+  if (from > to) {
+    return [];
+  }
+  return eachDayOfInterval({
+    start: parseLocalDate(from),
+    end: parseLocalDate(to),
+  }).map(toLocalDate);
+}
