@@ -1,0 +1,11 @@
+import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+export const reports = sqliteTable('reports', {
+  id: text('id').primaryKey(),
+  from: text('from_date').notNull(),
+  to: text('to_date').notNull(),
+  sections: text('sections', { mode: 'json' }).$type<string[]>().notNull(),
+  createdAt: text('created_at').notNull(),
+  /** Relative to the app's data directory. */
+  fileUri: text('file_uri').notNull(),
+});
