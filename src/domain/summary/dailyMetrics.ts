@@ -1,10 +1,9 @@
-import type { NutritionType } from '../entities/category';
 import type { DailySummary } from './dailySummary';
 
 type MetricDefinition = {
   getValue(day: DailySummary): number | null;
   /** Set when a day with no entry and nothing scheduled counts as 0 in averages. */
-  zeroFillType?: NutritionType;
+  zeroFillType?: 'PN' | 'EN';
 };
 
 const METRIC_DEFINITIONS = {
@@ -36,7 +35,7 @@ export function getMetricValue(
 
 export function getZeroFillType(
   metric: DailyMetric,
-): NutritionType | undefined {
+): MetricDefinition['zeroFillType'] {
   const definition: MetricDefinition = METRIC_DEFINITIONS[metric];
   return definition.zeroFillType;
 }

@@ -15,7 +15,7 @@ import { computeAdherencePercent } from './nutritionSummary';
 
 export type DatedSubtotal = IntakeOutputSubtotal & { date: LocalDate };
 
-export type FirstEntryDates = Record<NutritionType, LocalDate | null>;
+type FirstEntryDates = Record<'PN' | 'EN', LocalDate | null>;
 
 export type PeriodRecords = {
   nutritionEntries: NutritionEntry[];

@@ -1,1 +1,8 @@
-export const parameters = {} as const;
+export const parameters = {
+  presets: {
+    weight: 'Weight',
+    temperature: 'Temperature',
+    bloodGlucose: 'Blood glucose',
+    heartRate: 'Heart rate',
+  },
+} as const;

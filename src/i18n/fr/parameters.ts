@@ -1,4 +1,11 @@
 import type { parameters as english } from '../en/parameters';
 import type { Translation } from '../translation.type';
 
-export const parameters: Translation<typeof english> = {};
+export const parameters: Translation<typeof english> = {
+  presets: {
+    weight: 'Poids',
+    temperature: 'Température',
+    bloodGlucose: 'Glycémie',
+    heartRate: 'Fréquence cardiaque',
+  },
+};

@@ -1,0 +1,39 @@
+import type { AppDependencies } from '../types/dependencies.type';
+import { createServices, type Services } from './createServices';
+import { ignoreCleanupError } from './storedFiles.service';
+
+const servicesByDependencies = new WeakMap<
+  AppDependencies,
+  Promise<Services>
+>();
+
+async function startServices(dependencies: AppDependencies): Promise<Services> {
+  const services = await createServices(dependencies);
+  await dependencies.fileSystem.clearTemporaryFiles().catch(ignoreCleanupError);
+  // The first screen depends on neither task, and neither rejects.
+  void services.storedFiles.deleteUnreferencedFiles();
+  void services.reminders.reconcileReminders();
+  return services;
+}
+
+/**
+ * Starts the services once, so that the screens and the notification handler
+ * share one database connection. A call after a failed start tries again.
+ */
+export function loadServices(dependencies: AppDependencies): Promise<Services> {
+  let services = servicesByDependencies.get(dependencies);
+  if (!services) {
+    services = startServices(dependencies);
+    servicesByDependencies.set(dependencies, services);
+    services.catch(() => servicesByDependencies.delete(dependencies));
+  }
+  return services;
+}
+
+/** An entry point calls this once, outside React, because actions also arrive while the app is closed. */
+export function registerReminderHandler(dependencies: AppDependencies): void {
+  dependencies.reminders.subscribeToActions(async action => {
+    const services = await loadServices(dependencies);
+    await services.reminders.handleAction(action);
+  });
+}

@@ -1,0 +1,117 @@
+import type {
+  Parameter,
+  ParameterPresetKey,
+} from '../domain/entities/parameter';
+import type { Profile } from '../domain/entities/profile';
+import { getDefaultPresetUnit } from '../domain/parameterPresets';
+import { toTimestamp } from '../domain/time/timestamp';
+import type { Connection } from '../storage/database';
+import {
+  findPresetParameter,
+  upsertParameter,
+} from '../storage/repositories/parameter.repository';
+import {
+  findLatestParameterValue,
+  upsertParameterValue,
+} from '../storage/repositories/parameterValue.repository';
+import {
+  findProfile,
+  replaceProfile,
+  updateProfile,
+} from '../storage/repositories/profile.repository';
+import type { ServiceContext } from './serviceContext';
+
+export type ProfileService = {
+  getProfile(): Promise<Profile | null>;
+  /** Returns the latest weight value, else the profile's weight. */
+  getLatestWeightKg(): Promise<number | null>;
+  /** Stores no weight value, so that a new diary has no data. */
+  completeSetup(
+    profile: Profile,
+    presetKeys: ParameterPresetKey[],
+  ): Promise<void>;
+  /** A `weightKg` that differs from the latest weight is also recorded as a value. */
+  updateProfile(changes: Partial<Profile>): Promise<void>;
+};
+
+export function createProfileService({
+  database,
+  dependencies,
+  preferences,
+  getToday,
+}: ServiceContext): ProfileService {
+  async function ensurePresetParameter(
+    connection: Connection,
+    presetKey: ParameterPresetKey,
+  ): Promise<Parameter> {
+    const existingParameter = await findPresetParameter(connection, presetKey);
+    if (existingParameter) {
+      return existingParameter;
+    }
+    const parameter = {
+      id: dependencies.generateId(),
+      name: preferences.getLocalization().t(`parameters.presets.${presetKey}`),
+      unit: getDefaultPresetUnit(presetKey, dependencies.getLocaleSettings()),
+      low: null,
+      high: null,
+      archived: false,
+      presetKey,
+    };
+    await upsertParameter(connection, parameter);
+    return parameter;
+  }
+
+  async function findLatestWeightKg(
+    connection: Connection,
+  ): Promise<number | null> {
+    const parameter = await findPresetParameter(connection, 'weight');
+    const latestWeight =
+      parameter &&
+      (await findLatestParameterValue(connection, parameter.id, getToday()));
+    return (
+      latestWeight?.value ?? (await findProfile(connection))?.weightKg ?? null
+    );
+  }
+
+  async function changeWeight(
+    connection: Connection,
+    weightKg: number | null,
+  ): Promise<void> {
+    if (weightKg === (await findLatestWeightKg(connection))) {
+      return;
+    }
+    await updateProfile(connection, { weightKg });
+    if (weightKg !== null) {
+      const parameter = await ensurePresetParameter(connection, 'weight');
+      await upsertParameterValue(connection, {
+        id: dependencies.generateId(),
+        parameterId: parameter.id,
+        at: toTimestamp(dependencies.getCurrentTime()),
+        value: weightKg,
+      });
+    }
+  }
+
+  return {
+    getProfile: database.bindQuery(findProfile),
+    getLatestWeightKg: database.bindQuery(findLatestWeightKg),
+
+    completeSetup: (profile, presetKeys) =>
+      database.runTransaction(async connection => {
+        await replaceProfile(connection, profile);
+        for (const presetKey of presetKeys) {
+          await ensurePresetParameter(connection, presetKey);
+        }
+      }),
+
+    updateProfile: ({ weightKg, ...otherChanges }) =>
+      database.runTransaction(async connection => {
+        if (weightKg !== undefined) {
+          await changeWeight(connection, weightKg);
+        }
+        if (Object.keys(otherChanges).length > 0) {
+          await updateProfile(connection, otherChanges);
+        }
+      }),
+  };
+}
