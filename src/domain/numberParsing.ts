@@ -16,8 +16,3 @@ export function parseDecimalNumber(text: string): number | null {
   const normalizedText = text.trim().replace(',', '.').replace('−', '-');
   return DECIMAL_PATTERN.test(normalizedText) ? Number(normalizedText) : null;
 }
-
-/** Returns the text that an editor shows for a stored number: no grouping, empty for null. */
-export function toEditorText(value: number | null | undefined): string {
-  return value?.toString() ?? '';
-}

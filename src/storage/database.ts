@@ -1,4 +1,5 @@
 import { Mutex } from 'async-mutex';
+import { DrizzleQueryError } from 'drizzle-orm';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import type { SqlDriver } from '../types/sql.type';
 import { applyMigrations } from './applyMigrations';
@@ -41,6 +42,11 @@ function createConnection(driver: SqlDriver): Connection {
   });
 }
 
+/** drizzle's error message lists the bound values, which must not reach a log. */
+function rethrowWithoutValues(error: unknown): never {
+  throw error instanceof DrizzleQueryError ? error.cause : error;
+}
+
 export async function openDatabase(driver: SqlDriver): Promise<Database> {
   await driver.executeSql('PRAGMA secure_delete = ON', []);
   await applyMigrations(driver, migrations);
@@ -52,7 +58,7 @@ export async function openDatabase(driver: SqlDriver): Promise<Database> {
   const listeners = new Set<() => void>();
 
   const runQuery: OperationRunner = operation =>
-    mutex.runExclusive(() => operation(connection));
+    mutex.runExclusive(() => operation(connection)).catch(rethrowWithoutValues);
 
   const runTransaction: OperationRunner = async operation => {
     const result = await runQuery(() =>

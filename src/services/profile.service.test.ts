@@ -1,0 +1,63 @@
+import {
+  buildParameter,
+  buildParameterValue,
+  buildProfile,
+} from '../../test/builders';
+import { createTestServices } from '../../test/createTestServices';
+
+describe('completeSetup', () => {
+  it('creates the chosen parameters', async () => {
+    const { services, database } = await createTestServices({ profile: null });
+
+    await services.profile.completeSetup(buildProfile(), [
+      'weight',
+      'temperature',
+    ]);
+
+    expect(
+      await database.executeSql('SELECT name, unit FROM parameters'),
+    ).toEqual([
+      ['Weight', 'kg'],
+      ['Temperature', '°C'],
+    ]);
+  });
+
+  it('stores no weight value', async () => {
+    const { services, database } = await createTestServices({ profile: null });
+
+    await services.profile.completeSetup(buildProfile({ weightKg: 52 }), [
+      'weight',
+    ]);
+
+    expect(
+      await database.executeSql('SELECT value FROM parameter_values'),
+    ).toEqual([]);
+  });
+});
+
+describe('updateProfile', () => {
+  it('records a changed weight as a value', async () => {
+    const { services, database } = await createTestServices({
+      profile: buildProfile({ weightKg: 52 }),
+    });
+
+    await services.profile.updateProfile({ weightKg: 51.4 });
+
+    expect(
+      await database.executeSql('SELECT at, value FROM parameter_values'),
+    ).toEqual([['2027-02-10T14:30:00+01:00', 51.4]]);
+  });
+
+  it('records nothing when the weight equals the latest value', async () => {
+    const { services, database } = await createTestServices({
+      parameters: [buildParameter()],
+      parameterValues: [buildParameterValue({ value: 48 })],
+    });
+
+    await services.profile.updateProfile({ alias: 'Camille', weightKg: 48 });
+
+    expect(
+      await database.executeSql('SELECT value FROM parameter_values'),
+    ).toEqual([[48]]);
+  });
+});
