@@ -22,7 +22,10 @@ export type DeviceAuthentication = {
   /** Resolves to false when the device has neither a passcode nor biometrics. */
   isEnrolled(): Promise<boolean>;
   /** Resolves to false when the user cancels or fails the prompt. */
-  authenticateUser(promptMessage: string): Promise<boolean>;
+  authenticateUser(
+    promptMessage: string,
+    cancelLabel: string,
+  ): Promise<boolean>;
   setAppSwitcherPreviewHidden(isHidden: boolean): Promise<void>;
 };
 
