@@ -1,0 +1,18 @@
+<?xml version="1.0" encoding="utf-8"?>
+<!-- The paths are those of assets/icon.svg. -->
+<vector xmlns:android="http://schemas.android.com/apk/res/android"
+    android:width="108dp"
+    android:height="108dp"
+    android:viewportWidth="164"
+    android:viewportHeight="164">
+    <group
+        android:translateX="32"
+        android:translateY="32">
+        <path
+            android:fillColor="@android:color/white"
+            android:pathData="M50 14C41 28 25 43 25 61a25 25 0 0 0 50 0C75 43 59 28 50 14Z" />
+        <path
+            android:fillColor="@color/mark_wave"
+            android:pathData="M25 61C33 52 42 52 50 60.5S67 69 75 61a25 25 0 0 1 -50 0Z" />
+    </group>
+</vector>
