@@ -50,6 +50,7 @@ export type Formatters = {
   weekday(weekday: number, width?: 'long' | 'short' | 'narrow'): string;
   /** `20:00` or `8:00 PM`, following the phone's clock setting. */
   time(clockTime: string): string;
+  uses24HourClock: boolean;
   firstWeekday: WeekdayIndex;
   /** The seven weekday indexes, starting at `firstWeekday`. */
   orderedWeekdays: number[];
@@ -199,6 +200,7 @@ export function createFormatters({
       createDateFormatter({ weekday: width })(`2023-01-0${weekday + 1}`),
     time: clockTime =>
       uses24HourClock ? clockTime : format12HourTime(clockTime),
+    uses24HourClock,
     firstWeekday,
     orderedWeekdays: [0, 1, 2, 3, 4, 5, 6].map(
       offset => (firstWeekday + offset) % 7,

@@ -1,4 +1,27 @@
 import type { validation as english } from '../en/validation';
 import type { Translation } from '../translation.type';
 
-export const validation: Translation<typeof english> = {};
+export const validation: Translation<typeof english> = {
+  required: 'Veuillez remplir ce champ',
+  wholeNumber: 'Saisissez un nombre entier, par exemple 250',
+  decimalNumber: 'Saisissez un nombre, par exemple 52,4',
+  shortTextLength: '200 caractères au maximum',
+  longTextLength: '5000 caractères au maximum',
+  futureTime: 'Cette heure n’est pas encore passée',
+  futureDate: 'Cette date est dans le futur',
+  endBeforeStart: 'La fin ne peut pas précéder le début',
+  volumeRange: 'Saisissez un volume de 0 à 5000 mL',
+  kcalRange: 'Saisissez un apport de 0 à 10\u00a0000 kcal',
+  rateRange: 'Saisissez un débit de 0 à 5000 mL/h',
+  weightRange: 'Saisissez un poids de 0,2 à 400 kg',
+  heightRange: 'Saisissez une taille de 20 à 260 cm',
+  nappyWeightRange: 'Saisissez un poids de 0 à 5000 g',
+  targetRange: 'Saisissez un volume de 0 à 20\u00a0000 mL',
+  measurementRange: 'Ce nombre est trop grand',
+  nutritionType: 'Choisissez au moins un type de nutrition',
+  rating: 'Choisissez une note',
+  weekdays: 'Choisissez au moins un jour',
+  doseCountRange: 'Saisissez un nombre de 1 à 24',
+  repeatIntervalRange: 'Saisissez un nombre de 1 à 366',
+  reminderOffsetRange: 'Saisissez au plus 43\u00a0200 minutes (30 jours)',
+};

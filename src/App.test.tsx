@@ -1,0 +1,126 @@
+import { screen } from '@testing-library/react-native';
+import { seedRecords } from '../test/createTestServices';
+import { createFakeDependencies } from '../test/fakes/createFakeDependencies';
+import { launchApp, renderApp } from '../test/renderApp';
+import {
+  advanceTimers,
+  foregroundApp,
+  pressButton,
+  typeText,
+} from '../test/userActions';
+
+async function launchWithFailingDatabase() {
+  const fakes = createFakeDependencies();
+  await seedRecords(fakes.dependencies);
+  fakes.database.failStatements(/./);
+  await launchApp(fakes.dependencies);
+  return fakes;
+}
+
+async function changeProfileForm() {
+  await pressButton('Settings');
+  await pressButton('Edit profile');
+  await typeText('Name or alias', 'Alex');
+}
+
+describe('startup', () => {
+  it('hides the splash screen', async () => {
+    const { system } = await renderApp();
+
+    expect(system.isSplashScreenHidden).toBe(true);
+  });
+
+  it('replaces the splash screen with an error when the database fails', async () => {
+    const { system } = await launchWithFailingDatabase();
+
+    expect(system.isSplashScreenHidden).toBe(true);
+    expect(screen.getByText('Steadyline could not start')).toBeOnTheScreen();
+  });
+
+  it('opens the existing diary on Retry', async () => {
+    const { database } = await launchWithFailingDatabase();
+    database.setStatementListener(null);
+    await pressButton('Retry');
+
+    expect(screen.getByRole('heading', { name: 'Sam' })).toBeOnTheScreen();
+  });
+});
+
+it('recovers from a render error on Retry', async () => {
+  function PickerView() {
+    throw new Error('Simulated render error');
+  }
+  await renderApp({
+    dependencies: { dateTimePicker: { presentation: 'dialog', PickerView } },
+  });
+  await changeProfileForm();
+  // React logs every error that a boundary catches.
+  console.error.mockImplementation(() => {});
+  await pressButton(/^Date of birth/);
+  await pressButton('Retry');
+
+  expect(screen.getByRole('heading', { name: 'Sam' })).toBeOnTheScreen();
+});
+
+it('returns to Welcome from any screen once the profile is gone', async () => {
+  const { database } = await renderApp();
+  await pressButton('Settings');
+  await database.executeSql('delete from profiles');
+  await foregroundApp();
+
+  expect(screen.getByRole('button', { name: 'Get started' })).toBeOnTheScreen();
+});
+
+describe('clock', () => {
+  it('follows the minute', async () => {
+    const { clock } = await renderApp({ now: '2027-02-10T17:59:00+01:00' });
+    clock.advanceMinutes(1);
+    await advanceTimers(60_000);
+
+    expect(screen.getByText('Good evening,')).toBeOnTheScreen();
+  });
+
+  it('catches up on foregrounding', async () => {
+    const { clock } = await renderApp();
+    clock.setTime('2027-02-11T08:00:00+01:00');
+    await foregroundApp();
+
+    expect(screen.getByText('Good morning,')).toBeOnTheScreen();
+  });
+});
+
+it('adopts a system language that changed in the background', async () => {
+  const { localeSettings } = await renderApp();
+  localeSettings.languageTags = ['fr-FR'];
+  await foregroundApp();
+
+  expect(screen.getByText('Bonjour,')).toBeOnTheScreen();
+});
+
+describe('time zone', () => {
+  it('does not reload while the zone is unchanged', async () => {
+    const { system } = await renderApp();
+    await foregroundApp();
+
+    expect(system.reloadCount).toBe(0);
+  });
+
+  it('reloads after the zone changes', async () => {
+    const { system, localeSettings } = await renderApp();
+    localeSettings.timeZone = 'America/New_York';
+    await foregroundApp();
+
+    expect(system.reloadCount).toBe(1);
+  });
+
+  it('postpones the reload until a changed form is saved', async () => {
+    const { system, localeSettings } = await renderApp();
+    await changeProfileForm();
+    localeSettings.timeZone = 'America/New_York';
+    await foregroundApp();
+    expect(system.reloadCount).toBe(0);
+
+    await pressButton('Save');
+    expect(system.reloadCount).toBe(1);
+  });
+});

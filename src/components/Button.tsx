@@ -1,0 +1,110 @@
+import type { ReactElement } from 'react';
+import {
+  ActivityIndicator,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import type { IconName } from '../constants/appearance';
+import { radii, spacing } from '../constants/layout';
+import { useForegroundColor } from '../hooks/useForegroundColor';
+import { createThemedStyles } from '../hooks/useTheme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+const LABEL_STYLES = {
+  primary: { tone: 'onPrimary', variant: 'button' },
+  secondary: { tone: 'primary', variant: 'button' },
+  danger: { tone: 'danger', variant: 'button' },
+  outline: { tone: 'default', variant: 'label' },
+  text: { tone: 'primary', variant: 'bodyStrong' },
+} as const;
+
+type Props = {
+  label: string;
+  onPress(): void;
+  /** `outline` is a small pill and `text` has no background. */
+  variant?: keyof typeof LABEL_STYLES;
+  icon?: IconName;
+  /** Shows a spinner and ignores presses. */
+  isBusy?: boolean;
+  isDisabled?: boolean;
+  /** Defaults to `label`. */
+  accessibilityLabel?: string;
+  style?: StyleProp<ViewStyle>;
+};
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  isBusy = false,
+  isDisabled,
+  accessibilityLabel = label,
+  style,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const labelStyle = LABEL_STYLES[variant];
+  const color = useForegroundColor(labelStyle.tone);
+
+  function handlePress(): void {
+    if (!isBusy) {
+      onPress();
+    }
+  }
+
+  return (
+    <Touchable
+      accessibilityLabel={accessibilityLabel}
+      aria-busy={isBusy}
+      isDisabled={isDisabled}
+      onPress={handlePress}
+      style={[styles.target, style]}
+    >
+      <View style={[styles.surface, styles[variant]]}>
+        {isBusy && <ActivityIndicator aria-hidden color={color} />}
+        {icon && !isBusy && (
+          <Icon name={icon} size={20} tone={labelStyle.tone} />
+        )}
+        <AppText {...labelStyle} align="center">
+          {label}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, tones }) => ({
+  target: { justifyContent: 'center', maxWidth: '100%' },
+  surface: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.button,
+  },
+  primary: { backgroundColor: colors.primary },
+  secondary: {
+    borderWidth: 1,
+    borderColor: colors.primaryBorder,
+    backgroundColor: colors.primarySurface,
+  },
+  danger: {
+    borderWidth: 1,
+    borderColor: tones.danger.accent,
+    backgroundColor: tones.danger.surface,
+  },
+  outline: {
+    minHeight: 32,
+    paddingHorizontal: 12,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.text,
+  },
+  text: { minHeight: 32, paddingHorizontal: spacing.sm },
+}));

@@ -1,0 +1,22 @@
+import { Children, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../constants/layout';
+
+type Props = { children: ReactNode };
+
+/** Two buttons side by side, stacked when their labels do not fit. */
+export function ButtonRow({ children }: Props): ReactElement {
+  return (
+    <View style={styles.row}>
+      {Children.map(
+        children,
+        child => child && <View style={styles.cell}>{child}</View>,
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  cell: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },
+});

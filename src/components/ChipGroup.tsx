@@ -1,0 +1,92 @@
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { spacing } from '../constants/layout';
+import type { OptionValue, SingleChoiceProps } from '../types/option.type';
+import { Chip } from './Chip';
+import { ChipRow } from './ChipRow';
+
+/** The selected chip scrolls to this distance from the left edge, which leaves its neighbours visible. */
+const SELECTED_CHIP_INSET = 110;
+
+export function ChipGroup<Value extends OptionValue>({
+  accessibilityLabel,
+  options,
+  value: selectedValue,
+  onChange,
+}: SingleChoiceProps<Value>): ReactElement {
+  return (
+    <ChipRow role="radiogroup" aria-label={accessibilityLabel}>
+      {options.map(({ value, ...option }) => (
+        <Chip
+          key={String(value)}
+          {...option}
+          isSelected={value === selectedValue}
+          onPress={() => onChange(value)}
+        />
+      ))}
+    </ChipRow>
+  );
+}
+
+/** One line of chips that scrolls under the screen's side margins. */
+export function ScrollingChipGroup<Value extends OptionValue>({
+  accessibilityLabel,
+  options,
+  value: selectedValue,
+  onChange,
+}: SingleChoiceProps<Value>): ReactElement {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const isMotionReduced = useReducedMotion();
+  const [offsets, setOffsets] = useState<Record<string, number>>({});
+  const selectedOffset = offsets[String(selectedValue)] ?? 0;
+
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({
+      x: Math.max(0, selectedOffset - SELECTED_CHIP_INSET),
+      animated: !isMotionReduced,
+    });
+  }, [selectedOffset, isMotionReduced]);
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scrollView}
+    >
+      <ChipRow
+        role="radiogroup"
+        aria-label={accessibilityLabel}
+        style={styles.line}
+      >
+        {options.map(({ value, ...option }) => (
+          <Chip
+            key={String(value)}
+            {...option}
+            isSelected={value === selectedValue}
+            onPress={() => onChange(value)}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setOffsets(current => ({ ...current, [String(value)]: layout.x }))
+            }
+          />
+        ))}
+      </ChipRow>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollView: {
+    flexGrow: 0,
+    flexShrink: 0,
+    marginHorizontal: -spacing.md,
+    marginVertical: -4,
+  },
+  line: {
+    flexWrap: 'nowrap',
+    marginVertical: 0,
+    paddingHorizontal: spacing.md,
+  },
+});

@@ -1,0 +1,74 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { IconName } from '../constants/appearance';
+import { spacing } from '../constants/layout';
+import type { ToneName } from '../constants/theme';
+import type { ForegroundTone } from '../hooks/useForegroundColor';
+import { AppText } from './AppText';
+import { IconBadge } from './IconBadge';
+
+export type RowLabelProps = {
+  title: string;
+  subtitle?: string | null;
+  icon?: IconName;
+  /** The colour of `icon`. */
+  tone?: ToneName;
+  titleTone?: ForegroundTone;
+};
+
+type Props = RowLabelProps & {
+  /** Values and badges. They move below the title when the row is too narrow. */
+  children?: ReactNode;
+  /** A fixed-size chevron, switch or check mark that stays at the right edge. */
+  indicator?: ReactNode;
+};
+
+/** The layout that every kind of row shares. */
+export function RowContent({
+  title,
+  subtitle,
+  icon,
+  tone,
+  titleTone,
+  children,
+  indicator,
+}: Props): ReactElement {
+  return (
+    <View style={styles.row}>
+      {icon && <IconBadge icon={icon} tone={tone} />}
+      <View style={styles.body}>
+        <View style={styles.labels}>
+          <AppText variant="bodyStrong" tone={titleTone}>
+            {title}
+          </AppText>
+          {!!subtitle && (
+            <AppText variant="caption" tone="muted">
+              {subtitle}
+            </AppText>
+          )}
+        </View>
+        {children}
+      </View>
+      {indicator}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: 9,
+  },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: 2,
+  },
+  labels: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+});

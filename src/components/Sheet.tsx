@@ -1,0 +1,81 @@
+import { useContext, useRef, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, View } from 'react-native';
+import Modal from 'react-native-modal';
+import { useReducedMotion } from 'react-native-reanimated';
+import { TRANSITION_DURATION_MS } from '../constants/layout';
+import { AppLockedContext } from '../context/AppLockedContext';
+import { createThemedStyles } from '../hooks/useTheme';
+import { SheetPanel } from './SheetPanel';
+
+/** Closes the sheet and runs `followUp` once it is hidden. Until then iOS cannot present a picker or another modal. */
+export type CloseAndRun = (followUp: () => void) => void;
+
+type Props = {
+  isVisible: boolean;
+  title: string;
+  /** Keeps `title` for screen readers only. */
+  isTitleHidden?: boolean;
+  /** Must set `isVisible` to false. */
+  onClose(): void;
+  /** Called after the closing animation. */
+  onHidden?(): void;
+  children: ReactNode | ((closeAndRun: CloseAndRun) => ReactNode);
+};
+
+export function Sheet({
+  isVisible,
+  title,
+  isTitleHidden = false,
+  onClose,
+  onHidden,
+  children,
+}: Props): ReactElement | null {
+  const styles = useStyles();
+  const isAppLocked = useContext(AppLockedContext);
+  const followUpRef = useRef<() => void>(undefined);
+  // react-native-modal replaces a duration of 0 with 1000 ms.
+  const durationMs = useReducedMotion() ? 1 : TRANSITION_DURATION_MS;
+
+  function closeAndRun(followUp: () => void): void {
+    followUpRef.current = followUp;
+    onClose();
+  }
+
+  function handleModalHide(): void {
+    const followUp = followUpRef.current;
+    followUpRef.current = undefined;
+    onHidden?.();
+    followUp?.();
+  }
+
+  if (isAppLocked) {
+    return null;
+  }
+  return (
+    <Modal
+      isVisible={isVisible}
+      aria-label={title}
+      // The default backdrop reads `element.ref`, which React 19 removed.
+      customBackdrop={<View style={styles.backdrop} />}
+      backdropOpacity={0.48}
+      animationInTiming={durationMs}
+      animationOutTiming={durationMs}
+      backdropTransitionInTiming={durationMs}
+      backdropTransitionOutTiming={durationMs}
+      statusBarTranslucent
+      onBackButtonPress={onClose}
+      onModalWillShow={() => Keyboard.dismiss()}
+      onModalHide={handleModalHide}
+      style={styles.modal}
+    >
+      <SheetPanel title={isTitleHidden ? undefined : title} onClose={onClose}>
+        {typeof children === 'function' ? children(closeAndRun) : children}
+      </SheetPanel>
+    </Modal>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  modal: { margin: 0 },
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+}));

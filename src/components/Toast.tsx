@@ -1,0 +1,73 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { MIN_TOUCH_TARGET, radii, spacing } from '../constants/layout';
+import { darkTheme, lightTheme } from '../constants/theme';
+import { useAction } from '../hooks/useAction';
+import { useLocalization } from '../hooks/useLocalization';
+import { useAppSelector } from '../store/store';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { SummaryCard } from './SummaryCard';
+
+type Props = { bottomOffset: number };
+
+/** Each screen positions one above its footer or the tab bar. Only the focused screen's is shown. */
+export function Toast({ bottomOffset }: Props): ReactElement | null {
+  const { t } = useLocalization();
+  const isFocused = useIsFocused();
+  const toast = useAppSelector(state => state.toast.current);
+  const undoAction = useAction(async () => {
+    await toast?.undo?.();
+    return { message: t('common.undone') };
+  });
+
+  if (!toast || !isFocused) {
+    return null;
+  }
+  return (
+    <SummaryCard
+      style={[
+        styles.toast,
+        !toast.undo && styles.passive,
+        { bottom: bottomOffset },
+      ]}
+    >
+      {toast.isError && <Icon name="alert-circle-outline" tone="danger" />}
+      <AppText role={toast.isError ? 'alert' : 'status'} style={styles.message}>
+        {toast.message}
+      </AppText>
+      {toast.undo && (
+        <Button
+          variant="text"
+          label={t('common.undo')}
+          onPress={undoAction.run}
+        />
+      )}
+    </SummaryCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    position: 'absolute',
+    left: spacing.md,
+    right: spacing.md,
+    minHeight: MIN_TOUCH_TARGET,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+    paddingVertical: 0,
+    paddingRight: spacing.xs,
+    borderRadius: radii.button,
+    borderWidth: 1,
+    borderColor: darkTheme.colors.handle,
+    boxShadow: lightTheme.shadows.raised,
+  },
+  // Without a button, touches pass through to the content underneath.
+  passive: { pointerEvents: 'none' },
+  message: { flexGrow: 1, flexBasis: 160, paddingVertical: 13 },
+});

@@ -1,0 +1,75 @@
+import { useState, type ReactElement, type Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { useTheme } from '../../hooks/useTheme';
+import { AppText } from '../AppText';
+import { FieldFrame, type FieldLabelProps } from './FieldFrame';
+import { useInputStyles } from './useInputStyles';
+
+export type TextBoxOptions = FieldLabelProps &
+  Omit<
+    TextInputProps,
+    'value' | 'onChangeText' | 'onFocus' | 'onBlur' | 'style'
+  > & {
+    /** Shown at the right edge of the input. */
+    unit?: string;
+  };
+
+type Props = TextBoxOptions & {
+  value: string;
+  onChangeText(text: string): void;
+  error?: string;
+  ref?: Ref<TextInput>;
+};
+
+/** A text input that is not bound to a form, such as a search box. */
+export function TextBox({
+  label,
+  isLabelHidden,
+  hint,
+  error,
+  unit,
+  ...inputProps
+}: Props): ReactElement {
+  const styles = useInputStyles();
+  const { colors, scheme } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+
+  return (
+    <FieldFrame
+      label={label}
+      isLabelHidden={isLabelHidden}
+      hint={hint}
+      error={error}
+    >
+      <View
+        style={[
+          styles.box,
+          isFocused && styles.focusedBox,
+          !!error && styles.invalidBox,
+        ]}
+      >
+        <TextInput
+          aria-label={label}
+          accessibilityHint={unit}
+          autoComplete="off"
+          cursorColor={colors.primary}
+          keyboardAppearance={scheme}
+          placeholderTextColor={colors.placeholder}
+          {...inputProps}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          style={[
+            styles.input,
+            inputProps.value === '' && styles.emptyInput,
+            inputProps.multiline && styles.multilineInput,
+          ]}
+        />
+        {!!unit && (
+          <AppText variant="captionStrong" tone="muted" style={styles.suffix}>
+            {unit}
+          </AppText>
+        )}
+      </View>
+    </FieldFrame>
+  );
+}

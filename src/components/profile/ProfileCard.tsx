@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../constants/layout';
+import { useLocalization } from '../../hooks/useLocalization';
+import { AppText } from '../AppText';
+import { Avatar } from '../Avatar';
+import { Button } from '../Button';
+import { SummaryCard } from '../SummaryCard';
+
+type Props = {
+  alias: string;
+  diagnosis: string | null;
+  weightKg: number | null;
+  onEditPress(): void;
+};
+
+export function ProfileCard({
+  alias,
+  diagnosis,
+  weightKg,
+  onEditPress,
+}: Props): ReactElement {
+  const { t, format } = useLocalization();
+  const weight = weightKg === null ? null : format.quantity(weightKg, 'kg');
+  const details = [diagnosis, weight].filter(Boolean).join(' · ');
+
+  return (
+    <SummaryCard style={styles.card}>
+      <Avatar name={alias} />
+      <View style={styles.labels}>
+        <AppText variant="heading">{alias}</AppText>
+        {details !== '' && (
+          <AppText variant="caption" tone="muted" numberOfLines={4}>
+            {details}
+          </AppText>
+        )}
+      </View>
+      <Button
+        variant="outline"
+        label={t('common.edit')}
+        accessibilityLabel={t('settings.profile.edit')}
+        onPress={onEditPress}
+      />
+    </SummaryCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+  },
+  labels: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+});

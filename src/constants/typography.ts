@@ -1,0 +1,32 @@
+/** Each name is both a file name (Android) and a PostScript name (iOS), so no style sets `fontWeight`. */
+export const fontFamilies = {
+  regular: 'Literata-Regular',
+  semiBold: 'Literata-SemiBold',
+  bold: 'Literata-Bold',
+} as const;
+
+const { regular, semiBold, bold } = fontFamilies;
+
+export const textVariants = {
+  figure: { fontFamily: bold, fontSize: 32, lineHeight: 40 },
+  display: { fontFamily: bold, fontSize: 28, lineHeight: 36 },
+  title: { fontFamily: bold, fontSize: 22, lineHeight: 29 },
+  heading: { fontFamily: bold, fontSize: 18, lineHeight: 24 },
+  subheading: { fontFamily: bold, fontSize: 16, lineHeight: 22 },
+  button: { fontFamily: bold, fontSize: 17, lineHeight: 23 },
+  value: { fontFamily: semiBold, fontSize: 16, lineHeight: 22 },
+  lead: { fontFamily: regular, fontSize: 17, lineHeight: 23 },
+  body: { fontFamily: regular, fontSize: 15, lineHeight: 21 },
+  bodyStrong: { fontFamily: semiBold, fontSize: 15, lineHeight: 20 },
+  label: { fontFamily: semiBold, fontSize: 14, lineHeight: 19 },
+  labelBold: { fontFamily: bold, fontSize: 14, lineHeight: 19 },
+  caption: { fontFamily: regular, fontSize: 13, lineHeight: 18 },
+  captionStrong: { fontFamily: semiBold, fontSize: 13, lineHeight: 18 },
+  captionBold: { fontFamily: bold, fontSize: 13, lineHeight: 18 },
+  small: { fontFamily: semiBold, fontSize: 12, lineHeight: 16 },
+} as const;
+
+export type TextVariant = keyof typeof textVariants;
+
+/** Headers and the tab bar do not scroll, so their text grows less than the content's. */
+export const MAX_BAR_FONT_SCALE = 1.4;

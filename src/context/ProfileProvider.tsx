@@ -1,0 +1,22 @@
+import { useQuery } from '@tanstack/react-query';
+import type { ReactElement, ReactNode } from 'react';
+import type { Profile } from '../domain/entities/profile';
+import { useServices } from '../hooks/useServices';
+import { ProfileContext } from './appContexts';
+
+type Props = { initialProfile: Profile | null; children: ReactNode };
+
+export function ProfileProvider({
+  initialProfile,
+  children,
+}: Props): ReactElement {
+  const services = useServices();
+  const { data: profile } = useQuery({
+    queryKey: ['currentProfile'],
+    queryFn: () => services.profile.getProfile(),
+    initialData: initialProfile,
+    // No screen offers Retry for this query, and navigation depends on it.
+    retry: true,
+  });
+  return <ProfileContext value={profile}>{children}</ProfileContext>;
+}

@@ -1,0 +1,3 @@
+export function AgendaScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RemindersSettingsRow(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function BackupSettingsRow(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AppLockSettingsRow(): null {
+  return null;
+}

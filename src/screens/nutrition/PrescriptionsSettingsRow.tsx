@@ -1,0 +1,3 @@
+export function PrescriptionsSettingsRow(): null {
+  return null;
+}

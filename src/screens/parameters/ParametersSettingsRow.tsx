@@ -1,0 +1,3 @@
+export function ParametersSettingsRow(): null {
+  return null;
+}

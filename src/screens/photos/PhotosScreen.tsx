@@ -1,0 +1,3 @@
+export function PhotosScreen(): null {
+  return null;
+}

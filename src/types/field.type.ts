@@ -1,0 +1,7 @@
+import type { Control, FieldPath, FieldValues } from 'react-hook-form';
+
+/** Binds a field component to one value of a form. */
+export type FieldBinding<Input extends FieldValues, Output> = {
+  control: Control<Input, unknown, Output>;
+  name: FieldPath<Input>;
+};

@@ -1,0 +1,3 @@
+export type AboutParamList = {
+  About: undefined;
+};

@@ -1,0 +1,5 @@
+export type CareParamList = {
+  Targets: undefined;
+  Collections: undefined;
+  EmergencyCard: undefined;
+};

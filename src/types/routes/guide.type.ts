@@ -1,0 +1,3 @@
+export type GuideParamList = {
+  Guide: { topic?: string };
+};

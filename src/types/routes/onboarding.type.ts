@@ -1,0 +1,4 @@
+export type OnboardingParamList = {
+  Welcome: undefined;
+  Setup: undefined;
+};

@@ -1,0 +1,3 @@
+export type PhotosParamList = {
+  Camera: undefined;
+};
