@@ -40,7 +40,7 @@ export type Formatters = {
   shortDateWithYear(date: string): string;
   /** `8 January 2027` */
   dateWithYear(date: string): string;
-  /** `longDate` in the year of `today`, otherwise `dateWithYear`. */
+  /** For a title or a field: a capitalized `longDate` in the year of `today`, otherwise `dateWithYear`. */
   calendarDate(date: string, today: string): string;
   /** `Today`, `Yesterday`, `Tomorrow`, otherwise `calendarDate`. */
   relativeDay(date: string, today: string): string;
@@ -74,6 +74,10 @@ const RELATIVE_DAY_KEYS = [
 /** Intl groups French digits with U+202F, for which Literata has no glyph. */
 function replaceNarrowSpaces(text: string): string {
   return text.replace(/\u202f/g, NO_BREAK_SPACE);
+}
+
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
 function appendUnit(text: string | number, unit: string): string {
@@ -187,7 +191,7 @@ export function createFormatters({
     dateWithYear: createDateFormatter({ ...longDay, year: 'numeric' }),
     calendarDate: (date, today) =>
       date.slice(0, 4) === today.slice(0, 4)
-        ? format.longDate(date)
+        ? capitalizeText(format.longDate(date))
         : format.dateWithYear(date),
     relativeDay: (date, today) => {
       const offset = differenceInCalendarDays(parseISO(date), parseISO(today));
