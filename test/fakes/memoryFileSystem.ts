@@ -1,6 +1,6 @@
 import type { FileSystem } from '../../src/types/files.type';
 
-const DATA_DIRECTORY = '/data';
+export const DATA_DIRECTORY = '/data';
 const CACHE_DIRECTORY = '/cache';
 
 /** Where pickers, the camera and converters leave their output. */

@@ -1,0 +1,19 @@
+import type { LaunchOptions } from '@playwright/test';
+import which from 'which';
+
+const COMMAND_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+/** Selects the Chromium in CHROMIUM_PATH or on PATH, so that Playwright downloads none. */
+export function getChromiumLaunchOptions(): LaunchOptions {
+  const executablePath =
+    process.env.CHROMIUM_PATH ||
+    COMMAND_NAMES.map(name => which.sync(name, { nothrow: true })).find(
+      Boolean,
+    );
+  if (!executablePath) {
+    throw new Error(
+      `None of ${COMMAND_NAMES.join(', ')} is on PATH. Install Chromium or set CHROMIUM_PATH.`,
+    );
+  }
+  return { executablePath, args: ['--disable-gpu', '--disable-quic'] };
+}
