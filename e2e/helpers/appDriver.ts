@@ -1,0 +1,113 @@
+import type { Locator, Page } from '@playwright/test';
+import type { PreviewOptions } from '../../dev/previewOptions';
+import {
+  createLocalization,
+  type Localization,
+} from '../../src/i18n/localization';
+
+const CONTROL_ROLES = [
+  'button',
+  'tab',
+  'link',
+  'radio',
+  'checkbox',
+  'switch',
+] as const;
+
+type TextMatcher = string | RegExp;
+
+/** `t` and `format` follow the page's locale, so the same steps run in either language. */
+export type AppDriver = Pick<Localization, 't' | 'format'> & {
+  page: Page;
+  /** Prefers an exact name to a partial one, then the last match, which is in the topmost sheet. */
+  pressControl(name: TextMatcher): Promise<void>;
+  fillField(label: TextMatcher, text: string): Promise<void>;
+  /** Sets the open picker to a date such as `2027-01-07` or a time such as `20:00`. */
+  fillPicker(text: string): Promise<void>;
+  /** Locates the first visible element that contains `text`. */
+  getText(text: TextMatcher): Locator;
+  /** Replaces the `fail` and `hang` options without a reload. `{}` removes both. */
+  setFaults(faults: Pick<PreviewOptions, 'fail' | 'hang'>): Promise<void>;
+  /** Sends the app to the background, moves the clock to `time` and foregrounds the app. */
+  resumeAppAt(time: string): Promise<void>;
+};
+
+function locateControls(
+  page: Page,
+  name: TextMatcher,
+  exact: boolean,
+): Locator {
+  return CONTROL_ROLES.map(role => page.getByRole(role, { name, exact }))
+    .reduce((union, locator) => union.or(locator))
+    .filter({ visible: true });
+}
+
+async function findBestMatch(
+  locate: (exact: boolean) => Locator,
+): Promise<Locator> {
+  await locate(false).last().waitFor();
+  const hasExactMatch = (await locate(true).count()) > 0;
+  return locate(hasExactMatch).last();
+}
+
+async function setVisibilityState(
+  page: Page,
+  visibilityState: DocumentVisibilityState,
+): Promise<void> {
+  await page.evaluate(value => {
+    Object.defineProperty(document, 'visibilityState', {
+      value,
+      configurable: true,
+    });
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, visibilityState);
+}
+
+export function createAppDriver(page: Page, localeTag: string): AppDriver {
+  const { t, format } = createLocalization('system', {
+    languageTags: [localeTag],
+    countryCode: new Intl.Locale(localeTag).region ?? '',
+    uses24HourClock: !new Intl.DateTimeFormat(localeTag, {
+      hour: 'numeric',
+    }).resolvedOptions().hour12,
+  });
+
+  return {
+    page,
+    t,
+    format,
+    async pressControl(name) {
+      const control = await findBestMatch(exact =>
+        locateControls(page, name, exact),
+      );
+      await control.click();
+    },
+    async fillField(name, text) {
+      const field = await findBestMatch(exact =>
+        page
+          .getByLabel(name, { exact })
+          .and(page.locator('input:visible, textarea:visible')),
+      );
+      await field.fill(text);
+    },
+    fillPicker: text => page.getByLabel(/ picker$/).fill(text),
+    getText: text => page.getByText(text).filter({ visible: true }).first(),
+    setFaults: faults =>
+      page.evaluate(({ fail, hang }) => {
+        const url = new URL(location.href);
+        for (const [name, value] of Object.entries({ fail, hang })) {
+          if (value) {
+            url.searchParams.set(name, value);
+          } else {
+            url.searchParams.delete(name);
+          }
+        }
+        history.replaceState(null, '', url);
+      }, faults),
+    async resumeAppAt(time) {
+      await setVisibilityState(page, 'hidden');
+      await page.clock.setSystemTime(time);
+      await setVisibilityState(page, 'visible');
+    },
+  };
+}
