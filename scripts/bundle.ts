@@ -30,7 +30,6 @@ function createBundle(platform: string, bundlePath: string): void {
     '--entry-file=index.js',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
-    `--sourcemap-sources-root=${process.cwd()}`,
     `--assets-dest=${path.dirname(bundlePath)}`,
   ]);
 }
@@ -50,11 +49,12 @@ function checkBundleSources(sourceMapPath: string): void {
   const { sources }: { sources: string[] } = JSON.parse(
     readFileSync(sourceMapPath, 'utf8'),
   );
+  const sourcePaths = sources.map(source => path.relative('.', source));
   assert(
-    sources.includes('index.js'),
-    `The sources of ${sourceMapPath} are not relative to the project root.`,
+    sourcePaths.includes('index.js'),
+    `${sourceMapPath} does not list index.js under the project root.`,
   );
-  const toolingSources = sources.filter(source =>
+  const toolingSources = sourcePaths.filter(source =>
     TOOLING_PATH_PATTERN.test(source),
   );
   assert(

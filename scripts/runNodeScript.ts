@@ -1,6 +1,6 @@
 import { execFileSync } from 'node:child_process';
 
-/** Returns the script's standard output. A non-zero exit status throws an error that includes it. */
+/** Returns the script's standard output. Throws on a non-zero exit status. */
 export function runNodeScript(scriptPath: string, args: string[]): string {
   return execFileSync(process.execPath, [scriptPath, ...args], {
     encoding: 'utf8',

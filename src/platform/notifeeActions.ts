@@ -82,7 +82,7 @@ async function deliverPress(
   );
 }
 
-/** React Native logs the error of a rejected headless task, and a query error quotes user data. */
+/** React Native logs the error of a rejected headless task and leaves it running until its timeout. */
 function discardError(): void {}
 
 export function subscribeToActions(listener: ActionListener): void {
