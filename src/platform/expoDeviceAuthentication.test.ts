@@ -3,7 +3,6 @@ import {
   getEnrolledLevelAsync,
   SecurityLevel,
 } from 'expo-local-authentication';
-import * as ScreenCapture from 'expo-screen-capture';
 import { Platform } from 'react-native';
 import { expoDeviceAuthentication } from './expoDeviceAuthentication';
 
@@ -12,13 +11,19 @@ jest.mock('expo-local-authentication', () => ({
   authenticateAsync: jest.fn(async () => ({ success: true })),
   getEnrolledLevelAsync: jest.fn(),
 }));
-jest.mock('expo-screen-capture', () => ({
-  allowScreenCaptureAsync: jest.fn(),
-  preventScreenCaptureAsync: jest.fn(),
-  disableAppSwitcherProtectionAsync: jest.fn(),
-  enableAppSwitcherProtectionAsync: jest.fn(),
+jest.mock('expo-screen-capture/build/ExpoScreenCapture', () => ({
+  allowScreenCapture: () => mockWindowProtections.delete('secureFlag'),
+  preventScreenCapture: () => mockWindowProtections.add('secureFlag'),
+  disableAppSwitcherProtection: () => mockWindowProtections.delete('blur'),
+  enableAppSwitcherProtection: () => mockWindowProtections.add('blur'),
 }));
+jest.mock('expo', () => ({
+  PermissionStatus: {},
+  createPermissionHook: jest.fn(),
+}));
+jest.mock('expo-modules-core', () => ({}));
 
+const mockWindowProtections = new Set();
 const { isEnrolled, authenticateUser, setAppSwitcherPreviewHidden } =
   expoDeviceAuthentication;
 
@@ -56,18 +61,31 @@ it('resolves to false after a cancelled prompt', async () => {
   expect(await authenticateUser('Unlock', 'Cancel')).toBe(false);
 });
 
-it.each([
-  ['android', true, 'preventScreenCaptureAsync'],
-  ['android', false, 'allowScreenCaptureAsync'],
-  ['ios', true, 'enableAppSwitcherProtectionAsync'],
-  ['ios', false, 'disableAppSwitcherProtectionAsync'],
-])(
-  'on %s, applies isHidden=%s with %s',
-  async (platform, isHidden, expectedFunctionName) => {
+describe.each([
+  ['android', 'secureFlag'],
+  ['ios', 'blur'],
+])('on %s', (platform, expectedProtection) => {
+  beforeEach(async () => {
     jest.replaceProperty(Platform, 'OS', platform);
+    mockWindowProtections.clear();
+    await setAppSwitcherPreviewHidden(true);
+  });
 
-    await setAppSwitcherPreviewHidden(isHidden);
+  it('hides the app-switcher preview', () => {
+    expect([...mockWindowProtections]).toEqual([expectedProtection]);
+  });
 
-    expect(ScreenCapture[expectedFunctionName]).toHaveBeenCalledTimes(1);
-  },
-);
+  it('shows the app-switcher preview again', async () => {
+    await setAppSwitcherPreviewHidden(false);
+
+    expect([...mockWindowProtections]).toEqual([]);
+  });
+
+  it('hides the preview of a recreated window', async () => {
+    mockWindowProtections.clear();
+
+    await setAppSwitcherPreviewHidden(true);
+
+    expect([...mockWindowProtections]).toEqual([expectedProtection]);
+  });
+});

@@ -14,6 +14,15 @@ import type { DeviceAuthentication } from '../types/device.type';
 
 const MAX_BLUR_INTENSITY = 1;
 
+/** FLAG_SECURE hides the preview and also blocks screenshots. */
+async function setAndroidSecureFlag(isSet: boolean): Promise<void> {
+  // The library ignores a repeated request, although a recreated activity has lost the flag.
+  await allowScreenCaptureAsync();
+  if (isSet) {
+    await preventScreenCaptureAsync();
+  }
+}
+
 export const expoDeviceAuthentication: DeviceAuthentication = {
   async isEnrolled() {
     // The library's `isEnrolledAsync` ignores the passcode.
@@ -25,13 +34,13 @@ export const expoDeviceAuthentication: DeviceAuthentication = {
     return success;
   },
 
-  setAppSwitcherPreviewHidden(isHidden) {
+  async setAppSwitcherPreviewHidden(isHidden) {
     if (Platform.OS === 'android') {
-      // This sets FLAG_SECURE, which also blocks screenshots.
-      return isHidden ? preventScreenCaptureAsync() : allowScreenCaptureAsync();
+      await setAndroidSecureFlag(isHidden);
+    } else if (isHidden) {
+      await enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY);
+    } else {
+      await disableAppSwitcherProtectionAsync();
     }
-    return isHidden
-      ? enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY)
-      : disableAppSwitcherProtectionAsync();
   },
 };
