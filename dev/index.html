@@ -12,7 +12,7 @@
   </head>
   <body>
     <div id="root"></div>
-    <div id="splash">Steadyline</div>
+    <div id="splash"></div>
     <script type="module" src="./main.tsx"></script>
   </body>
 </html>

@@ -58,11 +58,7 @@ body,
 #splash {
   position: fixed;
   inset: 0;
-  display: grid;
-  place-items: center;
-  background: #047857;
-  color: #ffffff;
-  font:
-    32px Literata-Bold,
-    serif;
+  color-scheme: light dark;
+  background: light-dark(#f7faf8, #0b1220) url('../assets/icon.svg') center /
+    96px no-repeat;
 }
