@@ -5,4 +5,10 @@ export const parameters = {
     bloodGlucose: 'Blood glucose',
     heartRate: 'Heart rate',
   },
+  bounds: {
+    range: '{{low}}–{{high}}',
+    signedRange: '{{low}} to {{high}}',
+    atLeast: 'at least {{low}}',
+    upTo: 'up to {{high}}',
+  },
 } as const;

@@ -8,4 +8,10 @@ export const parameters: Translation<typeof english> = {
     bloodGlucose: 'Glycémie',
     heartRate: 'Fréquence cardiaque',
   },
+  bounds: {
+    range: '{{low}}–{{high}}',
+    signedRange: '{{low}} à {{high}}',
+    atLeast: 'au moins {{low}}',
+    upTo: 'jusqu’à {{high}}',
+  },
 };
