@@ -1,0 +1,101 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { Appearance } from '../../constants/appearance';
+import { CARD_PADDING, spacing } from '../../constants/layout';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { IconBadge } from '../IconBadge';
+import { Touchable } from '../Touchable';
+
+/** Below this width for the icon and texts, the buttons move to their own line. */
+const MIN_SUMMARY_WIDTH = 136;
+
+type Props = Appearance & {
+  caption: string;
+  value: string;
+  /** Called for a press anywhere on the card, except on another control. */
+  onPress(): void;
+  /** Defaults to `caption`, `value` and the text of the static content beside them. */
+  accessibilityLabel?: string;
+  /** Static content after `caption`, on its line. */
+  captionSuffix?: ReactNode;
+  /** Static content below `value`. */
+  detail?: ReactNode;
+  /** Static content to the right of the texts. */
+  badge?: ReactNode;
+  /** `CardButton`s at the right edge. */
+  buttons?: ReactNode;
+  /** Full-width content below the row. It can hold controls. */
+  footer?: ReactNode;
+};
+
+export function CategoryCard({
+  icon,
+  tone,
+  caption,
+  value,
+  onPress,
+  accessibilityLabel,
+  captionSuffix,
+  detail,
+  badge,
+  buttons,
+  footer,
+}: Props): ReactElement {
+  const flexBasis = MIN_SUMMARY_WIDTH * useWindowDimensions().fontScale;
+  return (
+    // Extends the touch target to the whole card. Screen readers use the Touchable inside.
+    <Pressable accessible={false} tabIndex={-1} onPress={() => onPress()}>
+      <Card style={styles.card}>
+        <View style={styles.row}>
+          <Touchable
+            accessibilityLabel={accessibilityLabel}
+            onPress={onPress}
+            style={[styles.summary, { flexBasis }]}
+          >
+            <IconBadge icon={icon} tone={tone} />
+            <View style={styles.body}>
+              <View style={styles.texts}>
+                <View style={styles.captionLine}>
+                  <AppText variant="caption" tone="muted">
+                    {caption}
+                  </AppText>
+                  {captionSuffix}
+                </View>
+                <AppText variant="value">{value}</AppText>
+                {detail}
+              </View>
+              {badge}
+            </View>
+          </Touchable>
+          {!!buttons && <View style={styles.buttons}>{buttons}</View>}
+        </View>
+        {!!footer && <View style={styles.footer}>{footer}</View>}
+      </Card>
+    </Pressable>
+  );
+}
+
+const wrappingRow = {
+  flexDirection: 'row',
+  flexWrap: 'wrap',
+  alignItems: 'center',
+} as const;
+
+const styles = StyleSheet.create({
+  card: { gap: 2, padding: spacing.xs, paddingLeft: CARD_PADDING },
+  row: { ...wrappingRow, justifyContent: 'flex-end', gap: 2 },
+  summary: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingRight: spacing.xs,
+  },
+  body: { ...wrappingRow, flex: 1, columnGap: spacing.xs },
+  texts: { flexGrow: 1, flexShrink: 1 },
+  captionLine: { ...wrappingRow, columnGap: spacing.xs },
+  buttons: { ...wrappingRow, flexShrink: 1, gap: 8 },
+  footer: { gap: spacing.xs, paddingRight: spacing.xs, paddingBottom: 2 },
+});

@@ -1,0 +1,37 @@
+import {
+  type IntakeOutput,
+  isKnownDrinkType,
+} from '../domain/entities/intakeOutput';
+import type { Translate } from './translation.type';
+
+type NamedFields = Pick<
+  IntakeOutput,
+  'kind' | 'drinkType' | 'bristol' | 'nappyContent'
+>;
+
+/** An unknown `drinkType` is free text from a backup, and is returned unescaped. */
+export function getDrinkName(drinkType: string | null, t: Translate): string {
+  if (!drinkType) {
+    return t('common.categoriesShort.drink');
+  }
+  return isKnownDrinkType(drinkType)
+    ? t(`common.drinkTypes.${drinkType}`)
+    : drinkType;
+}
+
+/** Returns `Tea`, `Urine`, `Stool · type 6` or `Wet nappy`. */
+export function getIntakeOutputName(
+  { kind, drinkType, bristol, nappyContent }: NamedFields,
+  t: Translate,
+): string {
+  if (kind === 'drink') {
+    return getDrinkName(drinkType, t);
+  }
+  if (kind === 'stool' && bristol !== null) {
+    return t('diary.stoolOfType', { bristol });
+  }
+  if (kind === 'nappy' && nappyContent !== null) {
+    return t(`diary.nappyNames.${nappyContent}`);
+  }
+  return t(`common.categoriesShort.${kind}`);
+}
