@@ -1,11 +1,79 @@
-import type { StoredFilesService } from './storedFiles.service';
+import type { Photo, PhotoDetails } from '../domain/entities/photo';
+import {
+  deletePhoto,
+  findAdjacentPhotoIds,
+  findPhoto,
+  insertPhoto,
+  listLatestPhotos,
+  updatePhoto,
+  type AdjacentPhotoIds,
+} from '../storage/repositories/photo.repository';
+import type { ImageEncodingOptions } from '../types/photos.type';
 import type { ServiceContext } from './serviceContext';
+import {
+  ignoreCleanupError,
+  type StoredFilesService,
+} from './storedFiles.service';
 
-export type PhotosService = Record<never, never>;
+const STORED_PHOTO_ENCODING: ImageEncodingOptions = {
+  maxDimensionPx: 2048,
+  quality: 0.85,
+};
+
+export type PhotosService = {
+  findPhoto(id: string): Promise<Photo | null>;
+  findAdjacentPhotoIds(photo: Photo): Promise<AdjacentPhotoIds>;
+  listLatestPhotos(limit: number): Promise<Photo[]>;
+  /**
+   * Stores a re-encoded copy of the camera's or the picker's temporary file, then
+   * deletes that file. A failure keeps `sourcePath`, so that the user can retry.
+   */
+  addPhoto(sourcePath: string, details: PhotoDetails): Promise<void>;
+  updatePhoto(details: PhotoDetails): Promise<void>;
+  deletePhoto(photo: Pick<Photo, 'id' | 'fileUri'>): Promise<void>;
+  /** Never rejects. The next launch deletes a file that remains. */
+  deleteTemporaryFile(path: string): Promise<void>;
+};
 
 export function createPhotosService(
-  _context: ServiceContext,
-  _storedFiles: StoredFilesService,
+  { database, dependencies }: ServiceContext,
+  storedFiles: StoredFilesService,
 ): PhotosService {
-  return {};
+  const { fileSystem, imageProcessor, photoRenderer } = dependencies;
+
+  function deleteTemporaryFile(path: string): Promise<void> {
+    return fileSystem.deletePath(path).catch(ignoreCleanupError);
+  }
+
+  return {
+    findPhoto: database.bindQuery(findPhoto),
+    findAdjacentPhotoIds: database.bindQuery(findAdjacentPhotoIds),
+    listLatestPhotos: database.bindQuery(listLatestPhotos),
+    updatePhoto: database.bindTransaction(updatePhoto),
+    deleteTemporaryFile,
+
+    async addPhoto(sourcePath, details) {
+      const { path: encodedPath, ...size } =
+        await imageProcessor.encodeJpegFile(sourcePath, STORED_PHOTO_ENCODING);
+      try {
+        await storedFiles.storeFile(
+          encodedPath,
+          'photos',
+          (connection, fileUri) =>
+            insertPhoto(connection, { ...details, ...size, fileUri }),
+        );
+      } catch (error) {
+        await deleteTemporaryFile(encodedPath);
+        throw error;
+      }
+      await deleteTemporaryFile(sourcePath);
+    },
+
+    async deletePhoto({ id, fileUri }) {
+      await storedFiles.deleteFile(fileUri, connection =>
+        deletePhoto(connection, id),
+      );
+      await photoRenderer.clearCache().catch(ignoreCleanupError);
+    },
+  };
 }

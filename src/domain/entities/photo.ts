@@ -17,3 +17,6 @@ export const photoSchema = z.object({
 });
 
 export type Photo = z.infer<typeof photoSchema>;
+
+/** What the photo form edits, with the id that it assigned. */
+export type PhotoDetails = Pick<Photo, 'id' | 'takenAt' | 'caption'>;
