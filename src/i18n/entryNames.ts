@@ -2,6 +2,7 @@ import {
   type IntakeOutput,
   isKnownDrinkType,
 } from '../domain/entities/intakeOutput';
+import type { Localization } from './localization';
 import type { Translate } from './translation.type';
 
 type NamedFields = Pick<
@@ -34,4 +35,14 @@ export function getIntakeOutputName(
     return t(`diary.nappyNames.${nappyContent}`);
   }
   return t(`common.categoriesShort.${kind}`);
+}
+
+/** Returns `250 mL drink added` or `Stool added`. */
+export function getAddedMessage(
+  { kind, volumeMl }: IntakeOutput,
+  { t, format }: Localization,
+): string {
+  return volumeMl === null
+    ? t(`diary.added.${kind}`)
+    : t(`diary.addedWithVolume.${kind}`, { volume: format.volume(volumeMl) });
 }

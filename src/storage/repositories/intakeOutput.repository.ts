@@ -1,8 +1,14 @@
-import { getTableColumns } from 'drizzle-orm';
+import { count, desc, eq, getTableColumns, max } from 'drizzle-orm';
+import type { EntryTemplate } from '../../domain/diary/quickAdd';
 import type { IntakeOutput } from '../../domain/entities/intakeOutput';
 import type { DateRange } from '../../domain/time/localDate';
 import type { Connection } from '../database';
-import { isInRange, ROW_ID, toEpochSeconds } from '../queryHelpers';
+import {
+  isInRange,
+  ROW_ID,
+  toEpochSeconds,
+  upsertRecord,
+} from '../queryHelpers';
 import { intakeOutputs } from '../schema/diary.schema';
 
 const { date: dateColumn, ...entryColumns } = getTableColumns(intakeOutputs);
@@ -17,4 +23,44 @@ export async function listIntakeOutputs(
     .from(intakeOutputs)
     .where(isInRange(dateColumn, range))
     .orderBy(dateColumn, toEpochSeconds(intakeOutputs.at), ROW_ID);
+}
+
+/** Returns the distinct entries of `range`, most used first, then most recently used. */
+export async function listEntryTemplates(
+  connection: Connection,
+  range: DateRange,
+): Promise<EntryTemplate[]> {
+  const { kind, drinkType, nappyContent, volumeMl } = intakeOutputs;
+  return connection
+    .select({ kind, drinkType, nappyContent, volumeMl })
+    .from(intakeOutputs)
+    .where(isInRange(dateColumn, range))
+    .groupBy(kind, drinkType, nappyContent, volumeMl)
+    .orderBy(desc(count()), desc(max(dateColumn)), volumeMl, drinkType);
+}
+
+export async function findIntakeOutput(
+  connection: Connection,
+  id: string,
+): Promise<IntakeOutput | null> {
+  const entry = await connection
+    .select(entryColumns)
+    .from(intakeOutputs)
+    .where(eq(intakeOutputs.id, id))
+    .get();
+  return entry ?? null;
+}
+
+export function upsertIntakeOutput(
+  connection: Connection,
+  entry: IntakeOutput,
+): Promise<void> {
+  return upsertRecord(connection, intakeOutputs, entry);
+}
+
+export async function deleteIntakeOutput(
+  connection: Connection,
+  id: string,
+): Promise<void> {
+  await connection.delete(intakeOutputs).where(eq(intakeOutputs.id, id));
 }

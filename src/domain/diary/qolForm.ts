@@ -1,0 +1,41 @@
+import { z } from 'zod';
+import {
+  computeQolScore,
+  qolRatingSchema,
+  type QolRatings,
+} from '../entities/qolEntry';
+import { localDateSchema, longTextSchema } from '../entities/valueSchemas';
+import { createTextField } from '../formFields';
+import type { LocalDate } from '../time/localDate';
+
+export type QolFormValues = QolRatings & { date: LocalDate; notes: string };
+export type QolFormOutput = QolRatings & {
+  date: LocalDate;
+  notes: string | null;
+};
+
+const ratingsSchema = z.object({
+  fatigue: qolRatingSchema,
+  pain: qolRatingSchema,
+  sleep: qolRatingSchema,
+  mood: qolRatingSchema,
+  social: qolRatingSchema,
+});
+
+export function createQolFormSchema(
+  today: LocalDate,
+): z.ZodType<QolFormOutput, QolFormValues> {
+  return ratingsSchema.extend({
+    date: localDateSchema.refine(
+      date => date <= today,
+      'validation.futureDate',
+    ),
+    notes: createTextField(longTextSchema.nullable()),
+  });
+}
+
+/** Returns null until every dimension has a rating. */
+export function computeDraftScore(ratings: Partial<QolRatings>): number | null {
+  const { data } = ratingsSchema.safeParse(ratings);
+  return data ? computeQolScore(data) : null;
+}
