@@ -1,9 +1,9 @@
-import { eq, min } from 'drizzle-orm';
+import { and, eq, gte, min } from 'drizzle-orm';
 import type { NutritionType } from '../../domain/entities/category';
 import type { NutritionEntry } from '../../domain/entities/nutritionEntry';
 import type { DateRange, LocalDate } from '../../domain/time/localDate';
 import type { Connection } from '../database';
-import { isInRange, ROW_ID } from '../queryHelpers';
+import { isInRange, ROW_ID, upsertRecord } from '../queryHelpers';
 import { nutritionEntries } from '../schema/nutrition.schema';
 
 export async function listNutritionEntries(
@@ -27,4 +27,46 @@ export async function findFirstEntryDate(
     .where(eq(nutritionEntries.type, type))
     .get();
   return row?.firstDate ?? null;
+}
+
+export async function listPrescriptionEntries(
+  connection: Connection,
+  prescriptionId: string,
+  fromDate: LocalDate,
+): Promise<NutritionEntry[]> {
+  return connection
+    .select()
+    .from(nutritionEntries)
+    .where(
+      and(
+        gte(nutritionEntries.date, fromDate),
+        eq(nutritionEntries.prescriptionId, prescriptionId),
+      ),
+    );
+}
+
+export async function findNutritionEntry(
+  connection: Connection,
+  id: string,
+): Promise<NutritionEntry | null> {
+  const entry = await connection
+    .select()
+    .from(nutritionEntries)
+    .where(eq(nutritionEntries.id, id))
+    .get();
+  return entry ?? null;
+}
+
+export async function upsertNutritionEntry(
+  connection: Connection,
+  entry: NutritionEntry,
+): Promise<void> {
+  await upsertRecord(connection, nutritionEntries, entry);
+}
+
+export async function deleteNutritionEntry(
+  connection: Connection,
+  id: string,
+): Promise<void> {
+  await connection.delete(nutritionEntries).where(eq(nutritionEntries.id, id));
 }

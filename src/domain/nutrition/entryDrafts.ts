@@ -1,0 +1,108 @@
+import type { ActiveInfusion } from '../entities/activeInfusion';
+import type { NutritionType } from '../entities/category';
+import type { NutritionEntry } from '../entities/nutritionEntry';
+import type { Prescription } from '../entities/prescription';
+import { isScheduledOn } from '../prescriptionSchedule';
+import type { LocalDate } from '../time/localDate';
+import { computeDoseProgress } from './doses';
+import { createFinishedEntry, createPrescribedEntry } from './entryFactories';
+import { copyPrescribedValues, scaleEnergy } from './prescribedValues';
+
+/** The values that one bag chip puts in the nutrition form. */
+export type EntryDraft = Omit<NutritionEntry, 'prescribedMl' | 'givenMl'> & {
+  prescribedMl: number | null;
+  givenMl: number | null;
+};
+
+/** The records of one nutrition type that the form reads for one date. */
+export type NutritionDayRecords = {
+  type: NutritionType;
+  date: LocalDate;
+  /** Effective on `date`, newest first. */
+  prescriptions: Prescription[];
+  entries: NutritionEntry[];
+  /** Includes those that started on another date. */
+  runningInfusions: ActiveInfusion[];
+};
+
+const NO_PRESCRIPTION = {
+  prescriptionId: null,
+  product: '',
+  prescribedKcal: null,
+  kcal: null,
+};
+
+const NO_DOSE = { givenMl: null, kcal: null };
+
+/** Due prescriptions sort first, then the other scheduled ones. */
+function getSortIndex(
+  prescription: Prescription,
+  day: NutritionDayRecords,
+): number {
+  if (!isScheduledOn(prescription, day.date)) {
+    return 2;
+  }
+  return computeDoseProgress(prescription, day.entries).nextDose ? 0 : 1;
+}
+
+/** Keeps the first draft of each `prescriptionId`. */
+function removeDuplicateDrafts(drafts: EntryDraft[]): EntryDraft[] {
+  const ids = drafts.map(draft => draft.prescriptionId);
+  return drafts.filter(
+    (draft, index) => ids.indexOf(draft.prescriptionId) === index,
+  );
+}
+
+/**
+ * Returns the bags offered for a new entry, the default first. The draft of a
+ * running bag finishes its infusion, so that the bag cannot be counted twice.
+ */
+export function listNewEntryDrafts(
+  day: NutritionDayRecords,
+  id: string,
+  now: Date,
+): EntryDraft[] {
+  const { type, date } = day;
+  const runningDrafts = day.runningInfusions
+    .map(infusion => createFinishedEntry(infusion, now))
+    .filter(entry => entry.date === date);
+  const prescribedDrafts = [...day.prescriptions]
+    .sort((left, right) => getSortIndex(left, day) - getSortIndex(right, day))
+    .map(prescription => ({
+      ...createPrescribedEntry(prescription, { id, date, now }),
+      ...(computeDoseProgress(prescription, day.entries).nextDose ?? NO_DOSE),
+    }));
+  const emptyDraft = {
+    ...NO_PRESCRIPTION,
+    id,
+    type,
+    date,
+    prescribedMl: null,
+    givenMl: null,
+    startAt: null,
+    endAt: null,
+    rateMlH: null,
+    notes: null,
+  };
+  return removeDuplicateDrafts([
+    ...runningDrafts,
+    ...prescribedDrafts,
+    emptyDraft,
+  ]);
+}
+
+/** Returns `entry` with its copied values, then `entry` as each of the other bags. */
+export function listExistingEntryDrafts(
+  entry: NutritionEntry,
+  prescriptions: Prescription[],
+): EntryDraft[] {
+  return removeDuplicateDrafts([
+    entry,
+    ...prescriptions.map(prescription => ({
+      ...entry,
+      ...copyPrescribedValues(prescription),
+      kcal: scaleEnergy(prescription, entry.givenMl),
+    })),
+    { ...entry, ...NO_PRESCRIPTION },
+  ]);
+}

@@ -1,0 +1,120 @@
+import { z } from 'zod';
+import {
+  type NutritionEntry,
+  nutritionEntrySchema,
+} from '../entities/nutritionEntry';
+import {
+  createDecimalField,
+  createTextField,
+  createWholeNumberField,
+} from '../formFields';
+import { toLocalDate } from '../time/localDate';
+import { compareTimestamps, exceedsFutureLimit } from '../time/timestamp';
+import type { EntryDraft } from './entryDrafts';
+import { resolveEntryTimes } from './entryTimes';
+import { scaleEnergy } from './prescribedValues';
+
+const { shape } = nutritionEntrySchema;
+
+const fieldsSchema = z.object({
+  product: createTextField(shape.product.nullable()),
+  prescribedMl: createWholeNumberField(shape.prescribedMl),
+  givenMl: createWholeNumberField(shape.givenMl),
+  date: shape.date,
+  startTime: z.string(),
+  endTime: z.string(),
+  kcal: createWholeNumberField(shape.kcal),
+  rateMlH: createDecimalField(shape.rateMlH),
+  notes: createTextField(shape.notes),
+});
+
+export type NutritionFormInput = z.input<typeof fieldsSchema>;
+
+type SchemaOptions = {
+  draft: EntryDraft;
+  /** Stored when the product is left empty. */
+  defaultProduct: string;
+  getCurrentTime(): Date;
+};
+
+/** Returns null, for unknown, when the scaled energy exceeds the limit of the field. */
+function scalePrescribedEnergy(
+  { prescribedMl, prescribedKcal }: EntryDraft,
+  volumeMl: number | null,
+): number | null {
+  if (volumeMl === prescribedMl) {
+    return prescribedKcal;
+  }
+  const reference = { volumeMl: prescribedMl, kcal: prescribedKcal };
+  return shape.kcal.safeParse(scaleEnergy(reference, volumeMl)).data ?? null;
+}
+
+/** Scales the prescribed energy, unless `draft` was saved with an energy of its own. */
+export function computeGivenEnergy(
+  draft: EntryDraft,
+  givenMl: number | null,
+): number | null {
+  if (givenMl === draft.givenMl) {
+    return draft.kcal;
+  }
+  const hasOwnEnergy =
+    !!draft.givenMl &&
+    draft.kcal !== scalePrescribedEnergy(draft, draft.givenMl);
+  return hasOwnEnergy
+    ? scaleEnergy({ volumeMl: draft.givenMl, kcal: draft.kcal }, givenMl)
+    : scalePrescribedEnergy(draft, givenMl);
+}
+
+/** A bag that becomes skipped loses its times, energy and rate. */
+export function isNewlySkipped(
+  draft: EntryDraft,
+  givenMl: number | null,
+): boolean {
+  return givenMl === 0 && draft.givenMl !== 0;
+}
+
+function clearInfusionDetails(entry: NutritionEntry): NutritionEntry {
+  const kcal = entry.kcal === null ? null : 0;
+  return { ...entry, kcal, startAt: null, endAt: null, rateMlH: null };
+}
+
+/** Parses the form's fields into the entry to save. */
+export function createNutritionFormSchema({
+  draft,
+  defaultProduct,
+  getCurrentTime,
+}: SchemaOptions): z.ZodType<NutritionEntry, NutritionFormInput> {
+  return fieldsSchema
+    .transform(({ date, startTime, endTime, product, ...fields }) => {
+      const entry = {
+        ...draft,
+        ...fields,
+        ...resolveEntryTimes({ date, startTime, endTime }, draft),
+        product: product ?? defaultProduct,
+        prescribedKcal: scalePrescribedEnergy(draft, fields.prescribedMl),
+      };
+      return isNewlySkipped(draft, entry.givenMl)
+        ? clearInfusionDetails(entry)
+        : entry;
+    })
+    .superRefine(({ date, startAt, endAt }, context) => {
+      const now = getCurrentTime();
+      const addError = (
+        name: keyof NutritionFormInput,
+        message: string,
+      ): void => context.addIssue({ code: 'custom', path: [name], message });
+
+      if (date > toLocalDate(now)) {
+        addError('date', 'validation.futureDate');
+      }
+      if (startAt && exceedsFutureLimit(startAt, now)) {
+        addError('startTime', 'validation.futureTime');
+      }
+      if (endAt && exceedsFutureLimit(endAt, now)) {
+        addError('endTime', 'validation.futureTime');
+      }
+      if (startAt && endAt && compareTimestamps(startAt, endAt) > 0) {
+        addError('endTime', 'validation.endBeforeStart');
+      }
+    });
+}

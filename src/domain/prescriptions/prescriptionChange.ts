@@ -1,0 +1,95 @@
+import type { NutritionEntry } from '../entities/nutritionEntry';
+import type { Prescription } from '../entities/prescription';
+import {
+  type PrescribedValues,
+  scaleEnergy,
+} from '../nutrition/prescribedValues';
+import { isPrescriptionEnded } from '../prescriptionSchedule';
+import { addDaysToDate, type LocalDate } from '../time/localDate';
+
+export type PrescriptionRevision = {
+  before: Prescription;
+  after: Prescription;
+};
+
+export function haveSameWeekdays({
+  before,
+  after,
+}: PrescriptionRevision): boolean {
+  return (
+    before.weekdays.every(weekday => after.weekdays.includes(weekday)) &&
+    after.weekdays.every(weekday => before.weekdays.includes(weekday))
+  );
+}
+
+/** Past days are measured against these fields, so changing one needs an effective date. */
+export function hasRegimenChanged(revision: PrescriptionRevision): boolean {
+  const { before, after } = revision;
+  return (
+    before.volumeMl !== after.volumeMl ||
+    before.kcal !== after.kcal ||
+    (before.dosesPerDay ?? 1) !== (after.dosesPerDay ?? 1) ||
+    !haveSameWeekdays(revision)
+  );
+}
+
+/** The result is within the prescription's dates. Its start date means a correction in place. */
+export function getDefaultEffectiveDate(
+  prescription: Prescription,
+  today: LocalDate,
+  isUsedToday: boolean,
+): LocalDate {
+  if (
+    prescription.startDate > today ||
+    isPrescriptionEnded(prescription, today)
+  ) {
+    return prescription.startDate;
+  }
+  return isUsedToday && prescription.endDate !== today
+    ? addDaysToDate(today, 1)
+    : today;
+}
+
+/** Returns `prescription` with its last day before `effectiveDate`. */
+export function truncatePrescription(
+  prescription: Prescription,
+  effectiveDate: LocalDate,
+): Prescription {
+  if (prescription.endDate !== null && prescription.endDate < effectiveDate) {
+    return prescription;
+  }
+  // With the `ended` status, nothing would be scheduled on its last day.
+  const endDate = addDaysToDate(effectiveDate, -1);
+  return { ...prescription, endDate, status: 'active' };
+}
+
+/** Points `record` at the revised prescription. A prescribed volume that the user typed is kept. */
+export function reassignRecord<Record extends PrescribedValues>(
+  record: Record,
+  { before, after }: PrescriptionRevision,
+): Record {
+  const reassigned = { ...record, prescriptionId: after.id };
+  return record.prescribedMl === before.volumeMl
+    ? {
+        ...reassigned,
+        prescribedMl: after.volumeMl,
+        prescribedKcal: after.kcal,
+      }
+    : reassigned;
+}
+
+/** A correction in place also corrects an energy that was prefilled from the mistaken values. */
+export function reassignEntry(
+  entry: NutritionEntry,
+  revision: PrescriptionRevision,
+): NutritionEntry {
+  const { before, after } = revision;
+  const hasMistakenEnergy =
+    before.id === after.id &&
+    entry.kcal !== null &&
+    entry.kcal === scaleEnergy(before, entry.givenMl);
+  return {
+    ...reassignRecord(entry, revision),
+    kcal: hasMistakenEnergy ? scaleEnergy(after, entry.givenMl) : entry.kcal,
+  };
+}
