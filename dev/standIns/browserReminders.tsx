@@ -92,6 +92,7 @@ export function createBrowserReminders(
     cancelReminders: ids => scheduler.cancelReminders(ids).then(publishState),
     dismissNotifications: ids =>
       scheduler.dismissNotifications(ids).then(publishState),
+    listDisplayedNotifications: scheduler.listDisplayedNotifications,
     listPendingIds: scheduler.listPendingIds,
     getPermissionStatus: scheduler.getPermissionStatus,
     subscribeToActions: scheduler.subscribeToActions,

@@ -1,6 +1,8 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Provider as StoreProvider } from 'react-redux';
 import type { Profile } from '../domain/entities/profile';
+import { useAppForeground } from '../hooks/useAppForeground';
+import { useServices } from '../hooks/useServices';
 import { useTimeZoneReload } from '../hooks/useTimeZoneReload';
 import { useToastLifecycle } from '../hooks/useToast';
 import type { Services } from '../services/createServices';
@@ -18,6 +20,8 @@ type Props = {
 
 /** A component of its own, so that its state changes re-render no screen. */
 function AppEffects(): null {
+  const { reminders } = useServices();
+  useAppForeground(reminders.reconcileReminders);
   useToastLifecycle();
   useTimeZoneReload();
   return null;

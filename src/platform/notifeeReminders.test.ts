@@ -212,3 +212,15 @@ describe('on iOS', () => {
     ]);
   });
 });
+
+it('lists only the displayed notifications that have a target', async () => {
+  const target = { kind: 'infusion', infusionId: 'infusion-1' };
+  notifee.getDisplayedNotifications.mockResolvedValueOnce([
+    { notification: { id: 'reminder-1', data: { target } } },
+    { notification: { id: 'group-summary' } },
+  ]);
+
+  expect(await notifeeReminders.listDisplayedNotifications()).toEqual([
+    { id: 'reminder-1', target },
+  ]);
+});

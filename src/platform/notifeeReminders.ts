@@ -1,4 +1,5 @@
 import notifee, { AlarmType, TriggerType } from '@notifee/react-native';
+import { reminderTargetSchema } from '../domain/entities/reminderTarget';
 import type { Reminders } from '../types/reminders.type';
 import { subscribeToActions } from './notifeeActions';
 import { prepareNotification } from './notifeeNotification';
@@ -27,6 +28,15 @@ export const notifeeReminders: Reminders = {
       alarmManager: { type: alarmType },
     });
     return [id];
+  },
+
+  async listDisplayedNotifications() {
+    const displayed = await notifee.getDisplayedNotifications();
+    return displayed.flatMap(({ notification: { id, data } }) => {
+      // Android also lists the summary that it adds to a group, which has no target.
+      const target = reminderTargetSchema.safeParse(data?.target);
+      return id && target.success ? [{ id, target: target.data }] : [];
+    });
   },
 
   cancelReminders: ids => notifee.cancelTriggerNotifications(ids),

@@ -36,6 +36,9 @@ export type Reminders = {
   cancelReminders(ids: string[]): Promise<void>;
   /** Removes displayed notifications: those in `ids`, or all when it is omitted. */
   dismissNotifications(ids?: string[]): Promise<void>;
+  listDisplayedNotifications(): Promise<
+    Pick<ReminderTrigger, 'id' | 'target'>[]
+  >;
   /** After a force stop, Android still lists ids whose alarms it has dropped. */
   listPendingIds(): Promise<string[]>;
   getPermissionStatus(): Promise<ReminderPermissionStatus>;

@@ -76,6 +76,7 @@ export function createFakeReminders(getCurrentTime: () => Date): FakeReminders {
         ? excludeIds(fake.displayedNotifications, ids)
         : [];
     },
+    listDisplayedNotifications: async () => fake.displayedNotifications,
     listPendingIds: async () =>
       listIds([...fake.pendingTriggers, ...droppedTriggers]),
     getPermissionStatus: async () => ({ ...fake.permissionStatus }),

@@ -43,6 +43,11 @@ export function createRangeEndingOn(
   return { from: addDaysToDate(to, 1 - dayCount), to };
 }
 
+/** A range with no practical end, for queries. Do not pass it to `listDates`. */
+export function createRangeFrom(from: LocalDate): DateRange {
+  return { from, to: '9999-12-31' };
+}
+
 /** Returns the dates in ascending order, and none for a reversed range. */
 export function listDates({ from, to }: DateRange): LocalDate[] {
   if (from > to) {

@@ -1,1 +1,68 @@
-export const reminders = {} as const;
+export const reminders = {
+  title: 'Reminders',
+  snooze: 'Snooze {{duration}}',
+  notifications: {
+    occurrence: { title: '{{name}}', body: '{{when}}' },
+    prescription: { title: 'Start {{name}}', body: '{{when}}' },
+    infusion: {
+      title: '{{name}} is due to finish',
+      body: '{{when}}. Open the app to record the volume given.',
+    },
+    collection: {
+      title: 'Your collection has ended',
+      body: '{{when}}. Open the app to see the totals.',
+    },
+    neutral: {
+      title: 'You have a reminder',
+      body: '{{when}}. Open the app to see it.',
+    },
+    test: { title: 'Test reminder', body: 'Reminders work on this phone.' },
+    overflow: {
+      title: 'Open Steadyline to keep your reminders coming',
+      body: 'Something is due. Opening the app sets your next reminders.',
+    },
+  },
+  offset: {
+    none: 'No reminder',
+    atTime: 'At the time',
+    before: '{{duration}} before',
+    days_one: '{{count}} day',
+    days_other: '{{count}} days',
+    custom: 'Other',
+    minutes: 'Minutes before',
+  },
+  banners: {
+    offTitle: 'Reminders are off',
+    offMessage: 'Your events are saved, but this phone won’t alert you.',
+    allow: 'Turn on reminders',
+    inexactTitle: 'Reminders may be late',
+    inexactMessage:
+      'Allow “Alarms & reminders” for Steadyline so that they arrive on time.',
+    failedTitle: 'Some reminders could not be set',
+    failedMessage:
+      'Everything you entered is saved, but this phone may not alert you.',
+  },
+  settings: {
+    on: 'On',
+    off: 'Off',
+    late: 'May be late',
+    failed: 'Needs attention',
+    permissions: 'Permissions',
+    notifications: 'Notifications',
+    exactAlarms: 'On-time alarms',
+    statuses: {
+      granted: 'Allowed',
+      denied: 'Not allowed',
+      undetermined: 'Not asked yet',
+    },
+    next: 'Next reminder',
+    nonePlanned: 'No reminder planned',
+    nonePlannedHint: 'Add one to an event or a prescription.',
+    sendTest: 'Send a test reminder',
+    testSent: 'A test reminder will arrive in {{seconds}} seconds',
+    notice:
+      'Reminders arrive while Steadyline is closed. Open the app after you change time zone, so that they follow the local time.',
+    batteryNotice:
+      'If a reminder does not arrive, check that battery saving is not restricting Steadyline.',
+  },
+} as const;

@@ -1,4 +1,75 @@
 import type { reminders as english } from '../en/reminders';
 import type { Translation } from '../translation.type';
 
-export const reminders: Translation<typeof english> = {};
+export const reminders: Translation<typeof english> = {
+  title: 'Rappels',
+  snooze: 'Rappeler dans {{duration}}',
+  notifications: {
+    occurrence: { title: '{{name}}', body: '{{when}}' },
+    prescription: { title: 'À brancher : {{name}}', body: '{{when}}' },
+    infusion: {
+      title: 'Fin prévue : {{name}}',
+      body: '{{when}}. Ouvrez l’application pour noter le volume reçu.',
+    },
+    collection: {
+      title: 'Votre recueil est terminé',
+      body: '{{when}}. Ouvrez l’application pour voir les totaux.',
+    },
+    neutral: {
+      title: 'Vous avez un rappel',
+      body: '{{when}}. Ouvrez l’application pour le voir.',
+    },
+    test: {
+      title: 'Rappel de test',
+      body: 'Les rappels fonctionnent sur ce téléphone.',
+    },
+    overflow: {
+      title: 'Ouvrez Steadyline pour garder vos rappels',
+      body: 'Un rappel vous attend. Ouvrir l’application programme les suivants.',
+    },
+  },
+  offset: {
+    none: 'Pas de rappel',
+    atTime: 'À l’heure prévue',
+    before: '{{duration}} avant',
+    days_one: '{{count}} jour',
+    days_other: '{{count}} jours',
+    custom: 'Autre',
+    minutes: 'Minutes avant',
+  },
+  banners: {
+    offTitle: 'Les rappels sont désactivés',
+    offMessage:
+      'Vos événements sont enregistrés, mais ce téléphone ne vous préviendra pas.',
+    allow: 'Activer les rappels',
+    inexactTitle: 'Les rappels peuvent arriver en retard',
+    inexactMessage:
+      'Autorisez « Alarmes et rappels » pour Steadyline afin qu’ils arrivent à l’heure.',
+    failedTitle: 'Certains rappels n’ont pas pu être programmés',
+    failedMessage:
+      'Vos saisies sont enregistrées, mais ce téléphone risque de ne pas vous prévenir.',
+  },
+  settings: {
+    on: 'Activés',
+    off: 'Désactivés',
+    late: 'Retard possible',
+    failed: 'À vérifier',
+    permissions: 'Autorisations',
+    notifications: 'Notifications',
+    exactAlarms: 'Alarmes à l’heure',
+    statuses: {
+      granted: 'Autorisées',
+      denied: 'Refusées',
+      undetermined: 'Non demandées',
+    },
+    next: 'Prochain rappel',
+    nonePlanned: 'Aucun rappel prévu',
+    nonePlannedHint: 'Ajoutez-en un à un événement ou à une prescription.',
+    sendTest: 'Envoyer un rappel de test',
+    testSent: 'Un rappel de test arrivera dans {{seconds}} secondes',
+    notice:
+      'Les rappels arrivent même quand Steadyline est fermée. Ouvrez l’application après un changement de fuseau horaire pour qu’ils suivent l’heure locale.',
+    batteryNotice:
+      'Si un rappel n’arrive pas, vérifiez que l’économiseur de batterie ne limite pas Steadyline.',
+  },
+};

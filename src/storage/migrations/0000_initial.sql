@@ -29,6 +29,7 @@ CREATE TABLE `events` (
 );
 --> statement-breakpoint
 CREATE INDEX `events_repeat_at` ON `events` (`repeat`,`at`);--> statement-breakpoint
+CREATE INDEX `events_with_notifications` ON `events` (`id`) WHERE notification_ids <> '[]';--> statement-breakpoint
 CREATE TABLE `snoozes` (
 	`id` text PRIMARY KEY NOT NULL,
 	`target` text NOT NULL,

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import {
   index,
   integer,
@@ -35,6 +36,9 @@ export const events = sqliteTable(
   },
   table => [
     index('events_repeat_at').on(table.repeat, table.at),
+    index('events_with_notifications')
+      .on(table.id)
+      .where(sql`notification_ids <> '[]'`),
     checkOneOf(table.kind, EVENT_KINDS),
     checkOneOf(table.repeat, REPEAT_RULES),
     checkMinimum(table.repeatIntervalDays, 1),

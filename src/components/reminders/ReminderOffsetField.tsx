@@ -1,0 +1,81 @@
+import { useState, type ReactElement } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { useField } from '../../hooks/useField';
+import { useLocalization } from '../../hooks/useLocalization';
+import {
+  formatOffsetDuration,
+  formatReminderOffset,
+} from '../../i18n/agendaText';
+import type { FieldBinding } from '../../types/field.type';
+import { ChipGroup } from '../ChipGroup';
+import { FieldFrame, type FieldLabelProps } from '../form/FieldFrame';
+import { NumberField } from '../form/NumberField';
+
+const PRESET_OFFSETS_MIN = [null, 0, 5, 15, 30, 60, 1440];
+const CUSTOM_CHOICE = 'custom';
+
+type Props<Input extends FieldValues, Output> = FieldBinding<Input, Output> &
+  FieldLabelProps;
+
+/** Holds the minutes before the time as text. The empty string means no reminder. */
+export function ReminderOffsetField<Input extends FieldValues, Output>({
+  control,
+  name,
+  hint,
+  ...labelProps
+}: Props<Input, Output>): ReactElement {
+  const localization = useLocalization();
+  const { t } = localization;
+  const { value, error, changeValue } = useField<string, Input, Output>(
+    { control, name },
+    undefined,
+  );
+  // Typing `50` passes through the preset `5`, which must not close the input.
+  const [isTyping, setIsTyping] = useState(false);
+
+  const presets = PRESET_OFFSETS_MIN.map(offsetMin => {
+    const description = formatReminderOffset(offsetMin, localization);
+    return {
+      value: String(offsetMin ?? ''),
+      label: offsetMin
+        ? formatOffsetDuration(offsetMin, localization)
+        : description,
+      accessibilityLabel: description,
+    };
+  });
+  const isCustom = isTyping || !presets.some(preset => preset.value === value);
+
+  function selectChoice(choice: string): void {
+    setIsTyping(choice === CUSTOM_CHOICE);
+    if (choice !== CUSTOM_CHOICE) {
+      changeValue(choice);
+    }
+  }
+
+  return (
+    <>
+      <FieldFrame {...labelProps} {...(!isCustom && { hint, error })}>
+        <ChipGroup
+          accessibilityLabel={labelProps.label}
+          options={[
+            ...presets,
+            { value: CUSTOM_CHOICE, label: t('reminders.offset.custom') },
+          ]}
+          value={isCustom ? CUSTOM_CHOICE : value}
+          onChange={selectChoice}
+        />
+      </FieldFrame>
+      {isCustom && (
+        <NumberField
+          control={control}
+          name={name}
+          label={t('reminders.offset.minutes')}
+          unit="min"
+          hint={hint}
+          autoFocus={isTyping}
+          onValueChange={() => setIsTyping(true)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,62 @@
+import type { AgendaEvent } from '../entities/event';
+import { addDaysToDate, type LocalDate, toLocalDate } from '../time/localDate';
+import { getDatePart } from '../time/wallClock';
+import {
+  compareOccurrences,
+  createOccurrenceResolver,
+  type EventRecords,
+  type Occurrence,
+  type OccurrenceResolver,
+} from './occurrences';
+import { generateOccurrenceTimes, listOccurrenceTimes } from './recurrence';
+
+/** A missed occurrence stays at the top of the list for this long, unless its series has a newer one. */
+const RECENTLY_MISSED_DAY_COUNT = 7;
+
+/** The first date whose records `listCurrentOccurrences` reads. */
+export function getListStartDate(today: LocalDate): LocalDate {
+  return addDaysToDate(today, -RECENTLY_MISSED_DAY_COUNT);
+}
+
+function listNextPlanned(
+  event: AgendaEvent,
+  today: LocalDate,
+  resolveOccurrence: OccurrenceResolver,
+): Occurrence[] {
+  for (const at of generateOccurrenceTimes(event, addDaysToDate(today, 1))) {
+    const occurrence = resolveOccurrence(event, at);
+    if (occurrence.status === 'planned') {
+      return [occurrence];
+    }
+  }
+  return [];
+}
+
+/**
+ * Returns, for each event, its planned occurrences up to today. An event with none
+ * contributes its next planned occurrence, and its latest one if that was recently missed.
+ */
+export function listCurrentOccurrences(
+  { events, outcomes }: EventRecords,
+  now: Date,
+): Occurrence[] {
+  const today = toLocalDate(now);
+  const recentRange = { from: getListStartDate(today), to: today };
+  const resolveOccurrence = createOccurrenceResolver(outcomes, now);
+
+  function selectOccurrences(event: AgendaEvent): Occurrence[] {
+    const recent = listOccurrenceTimes(event, recentRange).map(at =>
+      resolveOccurrence(event, at),
+    );
+    const planned = recent.filter(({ status }) => status === 'planned');
+    if (planned.length > 0) {
+      return planned;
+    }
+    return [
+      ...recent.slice(-1).filter(({ status }) => status === 'missed'),
+      ...listNextPlanned(event, today, resolveOccurrence),
+    ];
+  }
+
+  return events.flatMap(selectOccurrences).sort(compareOccurrences);
+}

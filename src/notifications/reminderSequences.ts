@@ -1,0 +1,74 @@
+import {
+  computeReminderTime,
+  type OccurrenceResolver,
+} from '../domain/agenda/occurrences';
+import {
+  generateOccurrenceTimes,
+  type Recurrence,
+} from '../domain/agenda/recurrence';
+import type { AgendaEvent } from '../domain/entities/event';
+import type { Prescription } from '../domain/entities/prescription';
+import type { LocalDate } from '../domain/time/localDate';
+import { getDatePart, joinDateAndTime } from '../domain/time/wallClock';
+import {
+  createReminder,
+  getOccurrenceSubject,
+  getPrescriptionSubject,
+  type NutritionRecords,
+  type Reminder,
+} from './reminder';
+
+/** The reminders of one event, prescription, timer or snooze, earliest first. It can be infinite. */
+export type ReminderSequence = Iterator<Reminder, undefined>;
+
+export function* generateEventReminders(
+  event: AgendaEvent,
+  fromDate: LocalDate,
+  resolveOccurrence: OccurrenceResolver,
+): ReminderSequence {
+  if (event.reminderMin === null) {
+    return;
+  }
+  for (const at of generateOccurrenceTimes(event, fromDate)) {
+    const subject = getOccurrenceSubject(resolveOccurrence(event, at));
+    if (subject) {
+      const fireAt = computeReminderTime(at, event.reminderMin).getTime();
+      yield createReminder(subject, fireAt);
+    }
+  }
+}
+
+export function* generatePrescriptionReminders(
+  prescription: Prescription,
+  fromDate: LocalDate,
+  records: NutritionRecords,
+): ReminderSequence {
+  const { reminderMin, hoursStart, weekdays, startDate, endDate, status } =
+    prescription;
+  // Without a scheduled day or an end date, the loop below would not terminate.
+  const hasScheduledDays =
+    weekdays.length > 0 && (status === 'active' || endDate !== null);
+  if (reminderMin === null || hoursStart === null || !hasScheduledDays) {
+    return;
+  }
+  const recurrence: Recurrence = {
+    at: joinDateAndTime(startDate, hoursStart),
+    repeat: 'weekly',
+    repeatIntervalDays: null,
+    repeatWeekdays: weekdays,
+    endDate,
+  };
+  for (const at of generateOccurrenceTimes(recurrence, fromDate)) {
+    const subject = getPrescriptionSubject(
+      prescription,
+      getDatePart(at),
+      records,
+    );
+    if (subject) {
+      yield createReminder(
+        subject,
+        computeReminderTime(at, reminderMin).getTime(),
+      );
+    }
+  }
+}
