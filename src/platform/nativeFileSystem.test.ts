@@ -1,6 +1,7 @@
 import {
   exists,
   mkdir,
+  read,
   readDir,
   stat,
   unlink,
@@ -13,6 +14,7 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
   TemporaryDirectoryPath: '/tmp',
   exists: jest.fn(),
   mkdir: jest.fn(),
+  read: jest.fn(),
   readDir: jest.fn(),
   stat: jest.fn(),
   unlink: jest.fn(),
@@ -72,4 +74,41 @@ it('continues past a cache entry that cannot be deleted', async () => {
   await nativeFileSystem.clearTemporaryFiles();
 
   expect(unlink).toHaveBeenCalledWith('/tmp/entry');
+});
+
+describe('reading text', () => {
+  function mockFileContents(text) {
+    const bytes = Buffer.from(text);
+    stat.mockResolvedValue({ size: bytes.length });
+    read.mockImplementation(async (path, length, position, encoding) =>
+      bytes
+        .subarray(position, position + length)
+        .toString(encoding === 'ascii' ? 'latin1' : encoding),
+    );
+  }
+
+  it.each([1, 2, 3, 4])(
+    'keeps a four-byte character that starts %i bytes before the end of a chunk',
+    async byteCount => {
+      const text = `${'a'.repeat(256 * 1024 - byteCount)}😀é`;
+      mockFileContents(text);
+
+      expect(await nativeFileSystem.readText('/backup.json')).toBe(text);
+    },
+  );
+
+  it('reports progress after each chunk', async () => {
+    mockFileContents('a'.repeat(512 * 1024));
+    const onProgress = jest.fn();
+
+    await nativeFileSystem.readText('/backup.json', onProgress);
+
+    expect(onProgress.mock.calls).toEqual([[0.5], [1]]);
+  });
+
+  it('reads only the requested prefix', async () => {
+    mockFileContents('PK and the rest');
+
+    expect(await nativeFileSystem.readTextPrefix('/backup.zip', 2)).toBe('PK');
+  });
 });

@@ -6,17 +6,53 @@ import {
   exists,
   mkdir,
   moveFile,
+  read,
   readdir,
   readDir,
-  readFile,
   stat,
   TemporaryDirectoryPath,
   unlink,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
-import type { FileSystem } from '../types/files.type';
+import type { FileSystem, ProgressListener } from '../types/files.type';
 
 export const DATA_DIRECTORY_NAME = 'data';
+
+const READ_CHUNK_BYTES = 256 * 1024;
+const MAX_CONTINUATION_BYTES = 3;
+const CONTINUATION_BYTES_PATTERN = /^[\x80-\xbf]*/;
+
+/** Returns the first byte offset, at or after `offset`, that is not inside a UTF-8 sequence. */
+async function findCharacterBoundary(
+  path: string,
+  offset: number,
+): Promise<number> {
+  // The library's `ascii` encoding yields one character for each byte.
+  const bytes = await read(path, MAX_CONTINUATION_BYTES, offset, 'ascii');
+  return offset + (CONTINUATION_BYTES_PATTERN.exec(bytes)?.[0].length ?? 0);
+}
+
+/**
+ * The library decodes in JavaScript, through an array with one element for each
+ * character, so reading a large file at once would freeze the app or exhaust its memory.
+ */
+async function readTextInChunks(
+  path: string,
+  onProgress?: ProgressListener,
+): Promise<string> {
+  const { size } = await stat(path);
+  const chunks: string[] = [];
+  let start = 0;
+  while (start < size) {
+    const chunkEnd = start + READ_CHUNK_BYTES;
+    const end =
+      chunkEnd < size ? await findCharacterBoundary(path, chunkEnd) : size;
+    chunks.push(await read(path, end - start, start, 'utf8'));
+    onProgress?.(end / size);
+    start = end;
+  }
+  return chunks.join('');
+}
 
 async function emptyDirectory(path: string): Promise<void> {
   const entries = await readDir(path);
@@ -29,7 +65,8 @@ export const nativeFileSystem: FileSystem = {
   cacheDirectory: CachesDirectoryPath,
 
   createDirectory: path => mkdir(path, { NSURLIsExcludedFromBackupKey: true }),
-  readText: path => readFile(path, 'utf8'),
+  readText: readTextInChunks,
+  readTextPrefix: (path, byteCount) => read(path, byteCount, 0, 'utf8'),
   writeText: (path, text) => writeFile(path, text, 'utf8'),
   appendText: (path, text) => appendFile(path, text, 'utf8'),
   copyFile,

@@ -14,7 +14,9 @@ export type FileSystem = {
   listDirectory(path: string): Promise<string[]>;
   /** Returns the size in bytes, or null when the file does not exist. */
   getFileSize(path: string): Promise<number | null>;
-  readText(path: string): Promise<string>;
+  readText(path: string, onProgress?: ProgressListener): Promise<string>;
+  /** Decodes at most the first `byteCount` bytes. The file must not be empty. */
+  readTextPrefix(path: string, byteCount: number): Promise<string>;
   writeText(path: string, text: string): Promise<void>;
   appendText(path: string, text: string): Promise<void>;
   /** `targetPath` must not exist, and its parent directory must. */

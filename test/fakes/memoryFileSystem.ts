@@ -128,6 +128,10 @@ export function createMemoryFileSystem({
     readBytes: async path => concatenateChunks(getChunks(path)),
     readText: async path =>
       textDecoder.decode(concatenateChunks(getChunks(path))),
+    readTextPrefix: async (path, byteCount) =>
+      textDecoder.decode(
+        concatenateChunks(getChunks(path)).subarray(0, byteCount),
+      ),
     writeBytes: (path, bytes) => setEntry(path, [bytes]),
     writeText: (path, text) => setEntry(path, [textEncoder.encode(text)]),
     async appendText(path, text) {
