@@ -10,6 +10,8 @@ import { IconBadge } from './IconBadge';
 export type RowLabelProps = {
   title: string;
   subtitle?: string | null;
+  /** Truncates `subtitle`, for text of any length such as a note. */
+  maxSubtitleLines?: number;
   icon?: IconName;
   /** The colour of `icon`. */
   tone?: ToneName;
@@ -27,6 +29,7 @@ type Props = RowLabelProps & {
 export function RowContent({
   title,
   subtitle,
+  maxSubtitleLines,
   icon,
   tone,
   titleTone,
@@ -42,7 +45,11 @@ export function RowContent({
             {title}
           </AppText>
           {!!subtitle && (
-            <AppText variant="caption" tone="muted">
+            <AppText
+              variant="caption"
+              tone="muted"
+              numberOfLines={maxSubtitleLines}
+            >
               {subtitle}
             </AppText>
           )}

@@ -10,6 +10,8 @@ export type ActionResult = ToastContent | false | void;
 type Options = {
   /** Replaces the error toast. */
   onError?(error: unknown): void;
+  /** Runs every call, for a button whose every tap counts. `isRunning` then stays false. */
+  allowsConcurrentRuns?: boolean;
 };
 
 type Action<Arguments extends unknown[]> = {
@@ -21,7 +23,7 @@ type Action<Arguments extends unknown[]> = {
 /** Runs a write that the user asked for, with a haptic on success and a toast on failure. */
 export function useAction<Arguments extends unknown[]>(
   performAction: (...args: Arguments) => Promise<ActionResult>,
-  { onError }: Options = {},
+  { onError, allowsConcurrentRuns = false }: Options = {},
 ): Action<Arguments> {
   const { t } = useLocalization();
   const { system } = useDependencies();
@@ -52,7 +54,7 @@ export function useAction<Arguments extends unknown[]>(
     if (isRunningRef.current) {
       return;
     }
-    updateIsRunning(true);
+    updateIsRunning(!allowsConcurrentRuns);
     try {
       reportResult(await performAction(...args));
     } catch (error) {
