@@ -3,7 +3,10 @@ import type { NutritionType } from '../entities/category';
 import type { NutritionEntry } from '../entities/nutritionEntry';
 import type { Prescription } from '../entities/prescription';
 import type { QolEntry } from '../entities/qolEntry';
-import { isScheduledOn } from '../prescriptionSchedule';
+import {
+  isScheduledOn,
+  listEffectivePrescriptions,
+} from '../prescriptionSchedule';
 import type { LocalDate } from '../time/localDate';
 import { getDatePart } from '../time/wallClock';
 import { computeFluidBalance, type FluidBalance } from './fluidBalance';
@@ -42,6 +45,8 @@ export type SummaryContext = {
 
 export type DailySummary = DayRecords & {
   isPastDay: boolean;
+  /** Effective on `date`, whether or not they are scheduled on it. */
+  prescriptions: Prescription[];
   nutrition: Record<NutritionType, NutritionSummary>;
   totals: IntakeOutputTotals;
   balance: FluidBalance | null;
@@ -79,6 +84,11 @@ export function computeDailySummary(
   return {
     ...day,
     isPastDay,
+    prescriptions: listEffectivePrescriptions(
+      context.prescriptions,
+      day.date,
+      context.today,
+    ),
     nutrition,
     totals,
     balance: computeFluidBalance(Object.values(nutrition), totals),
