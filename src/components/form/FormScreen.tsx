@@ -14,6 +14,8 @@ type Props = {
   form: FormSubmission;
   /** Defaults to "Save". */
   saveLabel?: string;
+  /** Shown above the buttons, in place of the default banner for a failed save. */
+  status?: ReactNode;
   /** A button to the left of Save. */
   secondaryAction?: ReactNode;
   /** Adds a Delete button to the header. */
@@ -30,6 +32,7 @@ export function FormScreen({
   contentKey,
   form,
   saveLabel,
+  status,
   secondaryAction,
   onDelete,
   header,
@@ -46,11 +49,12 @@ export function FormScreen({
       onPress={onDelete}
     />
   );
+  const failureBanner = form.hasSaveFailed && (
+    <Banner variant="danger" title={t('common.errors.saveFailed')} />
+  );
   const footer = (
     <>
-      {form.hasSaveFailed && (
-        <Banner variant="danger" title={t('common.errors.saveFailed')} />
-      )}
+      {status ?? failureBanner}
       <ButtonRow>
         {secondaryAction}
         <Button
