@@ -1,12 +1,16 @@
-import type { Photo, PhotoDetails } from '../domain/entities/photo';
+import type {
+  Photo,
+  PhotoDetails,
+  PhotoWithAdjacentIds,
+} from '../domain/entities/photo';
 import {
   deletePhoto,
-  findAdjacentPhotoIds,
   findPhoto,
+  findPhotoWithAdjacentIds,
   insertPhoto,
   listLatestPhotos,
+  listPhotosByIds,
   updatePhoto,
-  type AdjacentPhotoIds,
 } from '../storage/repositories/photo.repository';
 import type { ImageEncodingOptions } from '../types/photos.type';
 import type { ServiceContext } from './serviceContext';
@@ -22,7 +26,8 @@ const STORED_PHOTO_ENCODING: ImageEncodingOptions = {
 
 export type PhotosService = {
   findPhoto(id: string): Promise<Photo | null>;
-  findAdjacentPhotoIds(photo: Photo): Promise<AdjacentPhotoIds>;
+  findPhotoWithAdjacentIds(id: string): Promise<PhotoWithAdjacentIds | null>;
+  listPhotosByIds(ids: string[]): Promise<Photo[]>;
   listLatestPhotos(limit: number): Promise<Photo[]>;
   /**
    * Stores a re-encoded copy of the camera's or the picker's temporary file, then
@@ -47,7 +52,8 @@ export function createPhotosService(
 
   return {
     findPhoto: database.bindQuery(findPhoto),
-    findAdjacentPhotoIds: database.bindQuery(findAdjacentPhotoIds),
+    findPhotoWithAdjacentIds: database.bindQuery(findPhotoWithAdjacentIds),
+    listPhotosByIds: database.bindQuery(listPhotosByIds),
     listLatestPhotos: database.bindQuery(listLatestPhotos),
     updatePhoto: database.bindTransaction(updatePhoto),
     deleteTemporaryFile,

@@ -20,3 +20,9 @@ export type Photo = z.infer<typeof photoSchema>;
 
 /** What the photo form edits, with the id that it assigned. */
 export type PhotoDetails = Pick<Photo, 'id' | 'takenAt' | 'caption'>;
+
+export type PhotoWithAdjacentIds = {
+  photo: Photo;
+  earlierId: string | null;
+  laterId: string | null;
+};

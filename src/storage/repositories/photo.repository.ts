@@ -6,21 +6,21 @@ import {
   getTableColumns,
   gt,
   gte,
+  inArray,
   lt,
   lte,
   sql,
 } from 'drizzle-orm';
-import type { Photo, PhotoDetails } from '../../domain/entities/photo';
+import type {
+  Photo,
+  PhotoDetails,
+  PhotoWithAdjacentIds,
+} from '../../domain/entities/photo';
 import type { DateRange } from '../../domain/time/localDate';
 import { getDatePart } from '../../domain/time/wallClock';
 import type { Connection } from '../database';
 import { isInRange, toEpochSeconds } from '../queryHelpers';
 import { photos } from '../schema/photos.schema';
-
-export type AdjacentPhotoIds = {
-  earlierId: string | null;
-  laterId: string | null;
-};
 
 const { date: dateColumn, ...photoColumns } = getTableColumns(photos);
 
@@ -62,6 +62,18 @@ export async function listPhotosInRange(
     .orderBy(...ASCENDING_ORDER);
 }
 
+/** Returns the oldest photo first. */
+export async function listPhotosByIds(
+  connection: Connection,
+  ids: string[],
+): Promise<Photo[]> {
+  return connection
+    .select(photoColumns)
+    .from(photos)
+    .where(inArray(photos.id, ids))
+    .orderBy(...ASCENDING_ORDER);
+}
+
 export async function countPhotosInRange(
   connection: Connection,
   range: DateRange,
@@ -73,13 +85,17 @@ export async function countPhotosInRange(
   return row?.photoCount ?? 0;
 }
 
-export async function findAdjacentPhotoIds(
+export async function findPhotoWithAdjacentIds(
   connection: Connection,
-  { id, takenAt }: Photo,
-): Promise<AdjacentPhotoIds> {
-  const date = getDatePart(takenAt);
+  id: string,
+): Promise<PhotoWithAdjacentIds | null> {
+  const photo = await findPhoto(connection, id);
+  if (!photo) {
+    return null;
+  }
+  const date = getDatePart(photo.takenAt);
   const rowSortKey = sql`(${sql.join(ASCENDING_ORDER, sql`, `)})`;
-  const photoSortKey = sql`(${date}, unixepoch(${takenAt}), ${id})`;
+  const photoSortKey = sql`(${date}, unixepoch(${photo.takenAt}), ${id})`;
 
   // The conditions on dateColumn alone let SQLite start from the index.
   const [earlier] = await connection
@@ -94,7 +110,7 @@ export async function findAdjacentPhotoIds(
     .where(and(gte(dateColumn, date), gt(rowSortKey, photoSortKey)))
     .orderBy(...ASCENDING_ORDER)
     .limit(1);
-  return { earlierId: earlier?.id ?? null, laterId: later?.id ?? null };
+  return { photo, earlierId: earlier?.id ?? null, laterId: later?.id ?? null };
 }
 
 export async function insertPhoto(

@@ -1,0 +1,55 @@
+import { useState, type ReactElement } from 'react';
+import { DarkScreen } from '../../components/photos/DarkScreen';
+import { MissingPhoto } from '../../components/photos/MissingPhoto';
+import {
+  PhotoComparison,
+  type ComparisonDirection,
+} from '../../components/photos/PhotoComparison';
+import { QueryView } from '../../components/QueryView';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { useLocalization } from '../../hooks/useLocalization';
+import { useServiceQuery } from '../../hooks/useServiceQuery';
+import type { RootScreenProps } from '../../types/navigation.type';
+
+export function PhotoComparisonScreen({
+  route,
+}: RootScreenProps<'PhotoComparison'>): ReactElement {
+  const { photoIds } = route.params;
+  const { t } = useLocalization();
+  const [direction, setDirection] = useState<ComparisonDirection>('row');
+  const photosQuery = useServiceQuery(['photosByIds', photoIds], ({ photos }) =>
+    photos.listPhotosByIds(photoIds),
+  );
+
+  return (
+    <DarkScreen
+      title={t('photos.comparison.compare')}
+      isScrollable={!photosQuery.isSuccess}
+      footer={
+        <SegmentedControl<ComparisonDirection>
+          accessibilityLabel={t('photos.comparison.layout')}
+          options={[
+            { value: 'row', label: t('photos.comparison.sideBySide') },
+            { value: 'column', label: t('photos.comparison.stacked') },
+          ]}
+          value={direction}
+          onChange={setDirection}
+        />
+      }
+    >
+      <QueryView query={photosQuery} skeletonRowCount={2}>
+        {([earlierPhoto, laterPhoto]) =>
+          earlierPhoto && laterPhoto ? (
+            <PhotoComparison
+              earlierPhoto={earlierPhoto}
+              laterPhoto={laterPhoto}
+              direction={direction}
+            />
+          ) : (
+            <MissingPhoto />
+          )
+        }
+      </QueryView>
+    </DarkScreen>
+  );
+}

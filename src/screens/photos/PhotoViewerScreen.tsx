@@ -1,0 +1,96 @@
+import type { ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { IconButton } from '../../components/IconButton';
+import { DarkScreen } from '../../components/photos/DarkScreen';
+import { MissingPhoto } from '../../components/photos/MissingPhoto';
+import { PhotoPager } from '../../components/photos/PhotoPager';
+import { QueryView } from '../../components/QueryView';
+import type { Photo } from '../../domain/entities/photo';
+import { useAction } from '../../hooks/useAction';
+import { useConfirmation } from '../../hooks/useConfirmation';
+import { useLocalization } from '../../hooks/useLocalization';
+import { useServiceQuery } from '../../hooks/useServiceQuery';
+import { useServices } from '../../hooks/useServices';
+import type { RootScreenProps } from '../../types/navigation.type';
+
+export function PhotoViewerScreen({
+  navigation,
+  route,
+}: RootScreenProps<'PhotoViewer'>): ReactElement {
+  const { photoId } = route.params;
+  const { t } = useLocalization();
+  const { photos } = useServices();
+  const requestConfirmation = useConfirmation();
+  const pageQuery = useServiceQuery(
+    ['photoPage', photoId],
+    () => photos.findPhotoWithAdjacentIds(photoId),
+    { keepsPreviousData: true },
+  );
+  const photo = pageQuery.isSuccess ? pageQuery.data?.photo : undefined;
+
+  const deleteAction = useAction(async (deletedPhoto: Photo) => {
+    const isConfirmed = await requestConfirmation({
+      icon: 'trash-can-outline',
+      title: t('photos.viewer.deleteTitle'),
+      message: t('photos.viewer.deleteMessage'),
+      confirmLabel: t('photos.viewer.confirmDelete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) {
+      return false;
+    }
+    await photos.deletePhoto(deletedPhoto);
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+    return { message: t('photos.viewer.deleted') };
+  });
+
+  const deleteButton = photo && (
+    <IconButton
+      icon="trash-can-outline"
+      tone="danger"
+      accessibilityLabel={t('common.delete')}
+      onPress={() => deleteAction.run(photo)}
+    />
+  );
+  const footer = photo && (
+    <ButtonRow>
+      <Button
+        variant="secondary"
+        label={t('photos.comparison.compare')}
+        isDisabled={!pageQuery.data?.earlierId && !pageQuery.data?.laterId}
+        onPress={() =>
+          navigation.navigate('PhotoSelection', { selectedIds: [photo.id] })
+        }
+      />
+      <Button
+        label={t('common.edit')}
+        onPress={() => navigation.navigate('EditPhoto', { photoId: photo.id })}
+      />
+    </ButtonRow>
+  );
+
+  return (
+    <DarkScreen
+      title={t('photos.photo')}
+      headerAction={deleteButton}
+      footer={footer}
+      isScrollable={!photo}
+    >
+      <QueryView query={pageQuery} skeletonRowCount={1}>
+        {page =>
+          page ? (
+            <PhotoPager
+              {...page}
+              onPhotoChange={id => navigation.setParams({ photoId: id })}
+            />
+          ) : (
+            <MissingPhoto />
+          )
+        }
+      </QueryView>
+    </DarkScreen>
+  );
+}
