@@ -32,7 +32,7 @@ export function createPhotoFormSchema(
       takenAt: resolveTimestamp(joinDateAndTime(date, time), initialTakenAt),
     }))
     .refine(({ takenAt }) => !exceedsFutureLimit(takenAt, getCurrentTime()), {
-      message: 'validation.futureTime',
+      error: 'validation.futureTime',
       path: ['time'],
     });
 }
