@@ -1,3 +1,5 @@
 export type AboutParamList = {
   About: undefined;
+  /** `licenseId` is an SPDX identifier. */
+  License: { licenseId: string };
 };
