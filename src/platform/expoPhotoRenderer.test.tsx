@@ -25,6 +25,18 @@ it('keeps the photo out of the disk cache', () => {
   expect(imageProps.cachePolicy).toBe('memory');
 });
 
+it('decodes a photo at the size of its view by default', () => {
+  const { imageProps } = renderPhoto();
+
+  expect(imageProps.allowDownscaling).toBe(true);
+});
+
+it('decodes every pixel of a full-resolution photo', () => {
+  const { imageProps } = renderPhoto({ isFullResolution: true });
+
+  expect(imageProps.allowDownscaling).toBe(false);
+});
+
 it('reports a load error', () => {
   const onError = jest.fn();
 

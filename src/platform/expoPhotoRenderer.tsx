@@ -3,13 +3,18 @@ import type { ReactElement } from 'react';
 import type { PhotoRenderer, PhotoViewProps } from '../types/photos.type';
 import { convertPathToUri } from './fileUri';
 
-function PhotoView({ path, ...imageProps }: PhotoViewProps): ReactElement {
+function PhotoView({
+  path,
+  isFullResolution = false,
+  ...imageProps
+}: PhotoViewProps): ReactElement {
   return (
     <Image
       {...imageProps}
       accessible
       source={{ uri: convertPathToUri(path) }}
       recyclingKey={path}
+      allowDownscaling={!isFullResolution}
       // The default disk cache would keep a copy of a deleted photo.
       cachePolicy="memory"
     />

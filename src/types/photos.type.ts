@@ -57,6 +57,8 @@ export type Camera = {
 export type PhotoViewProps = {
   path: string;
   contentFit: 'cover' | 'contain';
+  /** Decodes every pixel, for zooming. By default the image is decoded at the size of its view. */
+  isFullResolution?: boolean;
   accessibilityLabel: string;
   style: StyleProp<ImageStyle>;
   onError?(): void;

@@ -62,7 +62,11 @@ export function PhotoForm({
   return (
     <FormScreen title={title} form={form} secondaryAction={secondaryAction}>
       <View style={styles.preview}>
-        <PhotoImage path={imagePath} accessibilityLabel={t('photos.photo')} />
+        <PhotoImage
+          variant="preview"
+          path={imagePath}
+          accessibilityLabel={t('photos.photo')}
+        />
       </View>
       <FieldCard icon="text" title={t('photos.form.caption')}>
         <TextField

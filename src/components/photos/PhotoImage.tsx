@@ -9,19 +9,20 @@ import { Icon } from '../Icon';
 type Props = {
   path: string;
   accessibilityLabel: string;
-  /** Crops the photo to its parent, and shows only an icon when it cannot be read. */
-  isThumbnail?: boolean;
+  /** A thumbnail is cropped to its parent. The other variants show the whole photo. */
+  variant: 'thumbnail' | 'preview' | 'fullResolution';
 };
 
 /** Fills its parent. */
 export function PhotoImage({
   path,
   accessibilityLabel,
-  isThumbnail = false,
+  variant,
 }: Props): ReactElement {
   const { t } = useLocalization();
   const { PhotoView } = useDependencies().photoRenderer;
   const [failedPath, setFailedPath] = useState<string | null>(null);
+  const isThumbnail = variant === 'thumbnail';
 
   if (failedPath === path) {
     return (
@@ -39,6 +40,7 @@ export function PhotoImage({
     <PhotoView
       path={path}
       contentFit={isThumbnail ? 'cover' : 'contain'}
+      isFullResolution={variant === 'fullResolution'}
       accessibilityLabel={accessibilityLabel}
       style={styles.photo}
       onError={() => setFailedPath(path)}

@@ -35,7 +35,7 @@ export function PhotoTile({ photo, isSelected, onPress }: Props): ReactElement {
     >
       <View aria-hidden style={styles.thumbnail}>
         <PhotoImage
-          isThumbnail
+          variant="thumbnail"
           path={storedFiles.getAbsolutePath(photo.fileUri)}
           accessibilityLabel={label}
         />

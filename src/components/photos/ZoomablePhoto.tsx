@@ -25,6 +25,7 @@ export function ZoomablePhoto({ photo, onSwipe }: Props): ReactElement {
       <View onLayout={measureViewport} style={styles.viewport}>
         <Animated.View style={[styles.content, zoomStyle]}>
           <PhotoImage
+            variant="fullResolution"
             path={storedFiles.getAbsolutePath(photo.fileUri)}
             accessibilityLabel={formatPhotoLabel(photo, localization)}
           />
