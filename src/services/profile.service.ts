@@ -3,7 +3,6 @@ import type {
   ParameterPresetKey,
 } from '../domain/entities/parameter';
 import type { Profile } from '../domain/entities/profile';
-import { getDefaultPresetUnit } from '../domain/parameterPresets';
 import { toTimestamp } from '../domain/time/timestamp';
 import type { Connection } from '../storage/database';
 import {
@@ -19,6 +18,7 @@ import {
   replaceProfile,
   updateProfile,
 } from '../storage/repositories/profile.repository';
+import { createPresetParameter } from './createPresetParameter';
 import type { ServiceContext } from './serviceContext';
 
 export type ProfileService = {
@@ -48,15 +48,10 @@ export function createProfileService({
     if (existingParameter) {
       return existingParameter;
     }
-    const parameter = {
-      id: dependencies.generateId(),
-      name: preferences.getLocalization().t(`parameters.presets.${presetKey}`),
-      unit: getDefaultPresetUnit(presetKey, dependencies.getLocaleSettings()),
-      low: null,
-      high: null,
-      archived: false,
-      presetKey,
-    };
+    const parameter = createPresetParameter(presetKey, {
+      dependencies,
+      preferences,
+    });
     await upsertParameter(connection, parameter);
     return parameter;
   }

@@ -1,4 +1,5 @@
 export const parameters = {
+  title: 'Parameters',
   presets: {
     weight: 'Weight',
     temperature: 'Temperature',
@@ -10,5 +11,95 @@ export const parameters = {
     signedRange: '{{low}} to {{high}}',
     atLeast: 'at least {{low}}',
     upTo: 'up to {{high}}',
+  },
+  yourRange: 'Your range: {{bounds}}',
+  noValue: 'No value yet',
+  noneTracked: 'None tracked',
+  earlierAt: 'Earlier, at {{time}}',
+  addParameter: 'Add parameter',
+  addValue: 'Add a value',
+  addValueTo: 'Add a value: {{name}}',
+  loadFailed: 'Could not load your parameters',
+  emptyTitle: 'No parameters yet',
+  emptyMessage:
+    'Follow your weight, your temperature or anything else your team asks you to measure.',
+  detail: {
+    latestValue: 'Latest value',
+    noRange: 'No range set',
+    trend: 'Trend',
+    history: 'History',
+    emptyMessage: 'The values you add appear here, in Charts and in reports.',
+    removed: 'This parameter was removed',
+  },
+  archive: {
+    title: 'Archived',
+    bannerTitle: 'This parameter is archived',
+    explanation: 'Past values stay in charts and reports.',
+    archive: 'Archive',
+    restore: 'Restore',
+    archived: '{{name}} archived',
+    restored: '{{name}} restored',
+  },
+  form: {
+    newTitle: 'New parameter',
+    editTitle: 'Edit parameter',
+    nameTitle: 'What do you measure?',
+    presets: 'Common parameters',
+    name: 'Name',
+    namePlaceholder: 'Such as Waist',
+    unit: 'Unit',
+    unitPlaceholder: 'Such as cm',
+    fixedUnit: 'Recorded in {{unit}}.',
+    rangeTitle: 'Your range, if your team gave you one',
+    low: 'Low',
+    high: 'High',
+    rangeHint:
+      'A value outside this range is flagged and listed in your report. You can fill in just one side.',
+    existingTitle: 'You already have this parameter',
+    existingMessage: 'Saving updates it and keeps its values.',
+    archivedMessage: 'It is archived. Saving restores it with its values.',
+  },
+  unitChange: {
+    convert: {
+      title: 'Convert your saved values?',
+      message:
+        'Every value will be converted. For example, {{before}} becomes {{after}}.',
+      confirm: 'Convert',
+    },
+    relabel: {
+      title: 'Your values will not be converted',
+      message:
+        '{{before}} would read {{after}}. Change the unit only if it was wrong. To start measuring in another unit, add a new parameter.',
+      confirm: 'Change unit',
+    },
+  },
+  valueForm: {
+    title: 'Measurement',
+    parameter: 'What did you measure?',
+    otherParameter: 'Something else',
+    value: 'Value',
+    convertTo: 'Convert to {{value}}',
+    added: '{{name}} {{value}} added',
+  },
+  errors: {
+    nameTaken: 'You already have a parameter with this name',
+    highBelowLow: 'High cannot be below Low',
+    noParameter: 'Choose what you measured',
+    positive: 'Enter a number above 0',
+    celsiusRange: 'Enter a temperature from 25 to 45 °C',
+    fahrenheitRange: 'Enter a temperature from 77 to 113 °F',
+    looksLikeFahrenheit:
+      'This looks like °F, but your temperature is recorded in °C',
+    looksLikeCelsius:
+      'This looks like °C, but your temperature is recorded in °F',
+  },
+  fever: {
+    title: 'Fever',
+    heading: 'Call your team now',
+    message:
+      'A fever with a central line needs an urgent call to your care team, day or night.',
+    unreachable: 'If you cannot reach them, call your local emergency number.',
+    instructions: 'Your team’s instructions',
+    emergencyCard: 'Emergency card',
   },
 } as const;

@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, type SQL } from 'drizzle-orm';
 import type {
   Parameter,
   ParameterPresetKey,
@@ -14,16 +14,30 @@ export async function listParameters(
   return connection.select().from(parameters).orderBy(ROW_ID);
 }
 
-export async function findPresetParameter(
+async function selectParameter(
   connection: Connection,
-  presetKey: ParameterPresetKey,
+  condition: SQL,
 ): Promise<Parameter | null> {
   const parameter = await connection
     .select()
     .from(parameters)
-    .where(eq(parameters.presetKey, presetKey))
+    .where(condition)
     .get();
   return parameter ?? null;
+}
+
+export function findParameter(
+  connection: Connection,
+  id: string,
+): Promise<Parameter | null> {
+  return selectParameter(connection, eq(parameters.id, id));
+}
+
+export function findPresetParameter(
+  connection: Connection,
+  presetKey: ParameterPresetKey,
+): Promise<Parameter | null> {
+  return selectParameter(connection, eq(parameters.presetKey, presetKey));
 }
 
 export function upsertParameter(
@@ -31,4 +45,11 @@ export function upsertParameter(
   parameter: Parameter,
 ): Promise<void> {
   return upsertRecord(connection, parameters, parameter);
+}
+
+export async function deleteParameter(
+  connection: Connection,
+  id: string,
+): Promise<void> {
+  await connection.delete(parameters).where(eq(parameters.id, id));
 }

@@ -1,5 +1,9 @@
-import { and, desc, eq, getTableColumns, lte } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, lte, sql } from 'drizzle-orm';
 import type { ParameterValue } from '../../domain/entities/parameter';
+import {
+  CONVERSION_FRACTION_DIGITS,
+  type UnitConversion,
+} from '../../domain/parameters/units';
 import type { DateRange, LocalDate } from '../../domain/time/localDate';
 import type { Connection } from '../database';
 import {
@@ -54,9 +58,55 @@ export async function findLatestParameterValue(
   return value ?? null;
 }
 
+/** Returns the newest `limit` values, newest first. */
+export async function listRecentParameterValues(
+  connection: Connection,
+  parameterId: string,
+  limit: number,
+): Promise<ParameterValue[]> {
+  return connection
+    .select(valueColumns)
+    .from(parameterValues)
+    .where(eq(parameterValues.parameterId, parameterId))
+    .orderBy(...CHRONOLOGICAL_ORDER.map(desc))
+    .limit(limit);
+}
+
+export async function findParameterValue(
+  connection: Connection,
+  id: string,
+): Promise<ParameterValue | null> {
+  const value = await connection
+    .select(valueColumns)
+    .from(parameterValues)
+    .where(eq(parameterValues.id, id))
+    .get();
+  return value ?? null;
+}
+
 export function upsertParameterValue(
   connection: Connection,
   value: ParameterValue,
 ): Promise<void> {
   return upsertRecord(connection, parameterValues, value);
+}
+
+export async function deleteParameterValue(
+  connection: Connection,
+  id: string,
+): Promise<void> {
+  await connection.delete(parameterValues).where(eq(parameterValues.id, id));
+}
+
+export async function convertParameterValues(
+  connection: Connection,
+  parameterId: string,
+  { factor, offset }: UnitConversion,
+): Promise<void> {
+  await connection
+    .update(parameterValues)
+    .set({
+      value: sql`round(${parameterValues.value} * ${factor} + ${offset}, ${CONVERSION_FRACTION_DIGITS})`,
+    })
+    .where(eq(parameterValues.parameterId, parameterId));
 }
