@@ -4,6 +4,7 @@ import type { AppDependencies } from '../types/dependencies.type';
 import { createAgendaService, type AgendaService } from './agenda.service';
 import { createAppLockService, type AppLockService } from './appLock.service';
 import { createBackupService, type BackupService } from './backup.service';
+import { createChartsService, type ChartsService } from './charts.service';
 import {
   createCollectionsService,
   type CollectionsService,
@@ -55,6 +56,7 @@ export type Services = {
   agenda: AgendaService;
   appLock: AppLockService;
   backup: BackupService;
+  charts: ChartsService;
   collections: CollectionsService;
   csv: CsvService;
   diary: DiaryService;
@@ -96,6 +98,7 @@ export async function createServices(
     agenda: createAgendaService(context, reminders),
     appLock: createAppLockService(context),
     backup: createBackupService(context, storedFiles),
+    charts: createChartsService(context, summaries),
     collections: createCollectionsService(context, reminders),
     csv: createCsvService(context, summaries),
     diary: createDiaryService(context),

@@ -10,7 +10,10 @@ import type { PeriodSummary } from './periodSummary';
 export type Statistics = { average: number; lowest: number; highest: number };
 
 export type MetricStatistics = Statistics & {
+  /** The days in the average. */
   dayCount: number;
+  /** The days with a recorded value, including those left out of the average. */
+  recordedDayCount: number;
   /** Null unless every counted day has a weight. */
   averagePerKg: number | null;
 };
@@ -113,5 +116,13 @@ export function computeMetricStatistics(
   const averagePerKg = perKgValues.every(value => value !== null)
     ? sumNumbers(perKgValues) / perKgValues.length
     : null;
-  return { ...statistics, dayCount: countedDays.length, averagePerKg };
+  const recordedDayCount = period.days.filter(
+    day => getMetricValue(day, metric) !== null,
+  ).length;
+  return {
+    ...statistics,
+    dayCount: countedDays.length,
+    recordedDayCount,
+    averagePerKg,
+  };
 }

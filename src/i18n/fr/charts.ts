@@ -1,4 +1,84 @@
 import type { charts as english } from '../en/charts';
 import type { Translation } from '../translation.type';
 
-export const charts: Translation<typeof english> = {};
+export const charts: Translation<typeof english> = {
+  subject: 'Courbe à afficher',
+  range: 'Période',
+  rangeDays: '{{dayCount}} jours',
+  balance: 'Bilan',
+  fluidBalance: 'Bilan hydrique',
+  archivedParameter: '{{name}} (archive)',
+  quantity: 'Valeur à afficher',
+  quantities: { volume: 'Volume', energy: 'Énergie', count: 'Nombre' },
+  average: '{{name}} · moyenne',
+  dailyAverage: '{{name}} · moyenne par jour',
+  perDay: 'par jour',
+  overDays_one: 'Sur {{count}} jour',
+  overDays_other: 'Sur {{count}} jours',
+  noAverage: 'Pas encore de moyenne',
+  guide: 'Comment ce chiffre est calculé',
+  adherenceGuide: 'Comprendre ce pourcentage',
+  chartLabel: 'Courbe : {{name}}. Ses valeurs figurent sous Jour par jour.',
+  fraction: '{{part}} sur {{total}}',
+  dayByDay: 'Jour par jour',
+  emptyTitle: 'Pas encore de courbe',
+  emptyMessage:
+    'Rien n’est noté ici pour les {{dayCount}} derniers jours. Touchez + pour ajouter une saisie.',
+  tiles: {
+    lowest: 'Minimum',
+    highest: 'Maximum',
+    recorded: 'Jours notés',
+    adherence: 'Reçu sur prescrit',
+    unrecorded: 'Non noté',
+  },
+  legend: {
+    nutrition: { solid: 'Reçu', pale: 'Prescrit' },
+    drink: {
+      solid: 'Autres boissons',
+      pale: 'Solution de réhydratation',
+      target:
+        'Limite de votre équipe : {{volume}}, hors solution de réhydratation',
+    },
+    urine: {
+      solid: 'Urines',
+      pale: 'Couches mouillées ou mixtes',
+      target: 'Objectif de votre équipe : au moins {{volume}}',
+    },
+    stool: {
+      solid: 'Selles',
+      pale: 'Couches avec selles',
+      target: 'Objectif de votre équipe : jusqu’à {{volume}}',
+    },
+    partial: 'Bilan partiel, exclu de la moyenne',
+    outOfRange: 'Hors seuils',
+  },
+  states: {
+    skipped: 'Non administré',
+    running: 'En cours',
+    due: 'À faire',
+    notRecorded: 'Non noté',
+    notPrescribed: 'Non prescrit',
+    unknownEnergy: 'Énergie inconnue',
+    notMeasured: 'Non mesuré',
+    noEntry: 'Aucune saisie',
+  },
+  partialReasons: {
+    runningInfusion: 'une perfusion ou une nutrition est en cours',
+    unrecordedNutrition: 'une perfusion ou une nutrition n’est pas notée',
+    noUrine: 'urines non notées',
+  },
+  day: {
+    openHint: 'Ouvre cette journée',
+    partial: 'Partiel : {{reasons}}',
+    stoolCount_one: '{{count}} selle',
+    stoolCount_other: '{{count}} selles',
+    unrecordedCount_one: '{{count}} non notée',
+    unrecordedCount_other: '{{count}} non notées',
+    dueCount_one: '{{count}} encore à faire',
+    dueCount_other: '{{count}} encore à faire',
+    otherDrinks: '{{volume}} hors solution de réhydratation',
+    withNappies: '{{volume}} avec les couches',
+    inNappies: 'Dans les couches',
+    valueAt: '{{value}} à {{time}}',
+  },
+};

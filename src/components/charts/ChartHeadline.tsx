@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CARD_PADDING } from '../../constants/layout';
+import { useLocalization } from '../../hooks/useLocalization';
+import { AppText } from '../AppText';
+import { Figure } from '../Figure';
+import { IconButton } from '../IconButton';
+
+export type GuideTopic = 'averages' | 'balance' | 'adherence' | 'qol';
+
+type Props = {
+  title: string;
+  /** Null when no day counts towards an average. */
+  average: {
+    value: string;
+    unit: string;
+    dayCount: number;
+    perKg?: string | null;
+  } | null;
+  onGuidePress(): void;
+};
+
+export function ChartHeadline({
+  title,
+  average,
+  onGuidePress,
+}: Props): ReactElement {
+  const { t } = useLocalization();
+  return (
+    <View style={styles.row}>
+      <View accessible style={styles.texts}>
+        <AppText variant="caption" tone="muted">
+          {title}
+        </AppText>
+        {average ? (
+          <>
+            <Figure value={average.value} unit={average.unit} />
+            <AppText variant="caption" tone="muted">
+              {[
+                t('charts.overDays', { count: average.dayCount }),
+                average.perKg,
+              ]
+                .filter(Boolean)
+                .join(' · ')}
+            </AppText>
+          </>
+        ) : (
+          <AppText variant="heading">{t('charts.noAverage')}</AppText>
+        )}
+      </View>
+      <View style={styles.guideButton}>
+        <IconButton
+          icon="information-outline"
+          variant="plain"
+          accessibilityLabel={t('charts.guide')}
+          onPress={onGuidePress}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-start' },
+  texts: { flex: 1 },
+  guideButton: { marginTop: -CARD_PADDING, marginRight: -CARD_PADDING },
+});

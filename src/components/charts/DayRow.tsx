@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../constants/layout';
+import { useLocalization } from '../../hooks/useLocalization';
+import type { ChartDayText } from '../../i18n/chartDayText';
+import { capitalizeText } from '../../i18n/formatters';
+import { AppText } from '../AppText';
+import { RangeFlagBadge } from '../RangeFlagBadge';
+import { Touchable } from '../Touchable';
+
+type Props = { day: ChartDayText; onPress(): void };
+
+export function DayRow({ day, onPress }: Props): ReactElement {
+  const { t, format } = useLocalization();
+  const { summary, hasValue, flag, notes } = day;
+  const dateText = capitalizeText(format.longDate(day.date));
+
+  return (
+    <Touchable
+      accessibilityLabel={[
+        dateText,
+        summary,
+        flag && t(`common.${flag}`),
+        ...notes,
+      ]
+        .filter(Boolean)
+        .join(', ')}
+      accessibilityHint={t('charts.day.openHint')}
+      onPress={onPress}
+      style={styles.row}
+    >
+      <View style={styles.line}>
+        <AppText style={styles.date}>{dateText}</AppText>
+        <View style={styles.line}>
+          {flag && <RangeFlagBadge flag={flag} />}
+          {hasValue ? (
+            <AppText
+              variant="bodyStrong"
+              tone={flag ? 'danger' : 'default'}
+              isTabular
+            >
+              {summary}
+            </AppText>
+          ) : (
+            <AppText variant="caption" tone="muted">
+              {summary}
+            </AppText>
+          )}
+        </View>
+      </View>
+      {notes.length > 0 && (
+        <AppText variant="caption" tone="muted">
+          {notes.join(' · ')}
+        </AppText>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { justifyContent: 'center', paddingVertical: spacing.xs },
+  line: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 8,
+  },
+  date: { flexGrow: 1, flexBasis: 100 },
+});

@@ -1,0 +1,66 @@
+import { useState, type ReactElement } from 'react';
+import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
+import type { LocalDate } from '../../domain/time/localDate';
+import { createThemedStyles } from '../../hooks/useTheme';
+import type { ChartDayText } from '../../i18n/chartDayText';
+import type { ChartLayout } from './chartLayout';
+import { DayTooltip } from './DayTooltip';
+
+type Props = { days: ChartDayText[]; layout: ChartLayout };
+
+/**
+ * Covers the plot and selects the day under the finger. chart-kit's own selection needs a hit on
+ * a bar, which is 2 dp wide at 90 days and absent from a skipped or unrecorded day.
+ */
+export function DaySelector({ days, layout }: Props): ReactElement {
+  const styles = useStyles();
+  const [selectedDate, setSelectedDate] = useState<LocalDate>();
+  const dayWidth = layout.plotWidth / days.length;
+  const selectedIndex = days.findIndex(({ date }) => date === selectedDate);
+  const selectedDay = days[selectedIndex];
+  const selectedX = (selectedIndex + 0.5) * dayWidth;
+
+  function selectDay({ nativeEvent }: GestureResponderEvent): void {
+    const index = Math.floor(nativeEvent.locationX / dayWidth);
+    setSelectedDate(days[Math.min(Math.max(index, 0), days.length - 1)]?.date);
+  }
+
+  function clearSelection(): void {
+    setSelectedDate(undefined);
+  }
+
+  return (
+    <>
+      {selectedDay && (
+        <>
+          <View style={[styles.cursor, { left: selectedX - 0.5 }]} />
+          <DayTooltip
+            day={selectedDay}
+            anchorX={selectedX}
+            layout={layout}
+            onPress={clearSelection}
+          />
+        </>
+      )}
+      <View
+        testID="chart-plot"
+        onStartShouldSetResponder={() => true}
+        onResponderGrant={selectDay}
+        onResponderMove={selectDay}
+        // The list took over the gesture, so the touch was a scroll.
+        onResponderTerminate={clearSelection}
+        style={StyleSheet.absoluteFill}
+      />
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  cursor: {
+    position: 'absolute',
+    top: -6,
+    bottom: 0,
+    width: 1,
+    backgroundColor: colors.mutedText,
+  },
+}));

@@ -1,0 +1,30 @@
+import type { ParameterValue } from '../entities/parameter';
+import { groupValuesByDate } from '../parameters/parameterStatistics';
+import type { LocalDate } from '../time/localDate';
+
+export type LinePoint = {
+  /** Day `index` of the range spans `index` to `index + 1`. */
+  position: number;
+  /** Null breaks the line. */
+  value: number | null;
+};
+
+/** Spreads each day's values across its width. The first and last points only mark the ends of the axis. */
+export function listLinePoints(
+  dates: LocalDate[],
+  values: ParameterValue[],
+): LinePoint[] {
+  const valuesByDate = groupValuesByDate(values);
+  const points = dates.flatMap((date, dayIndex) => {
+    const dayValues = valuesByDate.get(date) ?? [{ value: null }];
+    return dayValues.map(({ value }, index) => ({
+      position: dayIndex + (index + 0.5) / dayValues.length,
+      value,
+    }));
+  });
+  return [
+    { position: 0, value: null },
+    ...points,
+    { position: dates.length, value: null },
+  ];
+}
