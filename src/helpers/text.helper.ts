@@ -7,3 +7,10 @@ export function normalizeText(text: string): string {
     .trim()
     .toLowerCase();
 }
+
+/** Joins the parts that are present, as in `Lipid bag · 2,000 mL`. */
+export function joinDetails(
+  parts: readonly (string | false | null | undefined)[],
+): string {
+  return parts.filter(Boolean).join(' · ');
+}

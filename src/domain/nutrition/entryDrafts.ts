@@ -4,7 +4,7 @@ import type { NutritionEntry } from '../entities/nutritionEntry';
 import type { Prescription } from '../entities/prescription';
 import { isScheduledOn } from '../prescriptionSchedule';
 import type { LocalDate } from '../time/localDate';
-import { computeDoseProgress } from './doses';
+import { computeDoseProgress, hasSeveralDoses } from './doses';
 import { createFinishedEntry, createPrescribedEntry } from './entryFactories';
 import { copyPrescribedValues, scaleEnergy } from './prescribedValues';
 
@@ -105,4 +105,19 @@ export function listExistingEntryDrafts(
     })),
     { ...entry, ...NO_PRESCRIPTION },
   ]);
+}
+
+/**
+ * Returns a running infusion that the new entry `draft` does not finish, and so
+ * may duplicate. A dose of a bolus prescription is never the bag that is running.
+ */
+export function findPossibleDuplicate(
+  draft: EntryDraft,
+  { runningInfusions, prescriptions }: NutritionDayRecords,
+): ActiveInfusion | null {
+  const finishesInfusion = runningInfusions.some(({ id }) => id === draft.id);
+  const isDose = prescriptions
+    .filter(hasSeveralDoses)
+    .some(({ id }) => id === draft.prescriptionId);
+  return finishesInfusion || isDose ? null : (runningInfusions[0] ?? null);
 }

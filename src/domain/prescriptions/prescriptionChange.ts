@@ -12,10 +12,7 @@ export type PrescriptionRevision = {
   after: Prescription;
 };
 
-export function haveSameWeekdays({
-  before,
-  after,
-}: PrescriptionRevision): boolean {
+function haveSameWeekdays({ before, after }: PrescriptionRevision): boolean {
   return (
     before.weekdays.every(weekday => after.weekdays.includes(weekday)) &&
     after.weekdays.every(weekday => before.weekdays.includes(weekday))

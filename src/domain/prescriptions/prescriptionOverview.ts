@@ -4,9 +4,7 @@ import { endsOnNextDay } from '../nutrition/entryTimes';
 import { isPrescriptionEnded } from '../prescriptionSchedule';
 import type { LocalDate } from '../time/localDate';
 
-const PRESCRIPTION_PHASES = ['active', 'upcoming', 'ended'] as const;
-
-export type PrescriptionPhase = (typeof PRESCRIPTION_PHASES)[number];
+export type PrescriptionPhase = 'active' | 'upcoming' | 'ended';
 
 export type WeeklyTotal = {
   volumeMl: number;
@@ -32,15 +30,6 @@ export function listPrescriptionsInPhase(
 ): Prescription[] {
   return prescriptions.filter(
     prescription => getPrescriptionPhase(prescription, today) === phase,
-  );
-}
-
-export function sortByPhase(
-  prescriptions: Prescription[],
-  today: LocalDate,
-): Prescription[] {
-  return PRESCRIPTION_PHASES.flatMap(phase =>
-    listPrescriptionsInPhase(prescriptions, phase, today),
   );
 }
 

@@ -6,7 +6,6 @@ export const prescriptions: Translation<typeof english> = {
   add: 'Ajouter une prescription',
   activeCount_one: '{{count}} en cours',
   activeCount_other: '{{count}} en cours',
-  noneActive: 'Aucune en cours',
   everyDay: 'Tous les jours',
   asNeeded: 'Si besoin',
   doseCount_one: '{{count}} prise par jour',
@@ -50,16 +49,13 @@ export const prescriptions: Translation<typeof english> = {
     doseVolume: 'Chaque prise est de {{volume}}.',
     approximateDoseVolume: 'Chaque prise est d’environ {{volume}}.',
     days: 'Jours',
-    schedule: 'Rythme',
-    scheduled: 'Jours fixes',
-    asNeededHint:
-      'Elle n’apparaît jamais comme à faire. Notez-la quand elle est donnée.',
+    asNeededHint: 'Sans jour prévu. Notez-la quand elle est passée.',
     hours: 'Horaires',
     startTime: 'Heure de début',
     endTime: 'Heure de fin',
     startTimeRequired: 'Indiquez aussi l’heure de début',
     remindMe: 'Me le rappeler',
-    remindMeHint: 'Chaque jour prévu',
+    remindMeHint: 'Avant l’heure de début, chaque jour prévu.',
     dates: 'Dates',
     startDate: 'Date de début',
     endDate: 'Date de fin',
@@ -79,6 +75,7 @@ export const prescriptions: Translation<typeof english> = {
     outOfRange:
       'Choisissez une date entre le début et la fin de la prescription',
     saved: 'Prescription modifiée à partir du {{date}}',
+    apply: 'Appliquer',
     corrected: 'Prescription corrigée',
   },
   end: {
@@ -90,6 +87,7 @@ export const prescriptions: Translation<typeof english> = {
     done: 'Prescription arrêtée',
   },
   delete: {
+    confirm: 'Supprimer',
     title: 'Supprimer cette prescription ?',
     message:
       'Vos saisies sont conservées. Si votre équipe y a mis fin, arrêtez-la plutôt : elle restera dans votre historique.',

@@ -1,8 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { NutritionCard } from '../../components/nutrition/NutritionCard';
+import { NUTRITION_TYPES } from '../../domain/entities/category';
+import type { Prescription } from '../../domain/entities/prescription';
+import { isCoveredByTimers } from '../../domain/nutrition/dayPlan';
+import { computeDoseProgress } from '../../domain/nutrition/doses';
+import { createPrescribedEntry } from '../../domain/nutrition/entryFactories';
 import type { DailySummary } from '../../domain/summary/dailySummary';
+import { toLocalDate } from '../../domain/time/localDate';
+import { useRunningInfusions } from '../../hooks/nutrition/useRunningInfusions';
+import { useSaveEntry } from '../../hooks/nutrition/useSaveEntry';
+import { useStartInfusion } from '../../hooks/nutrition/useStartInfusion';
+import { useAction } from '../../hooks/useAction';
+import { useDependencies } from '../../hooks/useDependencies';
+import { useProfile } from '../../hooks/useProfile';
+import { useServices } from '../../hooks/useServices';
 
 type Props = { summary: DailySummary };
 
-export function NutritionSection(_props: Props): ReactNode {
-  return null;
+export function NutritionSection({ summary }: Props): ReactNode {
+  const navigation = useNavigation();
+  const { nutrition } = useServices();
+  const { generateId, getCurrentTime } = useDependencies();
+  const { enabledCategories } = useProfile();
+  const runningInfusions = useRunningInfusions().data ?? [];
+  const saveEntry = useSaveEntry();
+  const startInfusion = useStartInfusion();
+
+  const addDoseAction = useAction(async (prescription: Prescription) => {
+    const now = getCurrentTime();
+    const date = toLocalDate(now);
+    // After a quick second tap, `summary` can still lack the previous dose.
+    const { entries } = await nutrition.getDayRecords(prescription.type, date);
+    const { nextDose } = computeDoseProgress(prescription, entries);
+    if (!nextDose) {
+      return false;
+    }
+    const id = generateId();
+    return saveEntry({
+      ...createPrescribedEntry(prescription, { id, date, now }),
+      ...nextDose,
+    });
+  });
+
+  return NUTRITION_TYPES.filter(
+    type =>
+      enabledCategories.includes(type) &&
+      !isCoveredByTimers(summary, type, runningInfusions),
+  ).map(type => (
+    <NutritionCard
+      key={type}
+      day={summary}
+      type={type}
+      onPress={() =>
+        navigation.navigate('NutritionForm', { type, date: summary.date })
+      }
+      onStart={startInfusion}
+      onAddDose={addDoseAction.run}
+    />
+  ));
 }

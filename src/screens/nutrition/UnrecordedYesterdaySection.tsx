@@ -1,5 +1,102 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { AppText } from '../../components/AppText';
+import { CardButton } from '../../components/today/CardButton';
+import { CategoryCard } from '../../components/today/CategoryCard';
+import { CATEGORY_APPEARANCE } from '../../constants/appearance';
+import type { Prescription } from '../../domain/entities/prescription';
+import { createPrescribedEntry } from '../../domain/nutrition/entryFactories';
+import { endsOnNextDay } from '../../domain/nutrition/entryTimes';
+import { addDaysToDate, type LocalDate } from '../../domain/time/localDate';
+import { joinDetails } from '../../helpers/text.helper';
+import { useSaveEntry } from '../../hooks/nutrition/useSaveEntry';
+import { useUnrecordedPrescriptions } from '../../hooks/nutrition/useUnrecordedPrescriptions';
+import { useAction } from '../../hooks/useAction';
+import { useDependencies } from '../../hooks/useDependencies';
+import { useLocalization } from '../../hooks/useLocalization';
+import { useToday } from '../../hooks/useNow';
+import { useProfile } from '../../hooks/useProfile';
+
+type Props = { prescription: Prescription; date: LocalDate };
+
+function UnrecordedCard({ prescription, date }: Props): ReactElement {
+  const { t, format } = useLocalization();
+  const navigation = useNavigation();
+  const { generateId, getCurrentTime } = useDependencies();
+  const saveEntry = useSaveEntry();
+  // One id for the card's lifetime, so that a double tap stores one entry.
+  const [id] = useState(generateId);
+  const recordAction = useAction(() =>
+    saveEntry(
+      createPrescribedEntry(prescription, { id, date, now: getCurrentTime() }),
+    ),
+  );
+
+  const { type, product, volumeMl, hoursStart, hoursEnd } = prescription;
+  const given = t('nutrition.yesterday.given');
+  const asPrescribed = t('nutrition.yesterday.asPrescribed');
+
+  function openForm(): void {
+    navigation.navigate('NutritionForm', {
+      type,
+      date,
+      prescriptionId: prescription.id,
+    });
+  }
+
+  return (
+    <CategoryCard
+      icon={CATEGORY_APPEARANCE[type].icon}
+      tone="amber"
+      caption={t(
+        endsOnNextDay(hoursStart, hoursEnd)
+          ? 'nutrition.lastNight'
+          : 'common.yesterday',
+      )}
+      value={t('nutrition.card.notRecorded')}
+      detail={
+        <AppText variant="caption" tone="muted">
+          {joinDetails([product, format.volume(volumeMl)])}
+        </AppText>
+      }
+      onPress={openForm}
+      buttons={
+        <>
+          <CardButton
+            tone="primary"
+            label={given}
+            caption={asPrescribed}
+            accessibilityLabel={t('nutrition.productAction', {
+              action: `${given} ${asPrescribed}`,
+              product,
+            })}
+            onPress={recordAction.run}
+          />
+          <CardButton
+            tone="neutral"
+            label={t('common.edit')}
+            accessibilityLabel={t('nutrition.productAction', {
+              action: t('common.edit'),
+              product,
+            })}
+            onPress={openForm}
+          />
+        </>
+      }
+    />
+  );
+}
 
 export function UnrecordedYesterdaySection(): ReactNode {
-  return null;
+  const { enabledCategories } = useProfile();
+  const yesterday = addDaysToDate(useToday(), -1);
+  return useUnrecordedPrescriptions(yesterday)
+    .filter(({ type }) => enabledCategories.includes(type))
+    .map(prescription => (
+      <UnrecordedCard
+        key={`${yesterday} ${prescription.id}`}
+        prescription={prescription}
+        date={yesterday}
+      />
+    ));
 }

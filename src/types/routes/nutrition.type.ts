@@ -5,9 +5,11 @@ export type NutritionParamList = {
   NutritionForm: {
     type: NutritionType;
     date: LocalDate;
+    /** The entry to edit, or the running infusion to finish. */
     entryId?: string;
     prescriptionId?: string;
   };
+  InfusionForm: { infusionId: string };
   Prescriptions: undefined;
-  PrescriptionForm: { prescriptionId?: string; type?: NutritionType };
+  PrescriptionForm: { prescriptionId?: string };
 };

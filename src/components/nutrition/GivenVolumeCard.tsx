@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { CATEGORY_APPEARANCE } from '../../constants/appearance';
+import type { NutritionType } from '../../domain/entities/category';
+import { parseWholeNumber } from '../../domain/numberParsing';
+import type { NutritionAppForm } from '../../hooks/nutrition/useNutritionForm';
+import { useLocalization } from '../../hooks/useLocalization';
+import { FieldCard } from '../FieldCard';
+import { FieldRow } from '../form/FieldRow';
+import { NumberField } from '../form/NumberField';
+import { AdherenceBadge } from './AdherenceBadge';
+import { PortionChips } from './PortionChips';
+import { ProgressRow } from './ProgressRow';
+
+type Props = {
+  form: NutritionAppForm;
+  type: NutritionType;
+  doseMl: number | null;
+};
+
+export function GivenVolumeCard({ form, type, doseMl }: Props): ReactElement {
+  const { t, format } = useLocalization();
+  const { control } = form;
+  const { icon, tone } = CATEGORY_APPEARANCE[type];
+  const prescribedMl = parseWholeNumber(
+    useWatch({ control, name: 'prescribedMl' }),
+  );
+  const givenMl = parseWholeNumber(useWatch({ control, name: 'givenMl' }));
+
+  return (
+    <FieldCard icon={icon} tone={tone} title={t('nutrition.form.volume')}>
+      <FieldRow>
+        <NumberField
+          control={control}
+          name="prescribedMl"
+          label={t('nutrition.form.prescribed')}
+          unit="mL"
+        />
+        <NumberField
+          control={control}
+          name="givenMl"
+          label={t('nutrition.form.given')}
+          unit="mL"
+        />
+      </FieldRow>
+      {!!prescribedMl && givenMl !== null && (
+        <ProgressRow
+          fraction={givenMl / prescribedMl}
+          tone={tone}
+          accessibilityLabel={t('nutrition.adherence')}
+        >
+          <AdherenceBadge
+            givenMl={givenMl}
+            prescribedMl={prescribedMl}
+            tone={tone}
+          />
+        </ProgressRow>
+      )}
+      <PortionChips
+        prescribedMl={prescribedMl}
+        doseMl={doseMl}
+        givenMl={givenMl}
+        onSelect={volumeMl =>
+          form.changeValue('givenMl', format.editableNumber(volumeMl))
+        }
+      />
+    </FieldCard>
+  );
+}

@@ -1,0 +1,98 @@
+import type { ReactElement } from 'react';
+import { CATEGORY_APPEARANCE } from '../../constants/appearance';
+import type { NutritionType } from '../../domain/entities/category';
+import type { Prescription } from '../../domain/entities/prescription';
+import {
+  listBolusPrescriptions,
+  listStartablePrescriptions,
+} from '../../domain/nutrition/dayPlan';
+import type { DailySummary } from '../../domain/summary/dailySummary';
+import { joinDetails } from '../../helpers/text.helper';
+import { useLocalization } from '../../hooks/useLocalization';
+import { AppText } from '../AppText';
+import { CategoryCard } from '../today/CategoryCard';
+import { DoseRow } from './DoseRow';
+import { PlannedRow } from './PlannedRow';
+import { RecordedNutritionCard } from './RecordedNutritionCard';
+import { StartButton } from './StartButton';
+import { UnrecordedNutritionCard } from './UnrecordedNutritionCard';
+
+type Props = {
+  day: DailySummary;
+  type: NutritionType;
+  onPress(): void;
+  onStart(prescription: Prescription): void;
+  onAddDose(prescription: Prescription): void;
+};
+
+export function NutritionCard({
+  day,
+  type,
+  onPress,
+  onStart,
+  onAddDose,
+}: Props): ReactElement {
+  const { t, format } = useLocalization();
+  const { state, recordedCount } = day.nutrition[type];
+  const boluses = listBolusPrescriptions(day, type);
+  const dueBags = listStartablePrescriptions(day, type);
+  const plannedCount = boluses.length + dueBags.length;
+
+  function describeBag({ product, hoursStart }: Prescription): string {
+    return joinDetails([product, hoursStart && format.time(hoursStart)]);
+  }
+
+  function describeDueVolume({ volumeMl }: Prescription): string {
+    return t('nutrition.card.due', { volume: format.volume(volumeMl) });
+  }
+
+  const [firstDueBag] = dueBags;
+  if (state === 'due' && firstDueBag && plannedCount === 1) {
+    return (
+      <CategoryCard
+        {...CATEGORY_APPEARANCE[type]}
+        caption={t(`common.categories.${type}`)}
+        value={describeDueVolume(firstDueBag)}
+        detail={
+          <AppText variant="caption" tone="muted">
+            {describeBag(firstDueBag)}
+          </AppText>
+        }
+        buttons={<StartButton prescription={firstDueBag} onStart={onStart} />}
+        onPress={onPress}
+      />
+    );
+  }
+
+  const plannedRows = plannedCount > 0 && (
+    <>
+      {boluses.map(prescription => (
+        <DoseRow
+          key={prescription.id}
+          prescription={prescription}
+          dayEntries={day.nutritionEntries}
+          onAddDose={day.isPastDay ? undefined : onAddDose}
+        />
+      ))}
+      {dueBags.map(prescription => (
+        <PlannedRow
+          key={prescription.id}
+          product={describeBag(prescription)}
+          status={describeDueVolume(prescription)}
+        >
+          <StartButton prescription={prescription} onStart={onStart} />
+        </PlannedRow>
+      ))}
+    </>
+  );
+  const StateCard =
+    recordedCount > 0 ? RecordedNutritionCard : UnrecordedNutritionCard;
+  return (
+    <StateCard
+      day={day}
+      type={type}
+      onPress={onPress}
+      plannedRows={plannedRows}
+    />
+  );
+}

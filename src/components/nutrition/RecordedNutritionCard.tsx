@@ -1,0 +1,117 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CATEGORY_APPEARANCE } from '../../constants/appearance';
+import type { NutritionType } from '../../domain/entities/category';
+import { getPerKgWeight } from '../../domain/diary/bodySize';
+import type { DailySummary } from '../../domain/summary/dailySummary';
+import { joinDetails } from '../../helpers/text.helper';
+import { useLocalization } from '../../hooks/useLocalization';
+import { useProfile } from '../../hooks/useProfile';
+import {
+  describeGivenEnergy,
+  describeGivenVolume,
+  describePerKg,
+} from '../../i18n/nutritionText';
+import { AppText } from '../AppText';
+import { CategoryCard } from '../today/CategoryCard';
+import { AdherenceBadge } from './AdherenceBadge';
+import { ProgressRow } from './ProgressRow';
+
+type Props = {
+  day: DailySummary;
+  type: NutritionType;
+  onPress(): void;
+  plannedRows: ReactNode;
+};
+
+/** The card of a type that has at least one entry on the day. */
+export function RecordedNutritionCard({
+  day,
+  type,
+  onPress,
+  plannedRows,
+}: Props): ReactElement {
+  const localization = useLocalization();
+  const { t } = localization;
+  const weightKg = getPerKgWeight(useProfile(), day);
+  const summary = day.nutrition[type];
+  const { icon, tone } = CATEGORY_APPEARANCE[type];
+  const { adherencePercent } = summary;
+  const isSkipped = summary.state === 'skipped';
+  const count = summary.unrecordedPrescriptions.length;
+  const volumeText = describeGivenVolume(summary, localization);
+  const energyText = describeGivenEnergy(summary, localization);
+  const hasProgress = !isSkipped && adherencePercent !== null;
+  const details = isSkipped
+    ? [volumeText]
+    : [
+        !hasProgress && energyText,
+        weightKg !== null && describePerKg(summary, weightKg, localization),
+      ];
+
+  const badge = (
+    <View style={styles.adherence}>
+      <AdherenceBadge
+        givenMl={summary.givenMl ?? 0}
+        prescribedMl={summary.prescribedMl ?? 0}
+        tone={tone}
+      />
+      {count > 0 && (
+        <AppText variant="small" tone={day.isPastDay ? 'amber' : 'muted'}>
+          {t(
+            day.isPastDay
+              ? 'nutrition.card.unrecordedCount'
+              : 'nutrition.card.dueCount',
+            { count },
+          )}
+        </AppText>
+      )}
+    </View>
+  );
+  const progressRow = hasProgress && (
+    <ProgressRow
+      fraction={adherencePercent / 100}
+      tone={tone}
+      accessibilityLabel={t('nutrition.adherence')}
+    >
+      {!!energyText && (
+        <AppText variant="caption" tone="muted">
+          {energyText}
+        </AppText>
+      )}
+    </ProgressRow>
+  );
+  const detailText = joinDetails(details);
+
+  return (
+    <CategoryCard
+      icon={isSkipped ? 'cancel' : icon}
+      tone={isSkipped ? 'neutral' : tone}
+      caption={t(`common.categories.${type}`)}
+      value={isSkipped ? t('nutrition.skipped') : volumeText}
+      detail={
+        !!detailText && (
+          <AppText variant="caption" tone="muted">
+            {detailText}
+          </AppText>
+        )
+      }
+      badge={badge}
+      onPress={onPress}
+      footer={
+        progressRow ? (
+          <>
+            {progressRow}
+            {plannedRows}
+          </>
+        ) : (
+          plannedRows
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  adherence: { alignItems: 'flex-end', gap: 2 },
+});

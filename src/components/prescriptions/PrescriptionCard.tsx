@@ -1,0 +1,88 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { CATEGORY_APPEARANCE } from '../../constants/appearance';
+import type { Prescription } from '../../domain/entities/prescription';
+import { getPrescriptionPhase } from '../../domain/prescriptions/prescriptionOverview';
+import type { LocalDate } from '../../domain/time/localDate';
+import { joinDetails } from '../../helpers/text.helper';
+import { useLocalization } from '../../hooks/useLocalization';
+import { useToday } from '../../hooks/useNow';
+import {
+  describePrescriptionDays,
+  describePrescriptionDoses,
+  describePrescriptionHours,
+} from '../../i18n/prescriptionText';
+import { Badge } from '../Badge';
+import { Card } from '../Card';
+import { RowContent } from '../RowContent';
+import { Touchable } from '../Touchable';
+import { WeekdayStrip } from './WeekdayStrip';
+
+type Props = { prescription: Prescription; onPress(): void };
+
+export function PrescriptionCard({
+  prescription,
+  onPress,
+}: Props): ReactElement {
+  const localization = useLocalization();
+  const { t, format } = localization;
+  const today = useToday();
+  const { type, product, volumeMl, weekdays, startDate, endDate } =
+    prescription;
+  const { icon, tone } = CATEGORY_APPEARANCE[type];
+  const phase = getPrescriptionPhase(prescription, today);
+  const isEnded = phase === 'ended';
+  const phaseLabel = t(`prescriptions.phases.${phase}`);
+  const phaseTones = {
+    active: tone,
+    upcoming: 'blue',
+    ended: 'neutral',
+  } as const;
+  const days = describePrescriptionDays(prescription, localization);
+
+  function formatDate(date: LocalDate): string {
+    const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
+    return isCurrentYear
+      ? format.dayAndMonth(date)
+      : format.shortDateWithYear(date);
+  }
+
+  const subtitle = joinDetails([
+    format.volume(volumeMl),
+    weekdays.length === 0 && days,
+    !isEnded && describePrescriptionDoses(prescription, localization),
+    !isEnded && describePrescriptionHours(prescription, localization),
+    phase === 'upcoming' &&
+      t('prescriptions.fromDate', { date: formatDate(startDate) }),
+    endDate && t('prescriptions.untilDate', { date: formatDate(endDate) }),
+  ]);
+  const hasWeekdayStrip = !isEnded && weekdays.length > 0;
+
+  return (
+    <Touchable
+      accessibilityLabel={joinDetails([
+        product,
+        phaseLabel,
+        subtitle,
+        hasWeekdayStrip && days,
+      ])}
+      onPress={onPress}
+    >
+      <Card style={styles.card}>
+        <RowContent
+          icon={isEnded ? 'history' : icon}
+          tone={isEnded ? 'neutral' : tone}
+          title={product}
+          subtitle={subtitle}
+        >
+          <Badge label={phaseLabel} tone={phaseTones[phase]} />
+        </RowContent>
+        {hasWeekdayStrip && <WeekdayStrip weekdays={weekdays} tone={tone} />}
+      </Card>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingVertical: 2 },
+});

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { ToneName } from '../../constants/theme';
+import { useLocalization } from '../../hooks/useLocalization';
+import { useTheme } from '../../hooks/useTheme';
+import { AppText } from '../AppText';
+
+type Props = { weekdays: number[]; tone: ToneName };
+
+export function WeekdayStrip({ weekdays, tone }: Props): ReactElement {
+  const { format } = useLocalization();
+  const backgroundColor = useTheme().tones[tone].surface;
+  return (
+    <View style={styles.strip}>
+      {format.orderedWeekdays.map(weekday => {
+        const isScheduled = weekdays.includes(weekday);
+        return (
+          <View
+            key={weekday}
+            style={[styles.day, isScheduled && { backgroundColor }]}
+          >
+            <AppText
+              variant={isScheduled ? 'captionBold' : 'caption'}
+              tone={isScheduled ? tone : 'muted'}
+              align="center"
+            >
+              {format.weekday(weekday)}
+            </AppText>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: '1.4%',
+    rowGap: 4,
+    paddingBottom: 10,
+  },
+  day: {
+    minWidth: '13%',
+    paddingHorizontal: 2,
+    paddingVertical: 5,
+    borderRadius: 9,
+  },
+});

@@ -1,0 +1,140 @@
+import type { ReactElement } from 'react';
+import { EmptyState } from '../../components/EmptyState';
+import { FieldCard } from '../../components/FieldCard';
+import { DateField } from '../../components/form/DateField';
+import { FormScreen } from '../../components/form/FormScreen';
+import { TimeField } from '../../components/form/TimeField';
+import { ListCard } from '../../components/ListCard';
+import { ListRow } from '../../components/ListRow';
+import { QueryScreen } from '../../components/QueryScreen';
+import { ReminderBanner } from '../../components/reminders/ReminderBanner';
+import { StackScreen } from '../../components/StackScreen';
+import { CATEGORY_APPEARANCE } from '../../constants/appearance';
+import type { ActiveInfusion } from '../../domain/entities/activeInfusion';
+import { getExpectedEnd } from '../../domain/nutrition/infusion';
+import {
+  changeInfusionStart,
+  createInfusionFormSchema,
+} from '../../domain/nutrition/infusionForm';
+import { getWeekday } from '../../domain/time/localDate';
+import {
+  getDatePart,
+  getTimePart,
+  toClockTime,
+} from '../../domain/time/wallClock';
+import { joinDetails } from '../../helpers/text.helper';
+import { useAction } from '../../hooks/useAction';
+import { useAppForm } from '../../hooks/useAppForm';
+import { useDependencies } from '../../hooks/useDependencies';
+import { useLocalization } from '../../hooks/useLocalization';
+import { useToday } from '../../hooks/useNow';
+import { useServiceQuery } from '../../hooks/useServiceQuery';
+import { useServices } from '../../hooks/useServices';
+import type { RootScreenProps } from '../../types/navigation.type';
+
+type Props = { infusion: ActiveInfusion };
+
+function InfusionForm({ infusion }: Props): ReactElement {
+  const { t, format } = useLocalization();
+  const { infusions } = useServices();
+  const { getCurrentTime } = useDependencies();
+  const today = useToday();
+  const form = useAppForm({
+    schema: createInfusionFormSchema(infusion, getCurrentTime),
+    defaultValues: {
+      date: getDatePart(infusion.startAt),
+      time: getTimePart(infusion.startAt),
+    },
+    async onSave(correctedInfusion) {
+      await infusions.saveInfusion(correctedInfusion);
+      return { message: t('nutrition.timer.startSaved') };
+    },
+  });
+  const discardAction = useAction(async () => {
+    await infusions.discardInfusion(infusion.id);
+    form.leaveForm();
+    return {
+      message: t('nutrition.timer.discarded'),
+      undo: () => infusions.saveInfusion(infusion),
+    };
+  });
+
+  const start = form.watch();
+  const expectedEnd = getExpectedEnd(changeInfusionStart(infusion, start));
+  const weekday = format.weekday(getWeekday(start.date), 'long');
+  const endHint = expectedEnd
+    ? t('nutrition.timer.running.end', {
+        time: format.time(toClockTime(expectedEnd)),
+      })
+    : undefined;
+
+  return (
+    <FormScreen title={t('nutrition.timer.title')} form={form}>
+      {expectedEnd && <ReminderBanner />}
+      <ListCard>
+        <ListRow
+          {...CATEGORY_APPEARANCE[infusion.type]}
+          title={infusion.product}
+          subtitle={joinDetails([
+            format.volume(infusion.prescribedMl),
+            t('nutrition.form.countsOn', { weekday }),
+          ])}
+        />
+      </ListCard>
+      <FieldCard icon="clock-outline" title={t('nutrition.timer.startTitle')}>
+        <DateField
+          control={form.control}
+          name="date"
+          label={t('common.date')}
+          maximumDate={today}
+        />
+        <TimeField
+          control={form.control}
+          name="time"
+          label={t('common.time')}
+          hint={endHint}
+        />
+      </FieldCard>
+      <ListCard>
+        <ListRow
+          icon="timer-off-outline"
+          tone="danger"
+          title={t('nutrition.timer.discard')}
+          titleTone="danger"
+          subtitle={t('nutrition.timer.discardHint')}
+          hasChevron={false}
+          onPress={discardAction.run}
+        />
+      </ListCard>
+    </FormScreen>
+  );
+}
+
+export function InfusionFormScreen({
+  route,
+}: RootScreenProps<'InfusionForm'>): ReactElement {
+  const { t } = useLocalization();
+  const { infusionId } = route.params;
+  const title = t('nutrition.timer.title');
+  const infusionQuery = useServiceQuery(
+    ['infusionFormSource', infusionId],
+    services => services.infusions.getInfusion(infusionId),
+    { isSnapshot: true },
+  );
+  return (
+    <QueryScreen title={title} query={infusionQuery}>
+      {infusion =>
+        infusion ? (
+          <InfusionForm infusion={infusion} />
+        ) : (
+          <StackScreen title={title}>
+            <EmptyState
+              icon="timer-off-outline"
+              title={t('nutrition.timer.notRunning')}
+            />
+          </StackScreen>
+        )
+      }
+    </QueryScreen>
+  );
+}
