@@ -25,7 +25,7 @@ export const PRINT_COLORS = {
   teal: '#0f766e',
   blue: '#1d4ed8',
   amber: '#d97706',
-  orange: '#9a3412',
+  brown: '#a1887f',
   violet: '#6d28d9',
   danger: '#b91c1c',
 };

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { IconName } from '../../constants/appearance';
+import { spacing } from '../../constants/layout';
+import type { DateRange } from '../../domain/time/localDate';
+import { useLocalization } from '../../hooks/useLocalization';
+import {
+  formatDateRange,
+  formatRangeLength,
+  joinDetails,
+} from '../../i18n/reportText';
+import { AppText } from '../AppText';
+import { IconBadge } from '../IconBadge';
+import { SummaryCard } from '../SummaryCard';
+
+type Props = { icon: IconName; range: DateRange; detail?: string };
+
+export function ExportSummaryCard({
+  icon,
+  range,
+  detail = '',
+}: Props): ReactElement {
+  const localization = useLocalization();
+  return (
+    <SummaryCard>
+      <View style={styles.content}>
+        <IconBadge icon={icon} size={56} />
+        <AppText variant="heading" align="center">
+          {formatDateRange(
+            range,
+            localization,
+            localization.format.shortDateWithYear,
+          )}
+        </AppText>
+        <AppText variant="caption" tone="muted" align="center">
+          {joinDetails([formatRangeLength(range, localization), detail])}
+        </AppText>
+      </View>
+    </SummaryCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingVertical: spacing.sm,
+  },
+});

@@ -1,0 +1,93 @@
+import type { LocalDate } from '../../domain/time/localDate';
+import { VALUE_FRACTION_DIGITS } from '../../i18n/parameterText';
+import { html, type Html } from '../document/html';
+import type { Block } from '../layout/block.type';
+import { truncateText } from '../layout/textMetrics';
+import type { ReportContext } from '../reportContext';
+import { getDayCenter, type PlotFrame, renderPlot } from './renderPlot';
+import { renderSvgElement } from './svgElement';
+import type { Trend } from './trend.type';
+
+const MIN_PLOT_HEIGHT_PX = 42;
+const MAX_PLOT_HEIGHT_PX = 72;
+const LABEL_WIDTH_PX = 116;
+const MAX_LABEL_LENGTH = 40;
+const VALUE_AXIS_WIDTH_PX = 50;
+const DATE_AXIS_HEIGHT_PX = 16;
+const MAX_DATE_LABEL_COUNT = 7;
+/** Half the width of a date label, which is centred on the last day. */
+const RIGHT_INSET_PX = 30;
+
+/** Counts back from the last day, so that it always has a label. */
+function renderDateAxis(
+  frame: PlotFrame,
+  { period: { days }, formatDate }: ReportContext,
+): Html {
+  const step = Math.ceil(days.length / MAX_DATE_LABEL_COUNT);
+  const labels = days.map(
+    ({ date }, index) =>
+      (days.length - 1 - index) % step === 0 &&
+      renderSvgElement(
+        'text',
+        { x: getDayCenter(frame, index), y: 10, 'text-anchor': 'middle' },
+        formatDate(date),
+      ),
+  );
+  return renderSvgElement(
+    'svg',
+    { width: frame.width, height: DATE_AXIS_HEIGHT_PX },
+    labels,
+  );
+}
+
+function createPlotFrame(
+  { period, format, widthPx, getDayIndex }: ReportContext,
+  markedDates: LocalDate[],
+  height: number,
+): PlotFrame {
+  const width = widthPx - LABEL_WIDTH_PX;
+  const right = width - RIGHT_INSET_PX;
+  return {
+    width,
+    height,
+    left: VALUE_AXIS_WIDTH_PX,
+    right,
+    dayWidth: (right - VALUE_AXIS_WIDTH_PX) / period.days.length,
+    markedDayIndexes: markedDates.map(getDayIndex),
+    formatValue: value => format.number(value, VALUE_FRACTION_DIGITS),
+  };
+}
+
+function renderLabelledPlot(trend: Trend, frame: PlotFrame): Html {
+  return html`<div class="trend" style="height: ${frame.height}px">
+    <strong>${truncateText(trend.label, MAX_LABEL_LENGTH)}</strong>
+    ${renderPlot(trend, frame)}
+  </div>`;
+}
+
+/** Stacks the trends that have points above one date axis. Returns null for none, or for a single day. */
+export function createTrendChart(
+  trends: Trend[],
+  context: ReportContext,
+  markedDates: LocalDate[] = [],
+): Block | null {
+  const plottedTrends = trends.filter(trend => trend.points.length > 0);
+  if (plottedTrends.length === 0 || context.period.days.length === 1) {
+    return null;
+  }
+
+  function renderChart(extraHeightPx: number): Html {
+    const plotHeightPx = Math.min(
+      MAX_PLOT_HEIGHT_PX,
+      MIN_PLOT_HEIGHT_PX + Math.floor(extraHeightPx / plottedTrends.length),
+    );
+    const frame = createPlotFrame(context, markedDates, plotHeightPx);
+    return html`${plottedTrends.map(trend => renderLabelledPlot(trend, frame))}
+      <div class="trend">${renderDateAxis(frame, context)}</div>`;
+  }
+
+  return {
+    heightPx: plottedTrends.length * MIN_PLOT_HEIGHT_PX + DATE_AXIS_HEIGHT_PX,
+    content: renderChart,
+  };
+}

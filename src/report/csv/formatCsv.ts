@@ -1,0 +1,20 @@
+import Papa from 'papaparse';
+
+export type CsvValue = string | number | null;
+
+/** Without it, Excel does not read the file as UTF-8. */
+const BYTE_ORDER_MARK = '\ufeff';
+
+/** Papa's default pattern misses text that has a line break or a leading space. */
+const FORMULA_PATTERN = /^(\s*[=+\-@＝＋－＠]|[\t\r])/;
+
+/** Text that a spreadsheet would evaluate gets a leading apostrophe. Numbers are unchanged. */
+export function formatCsv(
+  header: readonly string[],
+  rows: CsvValue[][],
+): string {
+  const lines = Papa.unparse([header, ...rows], {
+    escapeFormulae: FORMULA_PATTERN,
+  });
+  return BYTE_ORDER_MARK + lines;
+}

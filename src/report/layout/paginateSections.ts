@@ -1,0 +1,126 @@
+import { sumNumbers } from '../../helpers/array.helper';
+import type { Html } from '../document/html';
+import type { Block, Section, Table, TableRow } from './block.type';
+
+type PaginationOptions = {
+  pageHeightPx: number;
+  createHeading(title: string, isContinuation: boolean): Block;
+};
+
+/** The smallest piece that pagination moves: a block, or one row of `table`. */
+type Item = (Block & { table?: undefined }) | (TableRow & { table: Table });
+
+/** A section starts on the next page when fewer of its table rows fit. */
+const MIN_LEADING_ROW_COUNT = 4;
+
+function listItems({ contents }: Section): Item[] {
+  return contents.flatMap(content => {
+    if (!content) {
+      return [];
+    }
+    return 'rows' in content
+      ? content.rows.map(row => ({ ...row, table: content }))
+      : [content];
+  });
+}
+
+function sumHeights(blocks: Block[]): number {
+  return sumNumbers(blocks.map(block => block.heightPx));
+}
+
+function countFittingItems(items: Item[], availableHeightPx: number): number {
+  let heightPx = 0;
+  const overflowIndex = items.findIndex(({ table, ...item }, index) => {
+    const startsTable = table && table !== items[index - 1]?.table;
+    heightPx += item.heightPx + (startsTable ? table.headerHeightPx : 0);
+    return heightPx > availableHeightPx;
+  });
+  return overflowIndex === -1 ? items.length : overflowIndex;
+}
+
+/** Moves the break before a table rather than after its first few rows. */
+function findBreakIndex(items: Item[], availableHeightPx: number): number {
+  const breakIndex = countFittingItems(items, availableHeightPx);
+  const splitTable = items[breakIndex]?.table;
+  if (!splitTable) {
+    return breakIndex;
+  }
+  const firstRowIndex = items.findIndex(item => item.table === splitTable);
+  return breakIndex - firstRowIndex < MIN_LEADING_ROW_COUNT
+    ? firstRowIndex
+    : breakIndex;
+}
+
+/** Merges the rows of each table into one block. */
+function mergeRows(items: Item[]): Block[] {
+  return items.flatMap(({ table, ...block }, index) => {
+    if (!table) {
+      return [block];
+    }
+    if (table === items[index - 1]?.table) {
+      return [];
+    }
+    const rows = items.flatMap(item => (item.table === table ? item : []));
+    return {
+      heightPx: table.headerHeightPx + sumHeights(rows),
+      content: table.renderRows(rows.map(row => row.content)),
+    };
+  });
+}
+
+/** Divides the page's unused height between the blocks that can grow. */
+function renderPage(blocks: Block[], pageHeightPx: number): Html[] {
+  const growableCount = blocks.filter(
+    ({ content }) => typeof content === 'function',
+  ).length;
+  const unusedHeightPx = Math.max(0, pageHeightPx - sumHeights(blocks));
+  return blocks.map(({ content }) =>
+    typeof content === 'function'
+      ? content(unusedHeightPx / growableCount)
+      : content,
+  );
+}
+
+/**
+ * Returns the content of each page. The iOS converter neither repeats a table's
+ * header nor keeps a row whole, so the report makes its own page breaks.
+ */
+export function paginateSections(
+  sections: Section[],
+  { pageHeightPx, createHeading }: PaginationOptions,
+): Html[][] {
+  let page: Block[] = [];
+  const pages = [page];
+
+  for (const section of sections) {
+    const items = listItems(section);
+    const footnotes = section.footnote ? [section.footnote] : [];
+    let isContinuation = false;
+
+    while (items.length > 0) {
+      const headings = section.title
+        ? [createHeading(section.title, isContinuation)]
+        : [];
+      const availableHeightPx =
+        pageHeightPx - sumHeights([...page, ...headings, ...footnotes]);
+      // An empty page takes at least one item, even if it is too tall, so that the loop ends.
+      const itemCount =
+        page.length === 0
+          ? Math.max(1, countFittingItems(items, availableHeightPx))
+          : findBreakIndex(items, availableHeightPx);
+      if (itemCount > 0) {
+        page.push(
+          ...headings,
+          ...mergeRows(items.splice(0, itemCount)),
+          ...footnotes,
+        );
+        isContinuation = true;
+      }
+      if (items.length > 0) {
+        page = [];
+        pages.push(page);
+      }
+    }
+  }
+  return pages.map(blocks => renderPage(blocks, pageHeightPx));
+}

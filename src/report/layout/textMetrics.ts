@@ -1,0 +1,79 @@
+/**
+ * Estimates text size without a renderer, so that pages can be planned before conversion.
+ * Widths are slightly above those of Noto Serif, the widest of the report's fonts.
+ */
+export type Font = { sizePx: number; isBold?: boolean };
+
+const BOLD_WIDTH_FACTOR = 1.07;
+
+/** The first matching pattern applies. */
+const WIDTH_CLASSES = [
+  { pattern: /[\s.,:;'’!|·]/, widthEm: 0.28 },
+  { pattern: /[fijlrtI()/-]/, widthEm: 0.38 },
+  { pattern: /[mwMW%@&]/, widthEm: 1 },
+  { pattern: /[A-Z]/, widthEm: 0.72 },
+  { pattern: /[bdhnpqu]/, widthEm: 0.64 },
+  { pattern: /[!-~à-ÿ°−–“”«»]/, widthEm: 0.57 },
+  // The remaining alphabets up to Arabic.
+  { pattern: /[\u00a1-\u07ff]/, widthEm: 0.8 },
+  // Emoji.
+  { pattern: /[\u2600-\u27bf\ud800-\udbff]/, widthEm: 1.4 },
+];
+const DEFAULT_WIDTH_EM = 1.03;
+
+/** A word with its trailing spaces, a run of spaces, or a line break. A no-break space is part of a word. */
+const TOKEN_PATTERN = /[^ \n]+ *| +|\n/g;
+
+const widthEmByCharacter = new Map<string, number>();
+
+function getCharacterWidthEm(character: string): number {
+  let widthEm = widthEmByCharacter.get(character);
+  if (widthEm === undefined) {
+    widthEm =
+      WIDTH_CLASSES.find(({ pattern }) => pattern.test(character))?.widthEm ??
+      DEFAULT_WIDTH_EM;
+    widthEmByCharacter.set(character, widthEm);
+  }
+  return widthEm;
+}
+
+export function estimateTextWidth(text: string, font: Font): number {
+  let widthEm = 0;
+  for (const character of text) {
+    widthEm += getCharacterWidthEm(character);
+  }
+  return widthEm * font.sizePx * (font.isBold ? BOLD_WIDTH_FACTOR : 1);
+}
+
+function splitIntoTokens(text: string, font: Font, widthPx: number): string[] {
+  return (text.match(TOKEN_PATTERN) ?? []).flatMap(token =>
+    estimateTextWidth(token.trimEnd(), font) > widthPx ? [...token] : [token],
+  );
+}
+
+/** Returns the estimated lines, at least one. Their concatenation equals `text`. */
+export function wrapText(text: string, font: Font, widthPx: number): string[] {
+  if (!text.includes('\n') && estimateTextWidth(text, font) <= widthPx) {
+    return [text];
+  }
+  const lines: string[] = [];
+  let line = '';
+  for (const token of splitIntoTokens(text, font, widthPx)) {
+    const exceedsWidth =
+      estimateTextWidth((line + token).trimEnd(), font) > widthPx;
+    if (line !== '' && (exceedsWidth || line.endsWith('\n'))) {
+      lines.push(line);
+      line = '';
+    }
+    line += token;
+  }
+  return [...lines, line];
+}
+
+/** Returns `text` as one paragraph of at most `maxLength` characters, with an ellipsis if it was cut. */
+export function truncateText(text: string, maxLength: number): string {
+  const characters = [...text.replace(/\s*\n\s*/g, ' ')];
+  return characters.length > maxLength
+    ? `${characters.slice(0, maxLength).join('').trimEnd()}…`
+    : characters.join('');
+}

@@ -1,0 +1,130 @@
+import { isWeightSeries } from '../../domain/report/parameterSeries';
+import { computeMetricStatistics } from '../../domain/summary/metricStatistics';
+import { computePeriodAdherence } from '../../domain/summary/periodSummary';
+import { getDatePart } from '../../domain/time/wallClock';
+import { html } from '../document/html';
+import type { Block, Section } from '../layout/block.type';
+import type { ReportContext } from '../reportContext';
+
+type Tile = { label: string; value: string; caption: string };
+
+const TILE_ROW_HEIGHT_PX = 66;
+const MAX_TILES_PER_ROW = 4;
+const DAYS_PER_WEEK = 7;
+
+/** A weekly figure from less than a week would be an extrapolation, so the daily one replaces it. */
+function createVolumeTile(
+  type: 'PN' | 'EN',
+  { t, format, period }: ReportContext,
+): Tile | null {
+  const statistics = computeMetricStatistics(period, type);
+  if (statistics === null) {
+    return null;
+  }
+  const { average, dayCount } = statistics;
+  const abbreviation = t(`report.pdf.abbreviations.${type}`);
+  const caption = t('report.pdf.tiles.averageOver', { count: dayCount });
+  return type === 'PN' && dayCount >= DAYS_PER_WEEK
+    ? {
+        label: t('report.pdf.tiles.perWeek', { type: abbreviation }),
+        value: format.quantity((average * DAYS_PER_WEEK) / 1000, 'L', 1),
+        caption,
+      }
+    : {
+        label: t('report.pdf.tiles.perDay', { type: abbreviation }),
+        value: format.volume(average),
+        caption,
+      };
+}
+
+function listNutritionTiles(
+  type: 'PN' | 'EN',
+  context: ReportContext,
+): (Tile | null)[] {
+  const { t, format, period } = context;
+  const { adherencePercent, recordedCount, unrecordedCount } =
+    computePeriodAdherence(period, type);
+  const expectedCount = recordedCount + unrecordedCount;
+  if (expectedCount === 0) {
+    return [];
+  }
+  return [
+    createVolumeTile(type, context),
+    adherencePercent === null
+      ? null
+      : {
+          label: t('report.pdf.tiles.adherence', {
+            type: t(`report.pdf.abbreviations.${type}`),
+          }),
+          value: format.percent(adherencePercent),
+          caption: t('report.pdf.tiles.onRecordedDays'),
+        },
+    {
+      label: t(`report.pdf.tiles.recorded.${type}`),
+      value: t('report.pdf.tiles.fraction', {
+        part: recordedCount,
+        total: expectedCount,
+      }),
+      caption: t('report.pdf.unrecordedCount', { count: unrecordedCount }),
+    },
+  ];
+}
+
+function createWeightTile({
+  t,
+  format,
+  parameterSeries,
+  formatDate,
+}: ReportContext): Tile | null {
+  const values = parameterSeries.find(isWeightSeries)?.values;
+  if (!values) {
+    return null;
+  }
+  const first = values[0]!;
+  const last = values[values.length - 1]!;
+  const lastWeight = format.quantity(last.value, 'kg');
+  return first === last
+    ? {
+        label: t('parameters.presets.weight'),
+        value: lastWeight,
+        caption: formatDate(getDatePart(last.at)),
+      }
+    : {
+        label: t('report.pdf.tiles.weightChange'),
+        value: `${format.signedNumber(last.value - first.value)}\u00a0kg`,
+        caption: t('report.pdf.tiles.fromTo', {
+          from: format.number(first.value),
+          to: lastWeight,
+        }),
+      };
+}
+
+function createTileRow(tiles: Tile[]): Block {
+  const elements = tiles.map(
+    ({ label, value, caption }) =>
+      html`<div class="tile">
+        <p class="small strong">${label}</p>
+        <strong>${value}</strong>
+        <p class="small">${caption}</p>
+      </div>`,
+  );
+  return {
+    heightPx: TILE_ROW_HEIGHT_PX,
+    content: html`<div class="tiles" style="height: ${TILE_ROW_HEIGHT_PX}px">
+      ${elements}
+    </div>`,
+  };
+}
+
+export function createKeyFigures(context: ReportContext): Section {
+  const { includesSection } = context;
+  const tiles = [
+    ...(includesSection('nutrition') ? listNutritionTiles('PN', context) : []),
+    ...(includesSection('nutrition') ? listNutritionTiles('EN', context) : []),
+    includesSection('parameters') ? createWeightTile(context) : null,
+  ].filter(tile => tile !== null);
+  const splitIndex =
+    tiles.length > MAX_TILES_PER_ROW ? Math.floor(tiles.length / 2) : 0;
+  const rows = [tiles.slice(0, splitIndex), tiles.slice(splitIndex)];
+  return { contents: rows.map(row => row.length > 0 && createTileRow(row)) };
+}
