@@ -1,43 +1,25 @@
 import type { IntakeOutput } from '../entities/intakeOutput';
 import type { NutritionEntry } from '../entities/nutritionEntry';
 import type { QolEntry } from '../entities/qolEntry';
-import type { Timestamp } from '../time/timestamp';
+import type { DailySummary } from '../summary/dailySummary';
 
-export type DayEntry = { at: Timestamp | null } & (
-  | { type: 'intakeOutput'; record: IntakeOutput }
-  | { type: 'nutrition'; record: NutritionEntry }
-  | { type: 'qol'; record: QolEntry }
-);
+export type DayEntry = IntakeOutput | NutritionEntry | QolEntry;
 
-export type DayEntryRecords = {
-  /** Oldest first. */
-  intakeOutputs: IntakeOutput[];
-  nutritionEntries: NutritionEntry[];
-  qolEntry: QolEntry | null;
-};
-
-function getSortKey({ at }: DayEntry): number {
-  return at === null ? 0 : Date.parse(at);
+function getEpochMs(entry: DayEntry): number {
+  if ('at' in entry) {
+    return Date.parse(entry.at);
+  }
+  return 'startAt' in entry && entry.startAt ? Date.parse(entry.startAt) : 0;
 }
 
-/** Returns the entries newest first, followed by those without a time. */
-export function listDayEntries({
-  intakeOutputs,
-  nutritionEntries,
-  qolEntry,
-}: DayEntryRecords): DayEntry[] {
-  const entries: DayEntry[] = [];
-  if (qolEntry) {
-    entries.push({ type: 'qol', record: qolEntry, at: null });
-  }
-  for (const record of nutritionEntries) {
-    entries.push({ type: 'nutrition', record, at: record.startAt });
-  }
-  for (const record of intakeOutputs) {
-    entries.push({ type: 'intakeOutput', record, at: record.at });
-  }
-  // Reversing after the sort puts the later of two entries made in the same second first.
-  return entries
-    .sort((left, right) => getSortKey(left) - getSortKey(right))
+/** Returns the entries newest first, followed by those without a time. `intakeOutputs` is oldest first. */
+export function listDayEntries(
+  summary: Pick<DailySummary, 'nutritionEntries' | 'qolEntry'>,
+  intakeOutputs: IntakeOutput[],
+): DayEntry[] {
+  // Reversing after the sort puts the later of two entries of the same second first.
+  return [summary.qolEntry, ...summary.nutritionEntries, ...intakeOutputs]
+    .filter(entry => entry !== null)
+    .sort((left, right) => getEpochMs(left) - getEpochMs(right))
     .reverse();
 }

@@ -1,27 +1,30 @@
-import type { ReactElement } from 'react';
-import { QueryView } from '../../components/QueryView';
-import { Screen } from '../../components/Screen';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, type ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+import { Screen, screenStyles } from '../../components/Screen';
 import { TodayHeader } from '../../components/today/TodayHeader';
+import { useToday } from '../../hooks/useNow';
 import { useProfile } from '../../hooks/useProfile';
 import { useSelectedDate } from '../../hooks/useSelectedDate';
-import { useServiceQuery } from '../../hooks/useServiceQuery';
 import type { TabScreenProps } from '../../types/navigation.type';
 import { DayEventsSection } from '../agenda/DayEventsSection';
 import { BackupPromptSection } from '../backup/BackupPromptSection';
 import { RunningCollectionSection } from '../care/RunningCollectionSection';
-import { NutritionSection } from '../nutrition/NutritionSection';
 import { RunningInfusionsSection } from '../nutrition/RunningInfusionsSection';
 import { UnrecordedYesterdaySection } from '../nutrition/UnrecordedYesterdaySection';
 import { ParametersSection } from '../parameters/ParametersSection';
+import { DateSection } from './DateSection';
+import { DayOverviewSection } from './DayOverviewSection';
 
 export function TodayScreen({
   navigation,
 }: TabScreenProps<'Today'>): ReactElement {
   const { alias } = useProfile();
   const { selectedDate } = useSelectedDate();
-  const query = useServiceQuery(['todaySummary', selectedDate], services =>
-    services.summaries.getDailySummary(selectedDate),
-  );
+  const isToday = useToday() === selectedDate;
+  const scrollViewRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollViewRef);
+
   const header = (
     <TodayHeader
       alias={alias}
@@ -30,16 +33,26 @@ export function TodayScreen({
     />
   );
   return (
-    <Screen header={header}>
-      <RunningInfusionsSection />
-      <RunningCollectionSection />
-      <UnrecordedYesterdaySection />
-      <QueryView query={query}>
-        {summary => <NutritionSection summary={summary} />}
-      </QueryView>
-      <ParametersSection date={selectedDate} />
-      <BackupPromptSection />
-      <DayEventsSection date={selectedDate} />
+    <Screen header={header} isScrollable={false}>
+      <ScrollView
+        ref={scrollViewRef}
+        contentContainerStyle={screenStyles.content}
+      >
+        <DateSection />
+        {isToday && <RunningInfusionsSection />}
+        {isToday && <RunningCollectionSection />}
+        <DayOverviewSection
+          date={selectedDate}
+          afterBalance={isToday && <UnrecordedYesterdaySection />}
+          afterCards={
+            <>
+              <ParametersSection date={selectedDate} />
+              {isToday && <BackupPromptSection />}
+              <DayEventsSection date={selectedDate} />
+            </>
+          }
+        />
+      </ScrollView>
     </Screen>
   );
 }

@@ -1,0 +1,74 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { MAX_BAR_FONT_SCALE, textVariants } from '../../constants/typography';
+import { useLocalization } from '../../hooks/useLocalization';
+import { useTheme } from '../../hooks/useTheme';
+import { AppText } from '../AppText';
+import { useInputStyles } from '../form/useInputStyles';
+
+type Props = {
+  value: string;
+  isInvalid: boolean;
+  onChangeText(text: string): void;
+};
+
+/** The large, typeable number between the stepper's buttons. */
+export function VolumeInput({
+  value,
+  isInvalid,
+  onChangeText,
+}: Props): ReactElement {
+  const { t } = useLocalization();
+  const { colors, scheme } = useTheme();
+  const inputStyles = useInputStyles();
+  const [isFocused, setIsFocused] = useState(false);
+
+  return (
+    <View
+      style={[
+        inputStyles.box,
+        styles.box,
+        isFocused && inputStyles.focusedBox,
+        isInvalid && inputStyles.invalidBox,
+      ]}
+    >
+      <TextInput
+        aria-label={t('diary.volume')}
+        accessibilityHint="mL"
+        autoComplete="off"
+        cursorColor={colors.primary}
+        keyboardAppearance={scheme}
+        keyboardType="number-pad"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        selectTextOnFocus
+        value={value}
+        onChangeText={onChangeText}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        style={[inputStyles.input, styles.input]}
+      />
+      <AppText
+        variant="bodyStrong"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={[inputStyles.suffix, styles.unit]}
+      >
+        mL
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { flex: 1, maxWidth: 190 },
+  input: {
+    paddingLeft: 4,
+    paddingRight: 36,
+    paddingVertical: 0,
+    fontFamily: textVariants.figure.fontFamily,
+    fontSize: textVariants.figure.fontSize,
+    includeFontPadding: false,
+    textAlign: 'center',
+  },
+  // Lies over the input, so that a tap on the unit also focuses it.
+  unit: { position: 'absolute', right: 0, pointerEvents: 'none' },
+});

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../constants/layout';
+import type { DailySummary } from '../../domain/summary/dailySummary';
+import { useLocalization } from '../../hooks/useLocalization';
+import { AppText } from '../AppText';
+import { Logo } from '../Logo';
+import { SummaryCard } from '../SummaryCard';
+
+type Props = { summary: DailySummary };
+
+function getTitleKey({
+  subtotals,
+  qolEntry,
+  isPastDay,
+}: DailySummary): 'title' | 'pastTitle' | 'noVolumeTitle' {
+  if (subtotals.length > 0 || qolEntry !== null) {
+    return 'noVolumeTitle';
+  }
+  return isPastDay ? 'pastTitle' : 'title';
+}
+
+/** Replaces the balance on a day without a recorded volume. */
+export function NoBalanceCard({ summary }: Props): ReactElement {
+  const { t } = useLocalization();
+  return (
+    <SummaryCard style={styles.card}>
+      <Logo size={38} />
+      <View accessible style={styles.texts}>
+        <AppText variant="heading">
+          {t(`today.empty.${getTitleKey(summary)}`)}
+        </AppText>
+        <AppText variant="caption" tone="neutral">
+          {t('today.empty.message')}
+        </AppText>
+      </View>
+    </SummaryCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  texts: { flex: 1, gap: 2, paddingVertical: 2 },
+});

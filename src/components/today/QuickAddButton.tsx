@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { CATEGORY_APPEARANCE } from '../../constants/appearance';
+import type { EntryTemplate } from '../../domain/diary/quickAdd';
+import { isKnownDrinkType } from '../../domain/entities/intakeOutput';
+import { useAction } from '../../hooks/useAction';
+import { useLocalization } from '../../hooks/useLocalization';
+import { useServices } from '../../hooks/useServices';
+import { getAddedMessage, getIntakeOutputName } from '../../i18n/entryNames';
+import type { Translate } from '../../i18n/translation.type';
+import { CardButton } from './CardButton';
+
+type Props = { template: EntryTemplate };
+
+function getCaption(
+  { drinkType, nappyContent }: EntryTemplate,
+  t: Translate,
+): string | undefined {
+  if (nappyContent !== null) {
+    return t(`diary.nappy.contents.${nappyContent}`);
+  }
+  if (drinkType !== null && isKnownDrinkType(drinkType)) {
+    return t(`common.drinkTypesShort.${drinkType}`);
+  }
+  return drinkType ?? undefined;
+}
+
+export function QuickAddButton({ template }: Props): ReactElement {
+  const localization = useLocalization();
+  const { diary } = useServices();
+  const addAction = useAction(
+    async () => {
+      const entry = await diary.addFromTemplate(template);
+      return {
+        message: getAddedMessage(entry, localization),
+        undo: () => diary.deleteIntakeOutput(entry.id),
+      };
+    },
+    { allowsConcurrentRuns: true },
+  );
+
+  const { t, format } = localization;
+  const { kind, volumeMl } = template;
+  const name = getIntakeOutputName({ ...template, bristol: null }, t);
+  const entry =
+    volumeMl === null ? name : `${name}, ${format.volume(volumeMl)}`;
+  return (
+    <CardButton
+      tone={CATEGORY_APPEARANCE[kind].tone}
+      label={format.signedNumber(volumeMl ?? 1)}
+      caption={getCaption(template, t)}
+      accessibilityLabel={t('today.quickAdd', { entry })}
+      onPress={addAction.run}
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CATEGORY_APPEARANCE } from '../../constants/appearance';
+import { radii, spacing } from '../../constants/layout';
+import type { IntakeOutputKind } from '../../domain/entities/category';
+import type { TargetStatus } from '../../domain/summary/targetStatus';
+import { useLocalization } from '../../hooks/useLocalization';
+import { useTheme } from '../../hooks/useTheme';
+import { AppText } from '../AppText';
+
+export type TargetProps = { kind: IntakeOutputKind; status: TargetStatus };
+
+/** As tall as a caption, so that a target adds no height to its card. */
+export function TargetChip({ kind, status }: TargetProps): ReactElement {
+  const { t, format } = useLocalization();
+  const { tone } = CATEGORY_APPEARANCE[kind];
+  const backgroundColor = useTheme().tones[tone].surface;
+  return (
+    <View style={[styles.chip, { backgroundColor }]}>
+      <AppText variant="small" tone={tone}>
+        {t(`today.targets.${kind === 'urine' ? 'min' : 'max'}`, {
+          volume: format.volume(status.targetMl),
+        })}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    maxWidth: '100%',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.input,
+  },
+});

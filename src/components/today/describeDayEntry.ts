@@ -1,0 +1,69 @@
+import type { Category } from '../../domain/entities/category';
+import type { IntakeOutput } from '../../domain/entities/intakeOutput';
+import type { NutritionEntry } from '../../domain/entities/nutritionEntry';
+import { getTimePart } from '../../domain/time/wallClock';
+import type { DayEntry } from '../../domain/today/dayEntries';
+import { getIntakeOutputName } from '../../i18n/entryNames';
+import type { Localization } from '../../i18n/localization';
+
+type EntryDescription = {
+  category: Category;
+  title: string;
+  subtitle: string;
+  value: string | undefined;
+};
+
+function joinDetails(details: (string | null)[]): string {
+  return details.filter(Boolean).join(' · ');
+}
+
+function describeIntakeOutput(
+  entry: IntakeOutput,
+  { t, format }: Localization,
+): EntryDescription {
+  return {
+    category: entry.kind,
+    title: getIntakeOutputName(entry, t),
+    subtitle: joinDetails([format.time(getTimePart(entry.at)), entry.notes]),
+    value: entry.volumeMl === null ? undefined : format.volume(entry.volumeMl),
+  };
+}
+
+function describeNutrition(
+  entry: NutritionEntry,
+  { t, format }: Localization,
+): EntryDescription {
+  const typeName = t(`common.categories.${entry.type}`);
+  const [start, end] = [entry.startAt, entry.endAt].map(
+    timestamp => timestamp && format.time(getTimePart(timestamp)),
+  );
+  const times =
+    start && end ? t('today.entries.timeRange', { start, end }) : start;
+  return {
+    category: entry.type,
+    title: entry.product || typeName,
+    subtitle: joinDetails([times ?? (entry.product && typeName), entry.notes]),
+    value:
+      entry.givenMl === 0
+        ? t('today.entries.skipped')
+        : format.volume(entry.givenMl),
+  };
+}
+
+export function describeDayEntry(
+  entry: DayEntry,
+  localization: Localization,
+): EntryDescription {
+  if ('kind' in entry) {
+    return describeIntakeOutput(entry, localization);
+  }
+  if ('givenMl' in entry) {
+    return describeNutrition(entry, localization);
+  }
+  return {
+    category: 'qol',
+    title: localization.t('common.categories.qol'),
+    subtitle: entry.notes ?? '',
+    value: localization.t('diary.qol.score', { score: entry.score }),
+  };
+}

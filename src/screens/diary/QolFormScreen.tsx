@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { QolScoreCard } from '../../components/diary/QolScoreCard';
+import { RatingField } from '../../components/diary/RatingField';
+import { FormScreen } from '../../components/form/FormScreen';
+import { NoteField } from '../../components/form/NoteField';
+import { ListCard } from '../../components/ListCard';
+import { QueryScreen } from '../../components/QueryScreen';
+import { QOL_DIMENSIONS, type QolEntry } from '../../domain/entities/qolEntry';
+import { type QolFormOptions, useQolForm } from '../../hooks/diary/useQolForm';
+import { useAction } from '../../hooks/useAction';
+import { useLocalization } from '../../hooks/useLocalization';
+import { useServiceQuery } from '../../hooks/useServiceQuery';
+import { useServices } from '../../hooks/useServices';
+import type { RootScreenProps } from '../../types/navigation.type';
+
+function QolForm({ date, storedEntry }: QolFormOptions): ReactElement {
+  const { t } = useLocalization();
+  const { diary } = useServices();
+  const form = useQolForm({ date, storedEntry });
+  const { control } = form;
+
+  const deleteAction = useAction(async (entry: QolEntry) => {
+    await diary.deleteQolEntry(entry.id);
+    form.leaveForm();
+    return {
+      message: t('diary.deleted'),
+      undo: () => diary.saveQolEntry(entry),
+    };
+  });
+
+  return (
+    <FormScreen
+      title={t('common.categories.qol')}
+      form={form}
+      onDelete={storedEntry ? () => deleteAction.run(storedEntry) : undefined}
+    >
+      <QolScoreCard control={control} />
+      <ListCard>
+        {QOL_DIMENSIONS.map(dimension => (
+          <RatingField
+            key={dimension}
+            control={control}
+            dimension={dimension}
+          />
+        ))}
+      </ListCard>
+      <ListCard>
+        <NoteField control={control} name="notes" />
+      </ListCard>
+    </FormScreen>
+  );
+}
+
+export function QolFormScreen({
+  route,
+}: RootScreenProps<'QolForm'>): ReactElement {
+  const { date } = route.params;
+  const { t } = useLocalization();
+  const query = useServiceQuery(
+    ['qolForm', route.key],
+    ({ diary }) => diary.getQolEntry(date),
+    { isSnapshot: true },
+  );
+  return (
+    <QueryScreen title={t('common.categories.qol')} query={query}>
+      {storedEntry => <QolForm date={date} storedEntry={storedEntry} />}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,50 @@
+import type { ReactElement, ReactNode } from 'react';
+import { QueryView } from '../../components/QueryView';
+import { EntryList } from '../../components/today/EntryList';
+import type { LocalDate } from '../../domain/time/localDate';
+import { listDayEntries } from '../../domain/today/dayEntries';
+import { useOpenEntryForm } from '../../hooks/today/useOpenEntryForm';
+import { useToday } from '../../hooks/useNow';
+import { useServiceQuery } from '../../hooks/useServiceQuery';
+import { loadDayOverview } from '../../services/loadDayOverview';
+import { NutritionSection } from '../nutrition/NutritionSection';
+import { BalanceSection } from './BalanceSection';
+import { DiaryCardsSection } from './DiaryCardsSection';
+
+/** The slots hold sections that load their own data. As props, they do not render again when an entry is added. */
+type Props = {
+  date: LocalDate;
+  afterBalance: ReactNode;
+  afterCards: ReactNode;
+};
+
+export function DayOverviewSection({
+  date,
+  afterBalance,
+  afterCards,
+}: Props): ReactElement {
+  // At midnight a day becomes a past day, which changes its states and flags.
+  const today = useToday();
+  const query = useServiceQuery(['dayOverview', date, today], services =>
+    loadDayOverview(services, date),
+  );
+  const openForm = useOpenEntryForm(date);
+
+  return (
+    <QueryView query={query} skeletonRowCount={6}>
+      {overview => (
+        <>
+          <BalanceSection summary={overview.summary} />
+          {afterBalance}
+          <NutritionSection summary={overview.summary} />
+          <DiaryCardsSection overview={overview} onOpenForm={openForm} />
+          {afterCards}
+          <EntryList
+            entries={listDayEntries(overview.summary, overview.intakeOutputs)}
+            onOpenForm={openForm}
+          />
+        </>
+      )}
+    </QueryView>
+  );
+}
