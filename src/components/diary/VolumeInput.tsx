@@ -63,7 +63,8 @@ const styles = StyleSheet.create({
   input: {
     paddingLeft: 4,
     paddingRight: 36,
-    paddingVertical: 0,
+    paddingTop: 0,
+    paddingBottom: 4,
     fontFamily: textVariants.figure.fontFamily,
     fontSize: textVariants.figure.fontSize,
     includeFontPadding: false,

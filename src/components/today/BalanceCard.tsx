@@ -4,10 +4,7 @@ import Svg, { Line } from 'react-native-svg';
 import { spacing } from '../../constants/layout';
 import { darkTheme } from '../../constants/theme';
 import type { DailySummary } from '../../domain/summary/dailySummary';
-import type {
-  FluidBalance,
-  PartialBalanceReason,
-} from '../../domain/summary/fluidBalance';
+import type { FluidBalance } from '../../domain/summary/fluidBalance';
 import { listBalanceSegments } from '../../domain/today/balanceSegments';
 import { useLocalization } from '../../hooks/useLocalization';
 import { AppText } from '../AppText';
@@ -17,6 +14,7 @@ import { Icon } from '../Icon';
 import { SummaryCard } from '../SummaryCard';
 import { Touchable } from '../Touchable';
 import { BalanceBar } from './BalanceBar';
+import { describePartialBalance } from './describePartialBalance';
 
 type Props = {
   summary: DailySummary;
@@ -40,16 +38,6 @@ export function BalanceCard({
   const isPartial = partialReasons.length > 0;
   const title = t(`today.balance.${isPartial ? 'partialTitle' : 'title'}`);
   const scaleMl = Math.max(inMl ?? 0, outMl ?? 0);
-
-  function describeReason(reason: PartialBalanceReason): string {
-    if (reason === 'unrecordedNutrition' && !summary.isPastDay) {
-      return t('today.balance.reasons.dueNutrition');
-    }
-    if (reason === 'noUrine' && usesNappies) {
-      return t('today.balance.reasons.noUrineOrNappy');
-    }
-    return t(`today.balance.reasons.${reason}`);
-  }
 
   function describePerKg(weightKg: number): string {
     const formatPerKg = (volumeMl: number | null): string =>
@@ -115,7 +103,11 @@ export function BalanceCard({
       )}
       {isPartial && (
         <AppText variant="caption" tone="neutral">
-          {partialReasons.map(describeReason).join(' ')}
+          {describePartialBalance(
+            partialReasons,
+            { isPastDay: summary.isPastDay, usesNappies },
+            t,
+          )}
         </AppText>
       )}
     </SummaryCard>

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Appearance } from '../../constants/appearance';
 import { CARD_PADDING, spacing } from '../../constants/layout';
+import type { ForegroundTone } from '../../hooks/useForegroundColor';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { IconBadge } from '../IconBadge';
@@ -13,6 +14,8 @@ const MIN_SUMMARY_WIDTH = 136;
 type Props = Appearance & {
   caption: string;
   value: string;
+  valueTone?: ForegroundTone;
+  isHighlighted?: boolean;
   /** Called for a press anywhere on the card, except on another control. */
   onPress(): void;
   /** Defaults to `caption`, `value` and the text of the static content beside them. */
@@ -34,6 +37,8 @@ export function CategoryCard({
   tone,
   caption,
   value,
+  valueTone,
+  isHighlighted,
   onPress,
   accessibilityLabel,
   captionSuffix,
@@ -46,7 +51,7 @@ export function CategoryCard({
   return (
     // Extends the touch target to the whole card. Screen readers use the Touchable inside.
     <Pressable accessible={false} tabIndex={-1} onPress={() => onPress()}>
-      <Card style={styles.card}>
+      <Card isHighlighted={isHighlighted} style={styles.card}>
         <View style={styles.row}>
           <Touchable
             accessibilityLabel={accessibilityLabel}
@@ -62,7 +67,9 @@ export function CategoryCard({
                   </AppText>
                   {captionSuffix}
                 </View>
-                <AppText variant="value">{value}</AppText>
+                <AppText variant="value" tone={valueTone}>
+                  {value}
+                </AppText>
                 {detail}
               </View>
               {badge}

@@ -109,7 +109,7 @@ export const IntakeOutputCard = memo(function IntakeOutputCard(
       caption={getCaption(props, localization)}
       captionSuffix={target && <TargetChip kind={kind} status={target} />}
       value={describeTotal(props, localization)}
-      detail={target && <TargetBar kind={kind} status={target} />}
+      detail={target && <TargetBar status={target} />}
       buttons={buttons}
       footer={countedVolumeNote ?? props.footer}
       onPress={() => onOpenForm(kind)}

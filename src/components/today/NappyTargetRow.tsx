@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/layout';
+import type { TargetStatus } from '../../domain/summary/targetStatus';
 import { useLocalization } from '../../hooks/useLocalization';
 import { AppText } from '../AppText';
 import { TargetBar } from './TargetBar';
-import { TargetChip, type TargetProps } from './TargetChip';
+import { TargetChip } from './TargetChip';
 
-type Props = TargetProps & { kind: 'urine' | 'stool' };
+type Props = { kind: 'urine' | 'stool'; status: TargetStatus };
 
 /** Shows a urine or stool target on the nappy card, when its own card is hidden. */
 export function NappyTargetRow({ kind, status }: Props): ReactElement {
@@ -24,7 +25,7 @@ export function NappyTargetRow({ kind, status }: Props): ReactElement {
         )}
         <TargetChip kind={kind} status={status} />
       </View>
-      <TargetBar kind={kind} status={status} />
+      <TargetBar status={status} />
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../constants/layout';
+import { CARD_PADDING } from '../../constants/layout';
 import type { DailySummary } from '../../domain/summary/dailySummary';
 import { useLocalization } from '../../hooks/useLocalization';
 import { AppText } from '../AppText';
@@ -25,7 +25,7 @@ export function NoBalanceCard({ summary }: Props): ReactElement {
   const { t } = useLocalization();
   return (
     <SummaryCard style={styles.card}>
-      <Logo size={38} />
+      <Logo size={48} />
       <View accessible style={styles.texts}>
         <AppText variant="heading">
           {t(`today.empty.${getTitleKey(summary)}`)}
@@ -39,6 +39,12 @@ export function NoBalanceCard({ summary }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  texts: { flex: 1, gap: 2, paddingVertical: 2 },
+  // As tall as the balance card, so the day's first quick add leaves its button under the finger.
+  card: {
+    minHeight: 123,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: CARD_PADDING,
+  },
+  texts: { flex: 1, gap: 2 },
 });

@@ -1,23 +1,23 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CATEGORY_APPEARANCE } from '../../constants/appearance';
+import type { TargetStatus } from '../../domain/summary/targetStatus';
 import { useLocalization } from '../../hooks/useLocalization';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { ProgressBar } from '../ProgressBar';
-import type { TargetProps } from './TargetChip';
+
+type Props = { status: TargetStatus };
 
 export function TargetBar({
-  kind,
   status: { countedMl, targetMl, flag },
-}: TargetProps): ReactElement {
+}: Props): ReactElement {
   const { t } = useLocalization();
   return (
     <View style={styles.row}>
       <ProgressBar
         accessibilityLabel={t('today.targets.progress')}
         fraction={countedMl ? countedMl / targetMl : 0}
-        tone={flag ? 'danger' : CATEGORY_APPEARANCE[kind].tone}
+        tone={flag ? 'danger' : 'primary'}
         style={styles.bar}
       />
       {flag && (

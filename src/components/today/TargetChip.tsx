@@ -8,10 +8,10 @@ import { useLocalization } from '../../hooks/useLocalization';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from '../AppText';
 
-export type TargetProps = { kind: IntakeOutputKind; status: TargetStatus };
+type Props = { kind: IntakeOutputKind; status: TargetStatus };
 
 /** As tall as a caption, so that a target adds no height to its card. */
-export function TargetChip({ kind, status }: TargetProps): ReactElement {
+export function TargetChip({ kind, status }: Props): ReactElement {
   const { t, format } = useLocalization();
   const { tone } = CATEGORY_APPEARANCE[kind];
   const backgroundColor = useTheme().tones[tone].surface;

@@ -3,6 +3,7 @@ import type { IntakeOutput } from '../../domain/entities/intakeOutput';
 import type { NutritionEntry } from '../../domain/entities/nutritionEntry';
 import { getTimePart } from '../../domain/time/wallClock';
 import type { DayEntry } from '../../domain/today/dayEntries';
+import { joinDetails } from '../../helpers/text.helper';
 import { getIntakeOutputName } from '../../i18n/entryNames';
 import type { Localization } from '../../i18n/localization';
 
@@ -12,10 +13,6 @@ type EntryDescription = {
   subtitle: string;
   value: string | undefined;
 };
-
-function joinDetails(details: (string | null)[]): string {
-  return details.filter(Boolean).join(' · ');
-}
 
 function describeIntakeOutput(
   entry: IntakeOutput,

@@ -18,12 +18,20 @@ export const today = {
     out: 'Out',
     notRecorded: 'not recorded',
     perKg: 'In {{intake}} · out {{output}}, at {{weight}}',
+    missingList: 'Not counted: {{items}}.',
+    missingItems: {
+      runningInfusion: 'running bag',
+      dueNutrition: 'nutrition due',
+      unrecordedNutrition: 'unrecorded nutrition',
+      noUrine: 'urine',
+      noNappy: 'nappies',
+    },
     reasons: {
       runningInfusion: 'The running bag is added when you finish it.',
       dueNutrition: 'Nutrition still due is added once recorded.',
       unrecordedNutrition: 'An infusion or feed was not recorded.',
       noUrine: 'No urine is recorded.',
-      noUrineOrNappy: 'No urine or weighed nappy is recorded.',
+      noNappy: 'No urine or weighed nappy is recorded.',
     },
   },
   add: {

@@ -21,12 +21,20 @@ export const today: Translation<typeof english> = {
     out: 'Sorties',
     notRecorded: 'non notées',
     perKg: 'Entrées {{intake}} · sorties {{output}}, pour {{weight}}',
+    missingList: 'Il manque : {{items}}.',
+    missingItems: {
+      runningInfusion: 'poche en cours',
+      dueNutrition: 'nutrition prévue',
+      unrecordedNutrition: 'nutrition non notée',
+      noUrine: 'urines',
+      noNappy: 'couches',
+    },
     reasons: {
       runningInfusion: 'La poche en cours comptera une fois terminée.',
       dueNutrition: 'La nutrition prévue comptera une fois notée.',
       unrecordedNutrition: 'Une nutrition prévue n’a pas été notée.',
       noUrine: 'Les urines ne sont pas notées.',
-      noUrineOrNappy: 'Ni urines ni couche pesée ne sont notées.',
+      noNappy: 'Ni urines ni couche pesée ne sont notées.',
     },
   },
   add: {

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { ScrollingChipGroup } from '../../components/ChipGroup';
 import { BristolCard } from '../../components/diary/BristolCard';
 import { DrinkTypeCard } from '../../components/diary/DrinkTypeCard';
 import { NappyCards } from '../../components/diary/NappyCards';
@@ -26,6 +27,8 @@ import { useProfile } from '../../hooks/useProfile';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { useServices } from '../../hooks/useServices';
 import type { RootScreenProps } from '../../types/navigation.type';
+
+const MAX_SEGMENT_COUNT = 3;
 
 type Props = IntakeOutputFormOptions & { weightKg: number | null };
 
@@ -57,6 +60,10 @@ function IntakeOutputForm({ weightKg, ...options }: Props): ReactElement {
     value =>
       value === options.kind || profile.enabledCategories.includes(value),
   ).map(value => ({ value, label: t(`common.categoriesShort.${value}`) }));
+  const KindSelector =
+    kindOptions.length > MAX_SEGMENT_COUNT
+      ? ScrollingChipGroup
+      : SegmentedControl;
 
   return (
     <FormScreen
@@ -64,7 +71,7 @@ function IntakeOutputForm({ weightKg, ...options }: Props): ReactElement {
       form={form}
       onDelete={storedEntry ? () => deleteAction.run(storedEntry) : undefined}
     >
-      <SegmentedControl
+      <KindSelector
         accessibilityLabel={t('diary.kind')}
         options={kindOptions}
         value={kind}
