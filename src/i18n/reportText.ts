@@ -4,11 +4,6 @@ import { countRangeDays, type DateRange } from '../domain/time/localDate';
 import { getDatePart, getTimePart } from '../domain/time/wallClock';
 import type { Localization } from './localization';
 
-/** Joins the parts that are present with middle dots. */
-export function joinDetails(parts: (string | null | false)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
-
 /** `10 December 2026 to 8 January 2027`, or one date for a single day. */
 export function formatDateRange(
   { from, to }: DateRange,

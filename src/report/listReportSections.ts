@@ -3,7 +3,10 @@ import { html } from './document/html';
 import type { Section } from './layout/block.type';
 import type { ReportContext } from './reportContext';
 import { createAveragesSection } from './sections/averages';
-import { createDailyFluidsSection } from './sections/dailyFluids';
+import {
+  createBalanceTrendSection,
+  createDailyFluidsSection,
+} from './sections/dailyFluids';
 import { createDailyNutritionSection } from './sections/dailyNutrition';
 import { createExceptionSections } from './sections/exceptions';
 import {
@@ -64,7 +67,7 @@ function listFullReportSections(context: ReportContext): SectionList {
     includesSection('nutrition') && prescriptions.current,
     createAveragesSection(context),
     createQuestionsSection(context),
-    createTrendOverview(context),
+    { ...createTrendOverview(context), endsFirstPage: true },
   ];
   const details = [
     includesSection('nutrition') && [
@@ -72,6 +75,7 @@ function listFullReportSections(context: ReportContext): SectionList {
       createDailyNutritionSection(context),
     ],
     includesSection('fluids') && [
+      createBalanceTrendSection(context),
       createDailyFluidsSection(context),
       createDrinksByTypeSection(context),
       createBristolSection(context),

@@ -3,12 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import type { IconName } from '../../constants/appearance';
 import { spacing } from '../../constants/layout';
 import type { DateRange } from '../../domain/time/localDate';
+import { joinDetails } from '../../helpers/text.helper';
 import { useLocalization } from '../../hooks/useLocalization';
-import {
-  formatDateRange,
-  formatRangeLength,
-  joinDetails,
-} from '../../i18n/reportText';
+import { formatDateRange, formatRangeLength } from '../../i18n/reportText';
 import { AppText } from '../AppText';
 import { IconBadge } from '../IconBadge';
 import { SummaryCard } from '../SummaryCard';

@@ -10,12 +10,9 @@ import {
   type ReportOptions,
 } from '../../domain/report/reportOptions';
 import type { DateRange } from '../../domain/time/localDate';
+import { joinDetails } from '../../helpers/text.helper';
 import { useLocalization } from '../../hooks/useLocalization';
-import {
-  formatDateRange,
-  formatRangeLength,
-  joinDetails,
-} from '../../i18n/reportText';
+import { formatDateRange, formatRangeLength } from '../../i18n/reportText';
 import type { Option } from '../../types/option.type';
 import { AppText } from '../AppText';
 import { FieldCard } from '../FieldCard';

@@ -8,7 +8,7 @@ import { getDayCenter, type PlotFrame, renderPlot } from './renderPlot';
 import { renderSvgElement } from './svgElement';
 import type { Trend } from './trend.type';
 
-const MIN_PLOT_HEIGHT_PX = 42;
+const MIN_PLOT_HEIGHT_PX = 38;
 const MAX_PLOT_HEIGHT_PX = 72;
 const LABEL_WIDTH_PX = 116;
 const MAX_LABEL_LENGTH = 40;

@@ -118,7 +118,7 @@ function renderBars(
         fill: getPointColor(trend, point),
         'fill-opacity': point.isIncomplete ? 0.3 : 1,
       }),
-      point.marker !== undefined &&
+      !!point.marker &&
         renderSvgElement(
           'text',
           { x, y: y - 2, 'text-anchor': 'middle', 'font-weight': 'bold' },

@@ -6,7 +6,7 @@ export type TrendPoint = {
   /** Draws a pale bar. */
   isIncomplete?: boolean;
   /** A character printed above the bar, so that colour is not the only signal. */
-  marker?: string;
+  marker?: string | null;
 };
 
 export type Trend = {

@@ -1,3 +1,4 @@
+import { createDayBar, type DayMarker } from '../../domain/charts/dayBar';
 import type { Parameter } from '../../domain/entities/parameter';
 import { getRangeFlag } from '../../domain/rangeFlag';
 import type { ParameterSeries } from '../../domain/report/parameterSeries';
@@ -25,38 +26,28 @@ const COLOR_BY_METRIC = {
 
 type VolumeMetric = keyof typeof COLOR_BY_METRIC;
 
-type PointDetails = Partial<TrendPoint>;
+export const DAY_MARKERS: Record<DayMarker, string> = {
+  skipped: '×',
+  notRecorded: '?',
+};
 
-function getNutritionDetails(
+function createVolumePoint(
   day: DailySummary,
-  type: 'PN' | 'EN',
-): PointDetails {
-  const { state, givenMl, unrecordedPrescriptions } = day.nutrition[type];
-  if (day.isPastDay && unrecordedPrescriptions.length > 0) {
-    return { value: givenMl ?? 0, marker: '?', isIncomplete: true };
-  }
-  return state === 'skipped' ? { marker: '×' } : {};
-}
-
-function getPointDetails(
-  day: DailySummary,
+  dayIndex: number,
   metric: VolumeMetric,
-): PointDetails {
-  switch (metric) {
-    case 'PN':
-    case 'EN':
-      return getNutritionDetails(day, metric);
-    case 'urine':
-    case 'stool':
-    case 'drink': {
-      const flag = day.targets[metric]?.flag;
-      return flag ? { isFlagged: true, marker: FLAG_ARROWS[flag] } : {};
-    }
-    case 'balance':
-      return day.balance?.partialReasons.length ? { isIncomplete: true } : {};
-    case 'nappy':
-      return {};
+): TrendPoint | null {
+  const value = getMetricValue(day, metric);
+  const { flag, marker, isPartial } = createDayBar(day, metric);
+  if (value === null && marker === null) {
+    return null;
   }
+  return {
+    dayIndex,
+    value: value ?? 0,
+    isFlagged: flag !== null,
+    isIncomplete: isPartial || !day.isPastDay || marker === 'notRecorded',
+    marker: flag ? FLAG_ARROWS[flag] : marker && DAY_MARKERS[marker],
+  };
 }
 
 /** Has no points unless a volume of `metric` was recorded. */
@@ -64,15 +55,9 @@ export function createVolumeTrend(
   metric: VolumeMetric,
   { t, period: { days }, profile }: ReportContext,
 ): Trend {
-  const points = days.flatMap((day, dayIndex) => {
-    const { value = getMetricValue(day, metric), ...details } = getPointDetails(
-      day,
-      metric,
-    );
-    return value === null
-      ? []
-      : { dayIndex, value, isIncomplete: !day.isPastDay, ...details };
-  });
+  const points = days.flatMap(
+    (day, dayIndex) => createVolumePoint(day, dayIndex, metric) ?? [],
+  );
   const targetMlByMetric: Partial<Record<VolumeMetric, number | null>> = {
     urine: profile.minUrineMl,
     stool: profile.maxStoolMl,

@@ -23,4 +23,6 @@ export type Section = {
   contents: (Block | Table | null | false)[];
   /** Follows the section's content on each of its pages. */
   footnote?: Block | false;
+  /** No later section starts on the first page. */
+  endsFirstPage?: boolean;
 };

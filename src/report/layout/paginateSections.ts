@@ -92,6 +92,11 @@ export function paginateSections(
   let page: Block[] = [];
   const pages = [page];
 
+  function startPage(): void {
+    page = [];
+    pages.push(page);
+  }
+
   for (const section of sections) {
     const items = listItems(section);
     const footnotes = section.footnote ? [section.footnote] : [];
@@ -117,10 +122,14 @@ export function paginateSections(
         isContinuation = true;
       }
       if (items.length > 0) {
-        page = [];
-        pages.push(page);
+        startPage();
       }
     }
+    if (section.endsFirstPage && pages.length === 1) {
+      startPage();
+    }
   }
-  return pages.map(blocks => renderPage(blocks, pageHeightPx));
+  return pages
+    .filter(blocks => blocks.length > 0)
+    .map(blocks => renderPage(blocks, pageHeightPx));
 }

@@ -14,8 +14,10 @@ const WIDTH_CLASSES = [
   { pattern: /[A-Z]/, widthEm: 0.72 },
   { pattern: /[bdhnpqu]/, widthEm: 0.64 },
   { pattern: /[!-~à-ÿ°−–“”«»]/, widthEm: 0.57 },
-  // The remaining alphabets up to Arabic.
-  { pattern: /[\u00a1-\u07ff]/, widthEm: 0.8 },
+  // Other Latin letters, Greek and Cyrillic.
+  { pattern: /[\u00a1-\u058f]/, widthEm: 0.8 },
+  // Hebrew and Arabic.
+  { pattern: /[\u0590-\u06ff]/, widthEm: 0.62 },
   // Emoji.
   { pattern: /[\u2600-\u27bf\ud800-\udbff]/, widthEm: 1.4 },
 ];
@@ -45,20 +47,14 @@ export function estimateTextWidth(text: string, font: Font): number {
   return widthEm * font.sizePx * (font.isBold ? BOLD_WIDTH_FACTOR : 1);
 }
 
-function splitIntoTokens(text: string, font: Font, widthPx: number): string[] {
-  return (text.match(TOKEN_PATTERN) ?? []).flatMap(token =>
-    estimateTextWidth(token.trimEnd(), font) > widthPx ? [...token] : [token],
-  );
-}
-
-/** Returns the estimated lines, at least one. Their concatenation equals `text`. */
-export function wrapText(text: string, font: Font, widthPx: number): string[] {
-  if (!text.includes('\n') && estimateTextWidth(text, font) <= widthPx) {
-    return [text];
-  }
+function packIntoLines(
+  tokens: string[],
+  font: Font,
+  widthPx: number,
+): string[] {
   const lines: string[] = [];
   let line = '';
-  for (const token of splitIntoTokens(text, font, widthPx)) {
+  for (const token of tokens) {
     const exceedsWidth =
       estimateTextWidth((line + token).trimEnd(), font) > widthPx;
     if (line !== '' && (exceedsWidth || line.endsWith('\n'))) {
@@ -68,6 +64,18 @@ export function wrapText(text: string, font: Font, widthPx: number): string[] {
     line += token;
   }
   return [...lines, line];
+}
+
+/** Returns the estimated lines, at least one. Their concatenation equals `text`. */
+export function wrapText(text: string, font: Font, widthPx: number): string[] {
+  if (!text.includes('\n') && estimateTextWidth(text, font) <= widthPx) {
+    return [text];
+  }
+  // A word that is wider than a line breaks between characters.
+  const tokens = (text.match(TOKEN_PATTERN) ?? []).flatMap(token =>
+    packIntoLines([...token], font, widthPx),
+  );
+  return packIntoLines(tokens, font, widthPx);
 }
 
 /** Returns `text` as one paragraph of at most `maxLength` characters, with an ellipsis if it was cut. */

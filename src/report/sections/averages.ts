@@ -7,6 +7,11 @@ import {
   computeMetricStatistics,
   type MetricStatistics,
 } from '../../domain/summary/metricStatistics';
+import {
+  formatMetricNumber,
+  formatMetricPerKg,
+  getMetricUnit,
+} from '../../i18n/metricText';
 import type { Section } from '../layout/block.type';
 import { type Column, createTable } from '../layout/createTable';
 import { createFootnote } from '../layout/textBlocks';
@@ -15,7 +20,6 @@ import type { ReportContext } from '../reportContext';
 type AverageDefinition = {
   metric: DailyMetric;
   section: ReportSection;
-  unit: 'mL' | 'kcal' | '/\u00a0100' | '';
 };
 
 type AverageRow = AverageDefinition & {
@@ -24,19 +28,19 @@ type AverageRow = AverageDefinition & {
 };
 
 const DEFINITIONS: AverageDefinition[] = [
-  { metric: 'PN', section: 'nutrition', unit: 'mL' },
-  { metric: 'pnEnergy', section: 'nutrition', unit: 'kcal' },
-  { metric: 'EN', section: 'nutrition', unit: 'mL' },
-  { metric: 'enEnergy', section: 'nutrition', unit: 'kcal' },
-  { metric: 'IV', section: 'nutrition', unit: 'mL' },
-  { metric: 'drink', section: 'fluids', unit: 'mL' },
-  { metric: 'urine', section: 'fluids', unit: 'mL' },
-  { metric: 'stool', section: 'fluids', unit: 'mL' },
-  { metric: 'stoolCount', section: 'fluids', unit: '' },
-  { metric: 'vomit', section: 'fluids', unit: 'mL' },
-  { metric: 'nappy', section: 'fluids', unit: 'mL' },
-  { metric: 'balance', section: 'fluids', unit: 'mL' },
-  { metric: 'qol', section: 'qol', unit: '/\u00a0100' },
+  { metric: 'PN', section: 'nutrition' },
+  { metric: 'pnEnergy', section: 'nutrition' },
+  { metric: 'EN', section: 'nutrition' },
+  { metric: 'enEnergy', section: 'nutrition' },
+  { metric: 'IV', section: 'nutrition' },
+  { metric: 'drink', section: 'fluids' },
+  { metric: 'urine', section: 'fluids' },
+  { metric: 'stool', section: 'fluids' },
+  { metric: 'stoolCount', section: 'fluids' },
+  { metric: 'vomit', section: 'fluids' },
+  { metric: 'nappy', section: 'fluids' },
+  { metric: 'balance', section: 'fluids' },
+  { metric: 'qol', section: 'qol' },
 ];
 
 /** Keeps a metric recorded only in the previous period, because stopping PN is a finding. */
@@ -59,41 +63,31 @@ function listAverageRows({
 }
 
 function formatAverage(
-  { metric, unit }: AverageRow,
+  { metric }: AverageRow,
   average: number,
-  { format }: ReportContext,
+  context: ReportContext,
 ): string {
-  return metric === 'balance'
-    ? format.signedVolume(average)
-    : format.quantity(average, unit, metric === 'stoolCount' ? 1 : 0);
+  return [formatMetricNumber(average, metric, context), getMetricUnit(metric)]
+    .filter(Boolean)
+    .join('\u00a0');
 }
 
-function formatPerKg(
-  { metric, unit, current }: AverageRow,
-  { format }: ReportContext,
-): string | null {
-  const averagePerKg = current?.averagePerKg ?? null;
-  const isDoseOrLoss =
-    metric !== 'balance' && (unit === 'mL' || unit === 'kcal');
-  return isDoseOrLoss && averagePerKg !== null
-    ? format.quantity(averagePerKg, unit, 0)
-    : null;
-}
-
-/** A dash beside a sign is hard to read, so a signed range uses a word. */
 function formatExtremes(
   { metric, current }: AverageRow,
-  { t, format }: ReportContext,
+  context: ReportContext,
 ): string | null {
   if (current === null) {
     return null;
   }
+  const lowest = formatMetricNumber(current.lowest, metric, context);
+  const highest = formatMetricNumber(current.highest, metric, context);
+  if (lowest === highest) {
+    return lowest;
+  }
+  // A dash beside a sign is hard to read.
   return metric === 'balance'
-    ? t('report.pdf.averages.signedRange', {
-        lowest: format.signedNumber(current.lowest),
-        highest: format.signedNumber(current.highest),
-      })
-    : `${format.number(current.lowest)}–${format.number(current.highest)}`;
+    ? context.t('report.pdf.averages.signedRange', { lowest, highest })
+    : `${lowest}–${highest}`;
 }
 
 function listColumns(context: ReportContext): Column<AverageRow>[] {
@@ -114,7 +108,8 @@ function listColumns(context: ReportContext): Column<AverageRow>[] {
     },
     {
       label: t('report.pdf.averages.perKg'),
-      getCell: row => formatPerKg(row, context),
+      getCell: ({ metric, current }) =>
+        current && formatMetricPerKg(current.averagePerKg, metric, context),
     },
     {
       label: t('report.pdf.averages.extremes'),

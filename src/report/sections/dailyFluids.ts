@@ -1,3 +1,5 @@
+import { getTargetStatus } from '../../domain/charts/dayBar';
+import type { IntakeOutputKind } from '../../domain/entities/category';
 import type { DailySummary } from '../../domain/summary/dailySummary';
 import type { VolumeTotal } from '../../domain/summary/intakeOutputTotals';
 import { createTrendChart } from '../charts/createTrendChart';
@@ -6,7 +8,6 @@ import type { Section } from '../layout/block.type';
 import { type Cell, type Column, createTable } from '../layout/createTable';
 import { createFootnote } from '../layout/textBlocks';
 import type { ReportContext } from '../reportContext';
-import type { IntakeOutputKind } from '../../domain/entities/category';
 import {
   createDateColumn,
   createFlaggedCell,
@@ -60,13 +61,12 @@ function listColumns(context: ReportContext): Column<DailySummary>[] {
   const { t } = context;
 
   function createVolumeColumn(kind: IntakeOutputKind): Column<DailySummary> {
-    const hasTarget = kind !== 'vomit' && kind !== 'nappy';
     return {
       label: t(`report.pdf.fluids.volumes.${kind}`),
-      getCell: ({ totals, targets }) =>
+      getCell: day =>
         createFlaggedCell(
-          formatWholeNumber(totals[kind].volumeMl, context),
-          hasTarget ? targets[kind]?.flag : null,
+          formatWholeNumber(day.totals[kind].volumeMl, context),
+          getTargetStatus(day, kind)?.flag,
         ),
     };
   }
@@ -107,19 +107,31 @@ function listColumns(context: ReportContext): Column<DailySummary>[] {
   ];
 }
 
-export function createDailyFluidsSection(context: ReportContext): Section {
+function hasFluidEntries(day: DailySummary): boolean {
+  return day.subtotals.length > 0;
+}
+
+export function createBalanceTrendSection(context: ReportContext): Section {
   const { t, period, widthPx } = context;
-  const days = dropLeadingDays(period.days, day => day.subtotals.length > 0);
   const trends = [
     createVolumeTrend('drink', context),
     createVolumeTrend('balance', context),
   ];
   return {
-    title: t('report.pdf.fluids.title'),
+    title: t('report.pdf.metrics.balance'),
     contents: [
-      days.length > 0 && createTrendChart(trends, context),
-      createTable(days, listColumns(context), widthPx),
+      period.days.some(hasFluidEntries) && createTrendChart(trends, context),
     ],
+    footnote: createFootnote(t('report.pdf.trends.incomplete'), widthPx),
+  };
+}
+
+export function createDailyFluidsSection(context: ReportContext): Section {
+  const { t, period, widthPx } = context;
+  const days = dropLeadingDays(period.days, hasFluidEntries);
+  return {
+    title: t('report.pdf.fluids.title'),
+    contents: [createTable(days, listColumns(context), widthPx)],
     footnote: createFootnote(t('report.pdf.fluids.legend'), widthPx),
   };
 }

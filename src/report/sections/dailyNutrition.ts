@@ -52,7 +52,7 @@ function getGivenCell(
   const text =
     state === 'recorded'
       ? formatWholeNumber(givenMl, context)
-      : t(`report.pdf.nutrition.states.${state}`);
+      : t(`charts.states.${state}`);
   return {
     text: [text, ...remarks].join('\n'),
     style: remarks.length > 0 ? 'incomplete' : STYLE_BY_STATE[state],

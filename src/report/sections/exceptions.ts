@@ -5,12 +5,12 @@ import {
 } from '../../domain/report/reportExceptions';
 import type { LocalDate } from '../../domain/time/localDate';
 import { groupByKey } from '../../helpers/array.helper';
+import { joinDetails } from '../../helpers/text.helper';
 import {
   formatParameterBounds,
   formatParameterName,
   formatParameterValue,
 } from '../../i18n/parameterText';
-import { joinDetails } from '../../i18n/reportText';
 import type { Section, Table } from '../layout/block.type';
 import { type Cell, createTable } from '../layout/createTable';
 import { createFootnote } from '../layout/textBlocks';

@@ -1,8 +1,8 @@
 import type { ReportSection } from '../../domain/entities/report';
 import type { LocalDate } from '../../domain/time/localDate';
 import { getDatePart, getTimePart } from '../../domain/time/wallClock';
+import { joinDetails } from '../../helpers/text.helper';
 import { getIntakeOutputName } from '../../i18n/entryNames';
-import { joinDetails } from '../../i18n/reportText';
 import type { Section } from '../layout/block.type';
 import { createTable } from '../layout/createTable';
 import { createUserTextBlocks } from '../layout/textBlocks';

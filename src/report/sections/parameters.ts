@@ -13,8 +13,7 @@ import { getTimePart } from '../../domain/time/wallClock';
 import { splitIntoChunks } from '../../helpers/array.helper';
 import {
   formatParameterBounds,
-  formatParameterName,
-  formatParameterValue,
+  getAverageFractionDigits,
   VALUE_FRACTION_DIGITS,
 } from '../../i18n/parameterText';
 import { createTrendChart } from '../charts/createTrendChart';
@@ -34,11 +33,12 @@ function createStatisticsTable(context: ReportContext): Table | null {
   const rows = parameterSeries.map(({ parameter, values }) => ({
     ...computeParameterStatistics(values)!,
     parameter,
+    averageFractionDigits: getAverageFractionDigits(values),
     latest: values[values.length - 1]!.value,
   }));
   const createValueCell = (value: number, parameter: Parameter): Cell =>
     createFlaggedCell(
-      formatParameterValue(value, parameter, context),
+      format.number(value, VALUE_FRACTION_DIGITS),
       getRangeFlag(value, parameter),
     );
 
@@ -48,7 +48,7 @@ function createStatisticsTable(context: ReportContext): Table | null {
       {
         label: '',
         isText: true,
-        getCell: row => formatParameterName(row.parameter, context),
+        getCell: row => formatParameterLabel(row.parameter, context),
       },
       {
         label: t('report.pdf.parameters.latest'),
@@ -64,7 +64,7 @@ function createStatisticsTable(context: ReportContext): Table | null {
       },
       {
         label: t('report.pdf.parameters.average'),
-        getCell: row => format.quantity(row.average, row.parameter.unit),
+        getCell: row => format.number(row.average, row.averageFractionDigits),
       },
       {
         label: t('report.pdf.averages.dayCount'),

@@ -1,7 +1,7 @@
 import type { EmbeddedPhoto } from '../../domain/report/reportData';
 import { getDatePart, getTimePart } from '../../domain/time/wallClock';
 import { splitIntoChunks } from '../../helpers/array.helper';
-import { joinDetails } from '../../i18n/reportText';
+import { joinDetails } from '../../helpers/text.helper';
 import { html, type Html, renderUserText } from '../document/html';
 import type { Block, Section } from '../layout/block.type';
 import {

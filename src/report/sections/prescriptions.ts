@@ -1,11 +1,11 @@
 import type { Prescription } from '../../domain/entities/prescription';
 import { listEffectivePrescriptions } from '../../domain/prescriptionSchedule';
+import { joinDetails } from '../../helpers/text.helper';
 import {
   describePrescriptionDays,
   describePrescriptionDoses,
   describePrescriptionHours,
 } from '../../i18n/prescriptionText';
-import { joinDetails } from '../../i18n/reportText';
 import type { Section, Table } from '../layout/block.type';
 import { createTable } from '../layout/createTable';
 import type { ReportContext } from '../reportContext';

@@ -4,11 +4,8 @@ import {
   type LocalDate,
   parseLocalDate,
 } from '../../domain/time/localDate';
-import {
-  formatDateRange,
-  formatRangeLength,
-  joinDetails,
-} from '../../i18n/reportText';
+import { joinDetails } from '../../helpers/text.helper';
+import { formatDateRange, formatRangeLength } from '../../i18n/reportText';
 import { html } from '../document/html';
 import { LOGO } from '../document/renderDocument';
 import type { Section } from '../layout/block.type';

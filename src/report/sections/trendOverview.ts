@@ -2,7 +2,11 @@ import { isWeightSeries } from '../../domain/report/parameterSeries';
 import { addDaysToDate, type LocalDate } from '../../domain/time/localDate';
 import { createTrendChart } from '../charts/createTrendChart';
 import type { Trend } from '../charts/trend.type';
-import { createParameterTrend, createVolumeTrend } from '../charts/trends';
+import {
+  createParameterTrend,
+  createVolumeTrend,
+  DAY_MARKERS,
+} from '../charts/trends';
 import type { Section } from '../layout/block.type';
 import { createFootnote } from '../layout/textBlocks';
 import type { ReportContext } from '../reportContext';
@@ -60,9 +64,9 @@ function formatLegend(
     trends.some(
       trend => trend.points.length > 0 && trend.referenceValues?.length,
     ) && t('report.pdf.trends.limit'),
-    points.some(point => point.marker === '×') &&
+    points.some(point => point.marker === DAY_MARKERS.skipped) &&
       t('report.pdf.trends.skipped'),
-    points.some(point => point.marker === '?') &&
+    points.some(point => point.marker === DAY_MARKERS.notRecorded) &&
       t('report.pdf.trends.notRecorded'),
     points.some(point => point.isIncomplete) &&
       t('report.pdf.trends.incomplete'),
