@@ -1,5 +1,7 @@
 export const agenda = {
   addEvent: 'Add event',
+  addEventHint: 'Add an appointment or a treatment',
+  addFirstEvent: 'Add an event',
   view: 'View',
   views: { list: 'List', month: 'Month' },
   emptyTitle: 'Nothing planned yet',
@@ -11,6 +13,7 @@ export const agenda = {
   showEarlier: 'Show earlier',
   comingUp: 'Coming up',
   events: 'Events',
+  loadFailed: 'Could not load your events',
   previousMonth: 'Previous month',
   nextMonth: 'Next month',
   backToToday: 'Back to today',
@@ -39,6 +42,7 @@ export const agenda = {
   skip: 'Skip this one',
   unskip: 'Put this one back',
   prepareReport: 'Prepare report',
+  prepareReportHint: 'A summary of your diary for your care team',
   toasts: {
     done: 'Done: {{title}}',
     skipped: 'Skipped: {{title}}',
@@ -49,6 +53,7 @@ export const agenda = {
   deleteSeriesTitle: 'Delete this one and all that follow?',
   deleteSeriesMessage:
     'Earlier ones, and others you have already done, stay in your history.',
+  deleteSeries: 'Delete them',
   notFoundTitle: 'This event is no longer here',
   notFoundMessage: 'It has been changed or deleted.',
   openAgenda: 'Open the agenda',

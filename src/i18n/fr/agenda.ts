@@ -3,6 +3,8 @@ import type { Translation } from '../translation.type';
 
 export const agenda: Translation<typeof english> = {
   addEvent: 'Ajouter un événement',
+  addEventHint: 'Ajouter un rendez-vous ou un soin',
+  addFirstEvent: 'Créer un événement',
   view: 'Affichage',
   views: { list: 'Liste', month: 'Mois' },
   emptyTitle: 'Rien de prévu pour l’instant',
@@ -14,6 +16,7 @@ export const agenda: Translation<typeof english> = {
   showEarlier: 'Voir les précédents',
   comingUp: 'À venir',
   events: 'Événements',
+  loadFailed: 'Impossible de charger vos événements',
   previousMonth: 'Mois précédent',
   nextMonth: 'Mois suivant',
   backToToday: 'Revenir à aujourd’hui',
@@ -42,6 +45,7 @@ export const agenda: Translation<typeof english> = {
   skip: 'Sauter cette fois',
   unskip: 'Rétablir',
   prepareReport: 'Préparer le rapport',
+  prepareReportHint: 'Un résumé de votre journal pour votre équipe soignante',
   toasts: {
     done: 'Fait : {{title}}',
     skipped: 'Sauté : {{title}}',
@@ -52,6 +56,7 @@ export const agenda: Translation<typeof english> = {
   deleteSeriesTitle: 'Supprimer celui-ci et tous les suivants ?',
   deleteSeriesMessage:
     'Les précédents, et les autres déjà faits, restent dans votre historique.',
+  deleteSeries: 'Les supprimer',
   notFoundTitle: 'Cet événement n’est plus là',
   notFoundMessage: 'Il a été modifié ou supprimé.',
   openAgenda: 'Ouvrir l’agenda',

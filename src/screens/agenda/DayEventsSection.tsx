@@ -1,8 +1,44 @@
 import type { ReactNode } from 'react';
-import type { LocalDate } from '../../domain/time/localDate';
+import { OccurrenceCard } from '../../components/agenda/OccurrenceCard';
+import { Banner } from '../../components/Banner';
+import { SectionTitle } from '../../components/SectionTitle';
+import { type LocalDate, toLocalDate } from '../../domain/time/localDate';
+import { useOccurrences } from '../../hooks/agenda/useOccurrences';
+import { useLocalization } from '../../hooks/useLocalization';
+import { useNow } from '../../hooks/useNow';
 
 type Props = { date: LocalDate };
 
-export function DayEventsSection(_props: Props): ReactNode {
-  return null;
+/** What remains to do today, or every event of an earlier day. */
+export function DayEventsSection({ date }: Props): ReactNode {
+  const { t } = useLocalization();
+  const now = useNow();
+  const {
+    occurrences = [],
+    isError,
+    refetch,
+  } = useOccurrences({ from: date, to: date });
+  const isToday = date === toLocalDate(now);
+  const listedOccurrences = isToday
+    ? occurrences.filter(({ status }) => status === 'planned')
+    : occurrences;
+
+  if (isError) {
+    return (
+      <Banner
+        variant="danger"
+        title={t('agenda.loadFailed')}
+        action={{ label: t('common.retry'), onPress: refetch }}
+      />
+    );
+  }
+  if (listedOccurrences.length === 0) {
+    return null;
+  }
+  return (
+    <>
+      <SectionTitle title={t(isToday ? 'agenda.comingUp' : 'agenda.events')} />
+      <OccurrenceCard occurrences={listedOccurrences} now={now} />
+    </>
+  );
 }
