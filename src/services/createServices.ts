@@ -97,7 +97,7 @@ export async function createServices(
   return {
     agenda: createAgendaService(context, reminders),
     appLock: createAppLockService(context),
-    backup: createBackupService(context, storedFiles),
+    backup: createBackupService(context),
     charts: createChartsService(context, summaries),
     collections: createCollectionsService(context, reminders),
     csv: createCsvService(context, summaries),

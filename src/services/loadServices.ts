@@ -9,6 +9,7 @@ const servicesByDependencies = new WeakMap<
 
 async function startServices(dependencies: AppDependencies): Promise<Services> {
   const services = await createServices(dependencies);
+  await services.erase.finishInterruptedErase();
   await dependencies.fileSystem.clearTemporaryFiles().catch(ignoreCleanupError);
   // The first screen depends on neither task, and neither rejects.
   void services.storedFiles.deleteUnreferencedFiles();

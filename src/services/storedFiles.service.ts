@@ -8,7 +8,7 @@ const EXTENSION_BY_DIRECTORY = { photos: 'jpg', reports: 'pdf' } as const;
 type StoredDirectory = keyof typeof EXTENSION_BY_DIRECTORY;
 
 /** Moves a temporary file into `directory` under a new name and returns its `fileUri`. */
-type FileImporter = (
+export type FileImporter = (
   temporaryPath: string,
   directory: StoredDirectory,
 ) => Promise<string>;

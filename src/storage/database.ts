@@ -7,7 +7,7 @@ import migrations from './migrations/statements.json';
 import { runAtomically } from './runAtomically';
 
 /** The first parameter of every repository function. */
-export type Connection = SqliteRemoteDatabase;
+export type Connection = SqliteRemoteDatabase & SqlDriver;
 
 type Operation<Arguments extends unknown[], Result> = (
   connection: Connection,
@@ -35,11 +35,12 @@ export type Database = {
 };
 
 function createConnection(driver: SqlDriver): Connection {
-  return drizzle(async (sql, parameters, method) => {
+  const queryBuilder = drizzle(async (sql, parameters, method) => {
     const rows = await driver.executeSql(sql, parameters);
     // For `get`, drizzle expects the first row itself, or undefined when there is none.
     return { rows: method === 'get' ? rows[0]! : rows };
   });
+  return Object.assign(queryBuilder, driver);
 }
 
 /** drizzle's error message lists the bound values, which must not reach a log. */

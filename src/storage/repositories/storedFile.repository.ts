@@ -11,3 +11,11 @@ export async function listReferencedFileUris(
     .unionAll(connection.select({ fileUri: reports.fileUri }).from(reports));
   return rows.map(row => row.fileUri);
 }
+
+export function listPhotoFiles(
+  connection: Connection,
+): Promise<{ id: string; fileUri: string }[]> {
+  return connection
+    .select({ id: photos.id, fileUri: photos.fileUri })
+    .from(photos);
+}

@@ -1,0 +1,147 @@
+import satisfies from 'semver/functions/satisfies';
+import valid from 'semver/functions/valid';
+import { z } from 'zod';
+import { splitIntoChunks, sumNumbers } from '../../helpers/array.helper';
+import { createProgressCounter } from '../../helpers/progress.helper';
+import type { ProgressListener } from '../../types/files.type';
+import type { DiaryRecords } from '../entities/diaryRecords';
+import type { EventOutcome } from '../entities/event';
+import { timestampSchema } from '../entities/valueSchemas';
+import type { Timestamp } from '../time/timestamp';
+import { BackupError } from './backupError';
+import { SUPPORTED_VERSION_RANGE } from './backupFormat';
+import { parseRecord } from './parseRecord';
+import { assertRecordsConsistent, getOutcomeKey } from './recordConsistency';
+import type { BackupRecord, CollectionName } from './recordSchemas';
+
+export type ParsedBackup = {
+  /** Null when the file has no valid `exportedAt`, which no record depends on. */
+  exportedAt: Timestamp | null;
+  records: DiaryRecords;
+};
+
+type BackupDocument = Record<string, unknown>;
+
+const VALIDATION_CHUNK_SIZE = 500;
+const BYTE_ORDER_MARK_PATTERN = /^\ufeff/;
+
+/** A decoder's output for bytes that are not UTF-8. Export writes it only as an escape. */
+export const REPLACEMENT_CHARACTER = '\ufffd';
+
+const OPTIONAL_COLLECTIONS: CollectionName[] = [
+  'activeInfusions',
+  'eventOutcomes',
+  'collectionPeriods',
+];
+
+function parseJson(text: string): unknown {
+  if (text.trim() === '') {
+    throw new BackupError({ cause: 'emptyFile' });
+  }
+  if (text.includes(REPLACEMENT_CHARACTER)) {
+    throw new BackupError({ cause: 'invalidEncoding' });
+  }
+  try {
+    return JSON.parse(text.replace(BYTE_ORDER_MARK_PATTERN, ''));
+  } catch {
+    throw new BackupError({ cause: 'damagedFile' });
+  }
+}
+
+function parseDocument(text: string): BackupDocument {
+  const document = z.looseObject({}).catch({}).parse(parseJson(text));
+  const version = valid(z.string().catch('').parse(document.version));
+  // The version comes first, because a later one may have no `profile`.
+  if (version !== null && !satisfies(version, SUPPORTED_VERSION_RANGE)) {
+    throw new BackupError({ cause: 'unknownVersion', version });
+  }
+  if (!('profile' in document)) {
+    throw new BackupError({ cause: 'foreignFile' });
+  }
+  if (version === null) {
+    throw new BackupError({ cause: 'invalidVersion' });
+  }
+  return document;
+}
+
+/** Adds an outcome for each event whose `status` is `done`, unless it already has one. */
+function addDoneOutcomes(
+  outcomes: EventOutcome[],
+  events: BackupRecord['events'][],
+): EventOutcome[] {
+  const existingKeys = new Set(outcomes.map(getOutcomeKey));
+  const doneOutcomes = events
+    .filter(event => event.status === 'done')
+    .map(({ id, at }): EventOutcome => ({
+      eventId: id,
+      occurrenceAt: at,
+      status: 'done',
+    }))
+    .filter(outcome => !existingKeys.has(getOutcomeKey(outcome)));
+  return outcomes.concat(doneOutcomes);
+}
+
+async function parseRecords(
+  document: BackupDocument,
+  onProgress: ProgressListener,
+): Promise<DiaryRecords> {
+  const recordCounts = Object.values(document)
+    .filter(Array.isArray)
+    .map(inputs => inputs.length);
+  const advanceProgress = createProgressCounter(
+    sumNumbers(recordCounts),
+    onProgress,
+  );
+
+  async function parseCollection<Name extends CollectionName>(
+    collection: Name,
+  ): Promise<BackupRecord[Name][]> {
+    const defaultInputs = OPTIONAL_COLLECTIONS.includes(collection) ? [] : null;
+    const inputs: unknown = document[collection] ?? defaultInputs;
+    if (!Array.isArray(inputs)) {
+      throw new BackupError({ cause: 'invalidCollection', collection });
+    }
+    const records: BackupRecord[Name][] = [];
+    for (const chunk of splitIntoChunks(inputs, VALIDATION_CHUNK_SIZE)) {
+      for (const input of chunk) {
+        records.push(parseRecord(collection, input, records.length));
+      }
+      await advanceProgress(chunk.length);
+    }
+    return records;
+  }
+
+  const profile = parseRecord('profile', document.profile, 0);
+  const events = await parseCollection('events');
+  return {
+    profile,
+    prescriptions: await parseCollection('prescriptions'),
+    nutritionEntries: await parseCollection('nutritionEntries'),
+    activeInfusions: await parseCollection('activeInfusions'),
+    intakeOutputs: await parseCollection('intakeOutputs'),
+    qolEntries: await parseCollection('qolEntries'),
+    parameters: await parseCollection('parameters'),
+    parameterValues: await parseCollection('parameterValues'),
+    events: events.map(({ status, ...event }) => event),
+    eventOutcomes: addDoneOutcomes(
+      await parseCollection('eventOutcomes'),
+      events,
+    ),
+    collectionPeriods: await parseCollection('collectionPeriods'),
+    photos: await parseCollection('photos'),
+  };
+}
+
+/** Returns records that the database accepts, or rejects with a `BackupError`. */
+export async function parseBackup(
+  text: string,
+  onProgress: ProgressListener,
+): Promise<ParsedBackup> {
+  const document = parseDocument(text);
+  const records = await parseRecords(document, onProgress);
+  assertRecordsConsistent(records);
+  return {
+    exportedAt: timestampSchema.safeParse(document.exportedAt).data ?? null,
+    records,
+  };
+}

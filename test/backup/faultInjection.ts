@@ -1,0 +1,130 @@
+import { launchServices } from '../createTestServices';
+import { readDeviceState } from './diaryState';
+
+const DEVICE_OPERATIONS = {
+  fileSystem: [
+    'createDirectory',
+    'listDirectory',
+    'getFileSize',
+    'readText',
+    'readTextPrefix',
+    'writeText',
+    'appendText',
+    'copyFile',
+    'moveFile',
+    'deletePath',
+    'clearTemporaryFiles',
+  ],
+  archiver: ['createArchive', 'listEntries', 'extractArchive'],
+  flagStore: ['getFlag', 'setFlag', 'clearFlags'],
+  imageProcessor: ['encodeJpegFile'],
+  photoRenderer: ['clearCache'],
+  reminders: ['scheduleReminder', 'cancelReminders', 'dismissNotifications'],
+};
+
+function interceptMethods(target, methodNames, beforeOperation) {
+  const methods = methodNames.map(name => [
+    name,
+    async (...args) => {
+      await beforeOperation(`${name} ${args[0]}`);
+      return target[name](...args);
+    },
+  ]);
+  return { ...target, ...Object.fromEntries(methods) };
+}
+
+/** Returns dependencies that await `beforeOperation` before each SQL statement and device operation. */
+function interceptDependencies(dependencies, beforeOperation) {
+  const intercepted = Object.entries(DEVICE_OPERATIONS).map(
+    ([name, methodNames]) => [
+      name,
+      interceptMethods(dependencies[name], methodNames, beforeOperation),
+    ],
+  );
+  return {
+    ...dependencies,
+    ...Object.fromEntries(intercepted),
+    openSqlDriver: async () =>
+      interceptMethods(
+        await dependencies.openSqlDriver(),
+        ['executeSql'],
+        beforeOperation,
+      ),
+  };
+}
+
+/**
+ * Runs the action with a fault at the operation `faultIndex`, then launches again.
+ * A `failure` rejects that one operation. After a `kill`, no operation runs or settles.
+ */
+async function runWithFault({ createApp, runAction, fault }, faultIndex) {
+  const app = await createApp();
+  const operations = [];
+  let hasLaunched = false;
+  let reportKill;
+  const killed = new Promise(resolve => (reportKill = () => resolve('killed')));
+
+  async function beforeOperation(description) {
+    if (!hasLaunched) {
+      return;
+    }
+    const index = operations.push(description) - 1;
+    if (fault === 'failure' && index === faultIndex) {
+      throw new Error(`Simulated failure of: ${description}`);
+    }
+    if (fault === 'kill' && index >= faultIndex) {
+      reportKill();
+      await new Promise(() => {});
+    }
+  }
+
+  const services = await launchServices(
+    interceptDependencies(app.dependencies, beforeOperation),
+  );
+  const initialState = await readDeviceState(app);
+  hasLaunched = true;
+  const settled = runAction({ ...app, services }).then(
+    () => 'resolved',
+    () => 'rejected',
+  );
+  const result = await Promise.race([settled, killed]);
+  const operationCount = operations.length;
+
+  await app.restartServices();
+  return {
+    result,
+    operationCount,
+    operation: operations[faultIndex],
+    initialState,
+    finalState: await readDeviceState(app),
+  };
+}
+
+/**
+ * Injects `fault` at each operation of `runAction` in turn. Returns the distinct
+ * outcomes, such as `rejected: old state`. A mixed state names its operation.
+ */
+export async function listFaultOutcomes(scenario) {
+  const {
+    operationCount,
+    initialState: oldState,
+    finalState: newState,
+  } = await runWithFault(scenario, Infinity);
+  const stateNames = new Map([
+    [JSON.stringify(oldState), 'old state'],
+    [JSON.stringify(newState), 'new state'],
+  ]);
+
+  const outcomes = new Set();
+  for (let faultIndex = 0; faultIndex < operationCount; faultIndex++) {
+    const { result, operation, finalState } = await runWithFault(
+      scenario,
+      faultIndex,
+    );
+    const stateName =
+      stateNames.get(JSON.stringify(finalState)) ??
+      `mixed state after ${operation}`;
+    outcomes.add(`${result}: ${stateName}`);
+  }
+  return [...outcomes];
+}
