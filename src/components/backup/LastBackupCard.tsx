@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../constants/layout';
+import { isOutdated } from '../../domain/backup/backupAge';
+import type { LocalDate } from '../../domain/time/localDate';
+import type { Timestamp } from '../../domain/time/timestamp';
+import { useLocalization } from '../../hooks/useLocalization';
+import { formatBackupAge, formatBackupTime } from '../../i18n/backupText';
+import { capitalizeText } from '../../i18n/formatters';
+import { AppText } from '../AppText';
+import { IconBadge } from '../IconBadge';
+import { SummaryCard } from '../SummaryCard';
+
+type Props = { lastBackupAt: Timestamp | null; today: LocalDate };
+
+export function LastBackupCard({ lastBackupAt, today }: Props): ReactElement {
+  const localization = useLocalization();
+  const { t } = localization;
+  const isRecent = lastBackupAt !== null && !isOutdated(lastBackupAt, today);
+  return (
+    <SummaryCard accessible style={styles.card}>
+      <View style={styles.labels}>
+        <AppText variant="caption" tone="muted">
+          {t('backup.lastBackup')}
+        </AppText>
+        <AppText variant="title">
+          {lastBackupAt
+            ? capitalizeText(formatBackupAge(lastBackupAt, today, localization))
+            : t('backup.noneYet')}
+        </AppText>
+        {lastBackupAt !== null && (
+          <AppText variant="caption" tone="muted">
+            {formatBackupTime(lastBackupAt, localization)}
+          </AppText>
+        )}
+      </View>
+      <IconBadge
+        icon={isRecent ? 'shield-check-outline' : 'shield-alert-outline'}
+        tone={isRecent ? 'primary' : 'amber'}
+        size={48}
+      />
+    </SummaryCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  labels: { flex: 1 },
+});

@@ -1,0 +1,88 @@
+import { useEffect, useState } from 'react';
+import { BackupError } from '../../domain/backup/backupError';
+import { describeBackupError } from '../../i18n/backupText';
+import type { PreparedRestore } from '../../services/restore.service';
+import { useAction } from '../useAction';
+import { useDependencies } from '../useDependencies';
+import { useLocalization } from '../useLocalization';
+import { useServices } from '../useServices';
+import { useBackGuard } from './useBackGuard';
+import { useProgress } from './useProgress';
+
+type RestoreState =
+  | { status: 'idle' | 'checking' }
+  | { status: 'prepared'; preparedRestore: PreparedRestore }
+  | { status: 'failed'; title: string; message: string };
+
+type RestoreFlow = {
+  state: RestoreState;
+  percentage: number;
+  /** Also true while the system copies the chosen file, which may be a download. */
+  isChoosing: boolean;
+  isRestoring: boolean;
+  chooseFile(): void;
+  restoreBackup(preparedRestore: PreparedRestore): void;
+};
+
+export function useRestoreFlow(onRestored: () => void): RestoreFlow {
+  const localization = useLocalization();
+  const { t } = localization;
+  const { documentPicker } = useDependencies();
+  const { restore } = useServices();
+  const [state, setState] = useState<RestoreState>({ status: 'idle' });
+  const [percentage, setProgress] = useProgress();
+
+  function showFailure(error: unknown): void {
+    setState({
+      status: 'failed',
+      title: t(
+        error instanceof BackupError
+          ? 'backup.restore.refused'
+          : 'backup.restore.failed',
+      ),
+      message: describeBackupError(error, localization),
+    });
+  }
+
+  const chooseAction = useAction(
+    async () => {
+      const path = await documentPicker.pickDocument();
+      if (path === null) {
+        return false;
+      }
+      setProgress(0);
+      setState({ status: 'checking' });
+      const preparedRestore = await restore.prepareRestore(path, setProgress);
+      setState({ status: 'prepared', preparedRestore });
+    },
+    { onError: showFailure },
+  );
+
+  const restoreAction = useAction(
+    async (preparedRestore: PreparedRestore) => {
+      setProgress(0);
+      await preparedRestore.replaceDiary(setProgress);
+      onRestored();
+      return { message: t('backup.restore.restored') };
+    },
+    { onError: showFailure },
+  );
+
+  useBackGuard(chooseAction.isRunning || restoreAction.isRunning);
+
+  // Choosing another file or leaving the screen deletes the staged copy.
+  useEffect(() => {
+    if (state.status === 'prepared') {
+      return () => void state.preparedRestore.discardFiles();
+    }
+  }, [state]);
+
+  return {
+    state,
+    percentage,
+    isChoosing: chooseAction.isRunning,
+    isRestoring: restoreAction.isRunning,
+    chooseFile: chooseAction.run,
+    restoreBackup: restoreAction.run,
+  };
+}

@@ -1,0 +1,113 @@
+import type { ReactElement } from 'react';
+import { useDispatch } from 'react-redux';
+import { AppText } from '../../components/AppText';
+import { BackupPreview } from '../../components/backup/BackupPreview';
+import { ProgressScreen } from '../../components/backup/ProgressScreen';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { QueryScreen } from '../../components/QueryScreen';
+import { StackScreen } from '../../components/StackScreen';
+import { useDiaryContents } from '../../hooks/backup/useDiaryContents';
+import { useRestoreFlow } from '../../hooks/backup/useRestoreFlow';
+import { useLocalization } from '../../hooks/useLocalization';
+import { useOptionalProfile } from '../../hooks/useProfile';
+import { setSelectedDate } from '../../store/selectedDate.slice';
+import type { RootScreenProps } from '../../types/navigation.type';
+
+export function RestoreBackupScreen({
+  navigation,
+}: RootScreenProps<'RestoreBackup'>): ReactElement {
+  const { t } = useLocalization();
+  const dispatch = useDispatch();
+  const profile = useOptionalProfile();
+  const contentsQuery = useDiaryContents();
+  const {
+    state,
+    percentage,
+    isChoosing,
+    isRestoring,
+    chooseFile,
+    restoreBackup,
+  } = useRestoreFlow(openToday);
+  const title = t('backup.restore.title');
+
+  function openToday(): void {
+    dispatch(setSelectedDate(null));
+    // Before setup, the restored profile opens Today by itself.
+    if (profile) {
+      navigation.popTo('Tabs', { screen: 'Today' });
+    }
+  }
+
+  if (isRestoring || state.status === 'checking') {
+    const task = isRestoring ? 'restoring' : 'checking';
+    return <ProgressScreen title={title} task={task} percentage={percentage} />;
+  }
+
+  const chooseButton = (
+    <Button
+      variant={state.status === 'prepared' ? 'secondary' : 'primary'}
+      label={t(
+        state.status === 'prepared'
+          ? 'backup.restore.chooseAnotherFile'
+          : 'backup.restore.chooseFile',
+      )}
+      isBusy={isChoosing}
+      onPress={chooseFile}
+    />
+  );
+
+  if (state.status === 'prepared') {
+    const { preparedRestore } = state;
+    const footer = (
+      <>
+        <Button
+          label={t('backup.restore.confirm')}
+          isDisabled={isChoosing}
+          onPress={() => restoreBackup(preparedRestore)}
+        />
+        {chooseButton}
+      </>
+    );
+    return (
+      <QueryScreen title={title} query={contentsQuery}>
+        {contents => (
+          <StackScreen title={title} footer={footer}>
+            <BackupPreview
+              summary={preparedRestore.summary}
+              currentDiary={profile && { alias: profile.alias, contents }}
+            />
+          </StackScreen>
+        )}
+      </QueryScreen>
+    );
+  }
+
+  return (
+    <StackScreen title={title} footer={chooseButton}>
+      {state.status === 'failed' ? (
+        <EmptyState
+          icon="file-alert-outline"
+          tone="danger"
+          title={state.title}
+          message={state.message}
+        >
+          <AppText
+            role="alert"
+            variant="bodyStrong"
+            tone="primary"
+            align="center"
+          >
+            {t('backup.restore.unchanged')}
+          </AppText>
+        </EmptyState>
+      ) : (
+        <EmptyState
+          icon="backup-restore"
+          title={t('backup.restore.introTitle')}
+          message={t('backup.restore.introMessage')}
+        />
+      )}
+    </StackScreen>
+  );
+}
