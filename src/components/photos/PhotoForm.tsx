@@ -27,6 +27,7 @@ type Props = {
   onSave(values: PhotoFormValues): Promise<void>;
   /** Navigates after a save, in place of going back. */
   onLeave?(): void;
+  onImageError?(): void;
   /** Shown below the fields. */
   children?: ReactNode;
 };
@@ -38,6 +39,7 @@ export function PhotoForm({
   secondaryAction,
   onSave,
   onLeave,
+  onImageError,
   children,
 }: Props): ReactElement {
   const { t } = useLocalization();
@@ -66,6 +68,7 @@ export function PhotoForm({
           variant="preview"
           path={imagePath}
           accessibilityLabel={t('photos.photo')}
+          onError={onImageError}
         />
       </View>
       <FieldCard icon="text" title={t('photos.form.caption')}>
@@ -92,7 +95,7 @@ export function PhotoForm({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   preview: {
-    aspectRatio: 4 / 3,
+    aspectRatio: 8 / 7,
     overflow: 'hidden',
     borderRadius: radii.card,
     backgroundColor: colors.track,

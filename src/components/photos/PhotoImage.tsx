@@ -11,6 +11,7 @@ type Props = {
   accessibilityLabel: string;
   /** A thumbnail is cropped to its parent. The other variants show the whole photo. */
   variant: 'thumbnail' | 'preview' | 'fullResolution';
+  onError?(): void;
 };
 
 /** Fills its parent. */
@@ -18,6 +19,7 @@ export function PhotoImage({
   path,
   accessibilityLabel,
   variant,
+  onError,
 }: Props): ReactElement {
   const { t } = useLocalization();
   const { PhotoView } = useDependencies().photoRenderer;
@@ -43,7 +45,10 @@ export function PhotoImage({
       isFullResolution={variant === 'fullResolution'}
       accessibilityLabel={accessibilityLabel}
       style={styles.photo}
-      onError={() => setFailedPath(path)}
+      onError={() => {
+        setFailedPath(path);
+        onError?.();
+      }}
     />
   );
 }

@@ -47,7 +47,9 @@ export const photos = {
     },
     retake: 'Retake',
     importNote:
-      'Steadyline keeps its own copy. The original stays in your gallery until you delete it there.',
+      'If this is an older photo, change its date. The original stays in your gallery until you delete it there.',
+    unreadableFile:
+      'That file is damaged or is not a photo. Please try another.',
     saved: 'Photo saved',
   },
   viewer: {

@@ -51,7 +51,9 @@ export const photos: Translation<typeof english> = {
     },
     retake: 'Reprendre',
     importNote:
-      'Steadyline garde sa propre copie. L’original reste dans votre galerie tant que vous ne l’y supprimez pas.',
+      'Si la photo est plus ancienne, changez sa date. L’original reste dans votre galerie tant que vous ne l’y supprimez pas.',
+    unreadableFile:
+      'Ce fichier est abîmé ou n’est pas une photo. Essayez-en un autre.',
     saved: 'Photo enregistrée',
   },
   viewer: {

@@ -6,6 +6,7 @@ import { toTimestamp } from '../../domain/time/timestamp';
 import { useDependencies } from '../../hooks/useDependencies';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useServices } from '../../hooks/useServices';
+import { useToast } from '../../hooks/useToast';
 import type { RootScreenProps } from '../../types/navigation.type';
 
 export function NewPhotoScreen({
@@ -16,6 +17,7 @@ export function NewPhotoScreen({
   const { t } = useLocalization();
   const { generateId, getCurrentTime } = useDependencies();
   const { photos } = useServices();
+  const showToast = useToast();
   const [id] = useState(generateId);
   const [takenAt] = useState(() => toTimestamp(getCurrentTime()));
 
@@ -23,6 +25,13 @@ export function NewPhotoScreen({
     () => () => void photos.deleteTemporaryFile(sourcePath),
     [photos, sourcePath],
   );
+
+  function rejectUnreadableFile(): void {
+    showToast({ message: t('photos.form.unreadableFile'), isError: true });
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
 
   const retakeButton = source === 'camera' && (
     <Button
@@ -40,6 +49,7 @@ export function NewPhotoScreen({
       secondaryAction={retakeButton}
       onSave={values => photos.addPhoto(sourcePath, { id, ...values })}
       onLeave={() => navigation.popTo('Tabs', { screen: 'Photos' })}
+      onImageError={rejectUnreadableFile}
     >
       {source === 'gallery' && (
         <AppText variant="caption" tone="muted">

@@ -3,7 +3,7 @@ import { DarkScreen } from '../../components/photos/DarkScreen';
 import { MissingPhoto } from '../../components/photos/MissingPhoto';
 import {
   PhotoComparison,
-  type ComparisonDirection,
+  type ComparisonLayout,
 } from '../../components/photos/PhotoComparison';
 import { QueryView } from '../../components/QueryView';
 import { SegmentedControl } from '../../components/SegmentedControl';
@@ -16,7 +16,7 @@ export function PhotoComparisonScreen({
 }: RootScreenProps<'PhotoComparison'>): ReactElement {
   const { photoIds } = route.params;
   const { t } = useLocalization();
-  const [direction, setDirection] = useState<ComparisonDirection>('row');
+  const [layout, setLayout] = useState<ComparisonLayout>('sideBySide');
   const photosQuery = useServiceQuery(['photosByIds', photoIds], ({ photos }) =>
     photos.listPhotosByIds(photoIds),
   );
@@ -26,14 +26,14 @@ export function PhotoComparisonScreen({
       title={t('photos.comparison.compare')}
       isScrollable={!photosQuery.isSuccess}
       footer={
-        <SegmentedControl<ComparisonDirection>
+        <SegmentedControl<ComparisonLayout>
           accessibilityLabel={t('photos.comparison.layout')}
           options={[
-            { value: 'row', label: t('photos.comparison.sideBySide') },
-            { value: 'column', label: t('photos.comparison.stacked') },
+            { value: 'sideBySide', label: t('photos.comparison.sideBySide') },
+            { value: 'stacked', label: t('photos.comparison.stacked') },
           ]}
-          value={direction}
-          onChange={setDirection}
+          value={layout}
+          onChange={setLayout}
         />
       }
     >
@@ -43,7 +43,7 @@ export function PhotoComparisonScreen({
             <PhotoComparison
               earlierPhoto={earlierPhoto}
               laterPhoto={laterPhoto}
-              direction={direction}
+              layout={layout}
             />
           ) : (
             <MissingPhoto />
