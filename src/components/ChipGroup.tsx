@@ -1,13 +1,10 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { spacing } from '../constants/layout';
 import type { OptionValue, SingleChoiceProps } from '../types/option.type';
 import { Chip } from './Chip';
 import { ChipRow } from './ChipRow';
-
-/** The selected chip scrolls to this distance from the left edge, which leaves its neighbours visible. */
-const SELECTED_CHIP_INSET = 110;
 
 export function ChipGroup<Value extends OptionValue>({
   accessibilityLabel,
@@ -29,7 +26,7 @@ export function ChipGroup<Value extends OptionValue>({
   );
 }
 
-/** One line of chips that scrolls under the screen's side margins. */
+/** One line of chips that scrolls under the screen's side margins and centres the selected chip. */
 export function ScrollingChipGroup<Value extends OptionValue>({
   accessibilityLabel,
   options,
@@ -38,15 +35,16 @@ export function ScrollingChipGroup<Value extends OptionValue>({
 }: SingleChoiceProps<Value>): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
   const isMotionReduced = useReducedMotion();
-  const [offsets, setOffsets] = useState<Record<string, number>>({});
-  const selectedOffset = offsets[String(selectedValue)] ?? 0;
+  const windowWidth = useWindowDimensions().width;
+  const [chipCenters, setChipCenters] = useState<Record<string, number>>({});
+  const selectedCenter = chipCenters[String(selectedValue)] ?? 0;
 
   useEffect(() => {
     scrollViewRef.current?.scrollTo({
-      x: Math.max(0, selectedOffset - SELECTED_CHIP_INSET),
+      x: Math.max(0, selectedCenter - windowWidth / 2),
       animated: !isMotionReduced,
     });
-  }, [selectedOffset, isMotionReduced]);
+  }, [selectedCenter, windowWidth, isMotionReduced]);
 
   return (
     <ScrollView
@@ -68,7 +66,10 @@ export function ScrollingChipGroup<Value extends OptionValue>({
             isSelected={value === selectedValue}
             onPress={() => onChange(value)}
             onLayout={({ nativeEvent: { layout } }) =>
-              setOffsets(current => ({ ...current, [String(value)]: layout.x }))
+              setChipCenters(current => ({
+                ...current,
+                [String(value)]: layout.x + layout.width / 2,
+              }))
             }
           />
         ))}

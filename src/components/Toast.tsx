@@ -1,11 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useDispatch } from 'react-redux';
 import { MIN_TOUCH_TARGET, radii, spacing } from '../constants/layout';
 import { darkTheme, lightTheme } from '../constants/theme';
 import { useAction } from '../hooks/useAction';
 import { useLocalization } from '../hooks/useLocalization';
 import { useAppSelector } from '../store/store';
+import { setToast } from '../store/toast.slice';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -16,12 +18,26 @@ type Props = { bottomOffset: number };
 /** Each screen positions one above its footer or the tab bar. Only the focused screen's is shown. */
 export function Toast({ bottomOffset }: Props): ReactElement | null {
   const { t } = useLocalization();
+  const dispatch = useDispatch();
   const isFocused = useIsFocused();
   const toast = useAppSelector(state => state.toast.current);
-  const undoAction = useAction(async () => {
-    await toast?.undo?.();
-    return { message: t('common.undone') };
-  });
+  const undoAction = useAction(
+    async () => {
+      await toast?.undo?.();
+      return { message: t('common.undone') };
+    },
+    {
+      // The undo function may hold the only copy of a deleted record, so it stays on offer.
+      onError: () =>
+        dispatch(
+          setToast({
+            message: t('common.errors.actionFailed'),
+            isError: true,
+            undo: toast?.undo,
+          }),
+        ),
+    },
+  );
 
   if (!toast || !isFocused) {
     return null;
@@ -35,7 +51,12 @@ export function Toast({ bottomOffset }: Props): ReactElement | null {
       ]}
     >
       {toast.isError && <Icon name="alert-circle-outline" tone="danger" />}
-      <AppText role={toast.isError ? 'alert' : 'status'} style={styles.message}>
+      <AppText
+        role={toast.isError ? 'alert' : 'status'}
+        suppressHighlighting
+        onPress={() => dispatch(setToast(null))}
+        style={styles.message}
+      >
         {toast.message}
       </AppText>
       {toast.undo && (

@@ -1,4 +1,4 @@
-import { useContext, type ReactElement } from 'react';
+import { useContext, useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FieldErrorViewsContext } from '../../context/FieldErrorViewsContext';
 import { useLocalization } from '../../hooks/useLocalization';
@@ -13,18 +13,23 @@ type Props = {
 export function FieldError({ error }: Props): ReactElement | null {
   const { t } = useLocalization();
   const errorViews = useContext(FieldErrorViewsContext);
-  if (!error) {
+  const viewRef = useRef<View>(null);
+  const message =
+    error && t([error, `validation.${error}`], { defaultValue: error });
+
+  useEffect(() => {
+    const view = viewRef.current;
+    if (view && message) {
+      errorViews?.set(view, message);
+      return () => void errorViews?.delete(view);
+    }
+  }, [errorViews, message]);
+
+  if (!message) {
     return null;
   }
-  const message = t([error, `validation.${error}`], { defaultValue: error });
-
-  function registerView(view: View): () => void {
-    errorViews?.set(view, message);
-    return () => errorViews?.delete(view);
-  }
-
   return (
-    <View ref={registerView} accessible role="alert" style={styles.error}>
+    <View ref={viewRef} accessible role="alert" style={styles.error}>
       <Icon name="alert-circle-outline" size={16} tone="danger" />
       <AppText variant="captionStrong" tone="danger">
         {message}

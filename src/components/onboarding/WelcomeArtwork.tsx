@@ -164,7 +164,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   cards: {
     flexGrow: 1,
     justifyContent: 'center',
-    gap: spacing.xs,
+    gap: spacing.sm,
     paddingHorizontal: 30,
   },
   balanceCard: { gap: 2, transform: [{ rotate: '-3deg' }] },
