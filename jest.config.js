@@ -15,6 +15,8 @@ const UNTRANSPILED_PACKAGES = [
 const commonOptions = {
   roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/dev'],
   testEnvironment: '<rootDir>/test/timeZoneEnvironment.js',
+  // React Native's preset does not transform .mjs, which d3 publishes.
+  transform: { '\\.m?[jt]sx?$': 'babel-jest' },
   transformIgnorePatterns: [
     `node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
   ],
