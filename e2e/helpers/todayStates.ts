@@ -70,6 +70,7 @@ const NUTRITION_RECORDS = {
       buildActiveInfusion({
         prescriptionId: 'lipid',
         startAt: '2027-01-08T18:00:00+01:00',
+        expectedDurationMin: 720,
       }),
     ],
   },
@@ -79,6 +80,7 @@ const NUTRITION_RECORDS = {
       buildActiveInfusion({
         prescriptionId: 'lipid',
         startAt: '2027-01-07T22:00:00+01:00',
+        expectedDurationMin: 720,
       }),
     ],
   },

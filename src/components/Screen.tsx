@@ -1,6 +1,12 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { NavigationContext } from '@react-navigation/native';
-import { useContext, type ReactElement, type ReactNode } from 'react';
+import {
+  useContext,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -20,18 +26,22 @@ export type ScreenBodyProps = {
 type Props = ScreenBodyProps & {
   header?: ReactNode;
   extendsUnderStatusBar?: boolean;
+  /** The toast moves to the top of the body rather than cover this view. */
+  toastAvoidedViewRef?: RefObject<View | null>;
 };
 
 /** The frame of every screen: safe areas, header, body, toast and footer. */
 export function Screen({
   header,
   extendsUnderStatusBar = false,
+  toastAvoidedViewRef,
   footer,
   onFooterLayout,
   isScrollable = true,
   children,
 }: Props): ReactElement {
   const styles = useStyles();
+  const bodyRef = useRef<View>(null);
   const insets = useSafeAreaInsets();
   const isInNavigator = useContext(NavigationContext) !== undefined;
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
@@ -45,7 +55,7 @@ export function Screen({
   return (
     <View style={[styles.screen, safeAreaStyle]}>
       {header}
-      <View style={styles.body}>
+      <View ref={bodyRef} style={styles.body}>
         {isScrollable ? (
           <ScrollView
             tabIndex={0}
@@ -58,7 +68,11 @@ export function Screen({
           children
         )}
         {isInNavigator && (
-          <Toast bottomOffset={isAboveTabBar ? spacing.lg : spacing.xs} />
+          <Toast
+            containerRef={bodyRef}
+            avoidedViewRef={toastAvoidedViewRef}
+            bottomOffset={isAboveTabBar ? spacing.lg : spacing.xs}
+          />
         )}
       </View>
       {footer && (

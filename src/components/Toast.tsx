@@ -6,6 +6,7 @@ import { MIN_TOUCH_TARGET, radii, spacing } from '../constants/layout';
 import { darkTheme, lightTheme } from '../constants/theme';
 import { useAction } from '../hooks/useAction';
 import { useLocalization } from '../hooks/useLocalization';
+import { type ToastLayout, useToastEdge } from '../hooks/useToastEdge';
 import { useAppSelector } from '../store/store';
 import { setToast } from '../store/toast.slice';
 import { AppText } from './AppText';
@@ -13,14 +14,15 @@ import { Button } from './Button';
 import { Icon } from './Icon';
 import { SummaryCard } from './SummaryCard';
 
-type Props = { bottomOffset: number };
+type Props = ToastLayout;
 
 /** Each screen positions one above its footer or the tab bar. Only the focused screen's is shown. */
-export function Toast({ bottomOffset }: Props): ReactElement | null {
+export function Toast(layout: Props): ReactElement | null {
   const { t } = useLocalization();
   const dispatch = useDispatch();
   const isFocused = useIsFocused();
   const toast = useAppSelector(state => state.toast.current);
+  const edge = useToastEdge(isFocused ? toast : null, layout);
   const undoAction = useAction(
     async () => {
       await toast?.undo?.();
@@ -47,7 +49,7 @@ export function Toast({ bottomOffset }: Props): ReactElement | null {
       style={[
         styles.toast,
         !toast.undo && styles.passive,
-        { bottom: bottomOffset },
+        edge === 'top' ? styles.atTop : { bottom: layout.bottomOffset },
       ]}
     >
       {toast.isError && <Icon name="alert-circle-outline" tone="danger" />}
@@ -88,6 +90,7 @@ const styles = StyleSheet.create({
     borderColor: darkTheme.colors.handle,
     boxShadow: lightTheme.shadows.raised,
   },
+  atTop: { top: 2 },
   // Without a button, touches pass through to the content underneath.
   passive: { pointerEvents: 'none' },
   message: { flexGrow: 1, flexBasis: 160, paddingVertical: 13 },

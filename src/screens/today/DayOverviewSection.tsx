@@ -1,4 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import type { View } from 'react-native';
 import { QueryView } from '../../components/QueryView';
 import { EntryList } from '../../components/today/EntryList';
 import type { LocalDate } from '../../domain/time/localDate';
@@ -11,15 +12,17 @@ import { NutritionSection } from '../nutrition/NutritionSection';
 import { BalanceSection } from './BalanceSection';
 import { DiaryCardsSection } from './DiaryCardsSection';
 
-/** The slots hold sections that load their own data. As props, they do not render again when an entry is added. */
 type Props = {
   date: LocalDate;
+  quickAddCardsRef: Ref<View>;
+  /** This and `afterCards` hold sections that load their own data. As props, they skip the render after a quick add. */
   afterBalance: ReactNode;
   afterCards: ReactNode;
 };
 
 export function DayOverviewSection({
   date,
+  quickAddCardsRef,
   afterBalance,
   afterCards,
 }: Props): ReactElement {
@@ -37,7 +40,11 @@ export function DayOverviewSection({
           <BalanceSection summary={overview.summary} />
           {afterBalance}
           <NutritionSection summary={overview.summary} />
-          <DiaryCardsSection overview={overview} onOpenForm={openForm} />
+          <DiaryCardsSection
+            overview={overview}
+            quickAddCardsRef={quickAddCardsRef}
+            onOpenForm={openForm}
+          />
           {afterCards}
           <EntryList
             entries={listDayEntries(overview.summary, overview.intakeOutputs)}

@@ -1,7 +1,9 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { IntakeOutputCard } from '../../components/today/IntakeOutputCard';
 import { NappyTargetRow } from '../../components/today/NappyTargetRow';
 import { QolCard } from '../../components/today/QolCard';
+import { spacing } from '../../constants/layout';
 import { getPerKgWeight, getVolumeScale } from '../../domain/diary/bodySize';
 import type { OpenEntryForm } from '../../hooks/today/useOpenEntryForm';
 import { useToday } from '../../hooks/useNow';
@@ -11,15 +13,21 @@ import type { DayOverview } from '../../services/loadDayOverview';
 /** Nappies are changed far more often than vomit is recorded. */
 const CARD_ORDER = ['drink', 'urine', 'stool', 'nappy', 'vomit'] as const;
 
-type Props = { overview: DayOverview; onOpenForm: OpenEntryForm };
+type Props = {
+  overview: DayOverview;
+  quickAddCardsRef: Ref<View>;
+  onOpenForm: OpenEntryForm;
+};
 
 export function DiaryCardsSection({
   overview: { summary, latestQolEntry, usedTemplates },
+  quickAddCardsRef,
   onOpenForm,
 }: Props): ReactElement {
   const profile = useProfile();
   const isToday = useToday() === summary.date;
   const { enabledCategories } = profile;
+  const kinds = CARD_ORDER.filter(kind => enabledCategories.includes(kind));
 
   const nappyTargetRows = (['urine', 'stool'] as const).flatMap(kind => {
     const status = summary.targets[kind];
@@ -32,23 +40,31 @@ export function DiaryCardsSection({
 
   return (
     <>
-      {CARD_ORDER.filter(kind => enabledCategories.includes(kind)).map(kind => (
-        <IntakeOutputCard
-          key={kind}
-          kind={kind}
-          total={summary.totals[kind]}
-          target={
-            kind === 'nappy' || kind === 'vomit' ? null : summary.targets[kind]
-          }
-          perKgWeight={getPerKgWeight(profile, summary)}
-          usedTemplates={isToday ? usedTemplates : null}
-          volumeScale={getVolumeScale(profile, summary)}
-          footer={
-            kind === 'nappy' && nappyTargetRows.length > 0 && nappyTargetRows
-          }
-          onOpenForm={onOpenForm}
-        />
-      ))}
+      {kinds.length > 0 && (
+        <View ref={quickAddCardsRef} style={styles.cards}>
+          {kinds.map(kind => (
+            <IntakeOutputCard
+              key={kind}
+              kind={kind}
+              total={summary.totals[kind]}
+              target={
+                kind === 'nappy' || kind === 'vomit'
+                  ? null
+                  : summary.targets[kind]
+              }
+              perKgWeight={getPerKgWeight(profile, summary)}
+              usedTemplates={isToday ? usedTemplates : null}
+              volumeScale={getVolumeScale(profile, summary)}
+              footer={
+                kind === 'nappy' &&
+                nappyTargetRows.length > 0 &&
+                nappyTargetRows
+              }
+              onOpenForm={onOpenForm}
+            />
+          ))}
+        </View>
+      )}
       {enabledCategories.includes('qol') && (
         <QolCard
           date={summary.date}
@@ -59,3 +75,7 @@ export function DiaryCardsSection({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  cards: { gap: spacing.sm },
+});

@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useRef, type ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, type View } from 'react-native';
 import { Screen, screenStyles } from '../../components/Screen';
 import { TodayHeader } from '../../components/today/TodayHeader';
 import { useToday } from '../../hooks/useNow';
@@ -24,6 +24,8 @@ export function TodayScreen({
   const isToday = useToday() === selectedDate;
   const scrollViewRef = useRef<ScrollView>(null);
   useScrollToTop(scrollViewRef);
+  // Over a quick-add button, the toast would turn a second tap into Undo.
+  const quickAddCardsRef = useRef<View>(null);
 
   const header = (
     <TodayHeader
@@ -33,7 +35,11 @@ export function TodayScreen({
     />
   );
   return (
-    <Screen header={header} isScrollable={false}>
+    <Screen
+      header={header}
+      isScrollable={false}
+      toastAvoidedViewRef={quickAddCardsRef}
+    >
       <ScrollView
         ref={scrollViewRef}
         contentContainerStyle={screenStyles.content}
@@ -43,6 +49,7 @@ export function TodayScreen({
         {isToday && <RunningCollectionSection />}
         <DayOverviewSection
           date={selectedDate}
+          quickAddCardsRef={quickAddCardsRef}
           afterBalance={isToday && <UnrecordedYesterdaySection />}
           afterCards={
             <>
