@@ -1,11 +1,34 @@
+import type { CollectionResult } from '../domain/care/collection';
+import type { CollectionPeriod } from '../domain/entities/collectionPeriod';
+import {
+  deleteCollectionPeriod,
+  findCollectionResult,
+  listCollectionPeriods,
+  upsertCollectionPeriod,
+} from '../storage/repositories/collection.repository';
+import { createReconcilingBinder } from './createReconcilingBinder';
 import type { RemindersService } from './reminders.service';
 import type { ServiceContext } from './serviceContext';
 
-export type CollectionsService = Record<never, never>;
+export type CollectionsService = {
+  listPeriods(): Promise<CollectionPeriod[]>;
+  getResult(id: string): Promise<CollectionResult | null>;
+  savePeriod(period: CollectionPeriod): Promise<void>;
+  deletePeriod(id: string): Promise<void>;
+};
 
 export function createCollectionsService(
-  _context: ServiceContext,
-  _reminders: RemindersService,
+  { database, dependencies }: ServiceContext,
+  reminders: RemindersService,
 ): CollectionsService {
-  return {};
+  const bindWrite = createReconcilingBinder(database, reminders);
+  return {
+    listPeriods: database.bindQuery(listCollectionPeriods),
+    getResult: id =>
+      database.runQuery(connection =>
+        findCollectionResult(connection, id, dependencies.getCurrentTime()),
+      ),
+    savePeriod: bindWrite(upsertCollectionPeriod),
+    deletePeriod: bindWrite(deleteCollectionPeriod),
+  };
 }

@@ -17,6 +17,12 @@ export const weightKgSchema = z
 
 const dailyTargetSchema = z.int('validation.targetRange').min(0).max(20_000);
 
+// These limits keep the emergency card on one page.
+const cardTextSchema = z.string().max(400, 'care.emergency.textLength');
+const cardInstructionsSchema = z
+  .string()
+  .max(1500, 'care.emergency.instructionsLength');
+
 export const profileSchema = z.object({
   id: idSchema,
   alias: shortTextSchema,
@@ -37,11 +43,11 @@ export const profileSchema = z.object({
   /** Limits drinks other than rehydration solution. */
   maxOtherDrinksMl: makeOptional(dailyTargetSchema),
 
-  bowelAnatomy: makeOptional(longTextSchema),
-  lineAndTube: makeOptional(longTextSchema),
-  allergies: makeOptional(longTextSchema),
+  bowelAnatomy: makeOptional(cardTextSchema),
+  lineAndTube: makeOptional(cardTextSchema),
+  allergies: makeOptional(cardTextSchema),
   teamPhone: makeOptional(shortTextSchema),
-  teamInstructions: makeOptional(longTextSchema),
+  teamInstructions: makeOptional(cardInstructionsSchema),
 });
 
 export type Profile = z.infer<typeof profileSchema>;

@@ -1,4 +1,92 @@
 import type { care as english } from '../en/care';
 import type { Translation } from '../translation.type';
 
-export const care: Translation<typeof english> = {};
+export const care: Translation<typeof english> = {
+  targets: {
+    title: 'Objectifs de votre équipe',
+    message:
+      'Saisissez uniquement les chiffres donnés par votre équipe soignante et laissez les autres vides. Ils apparaissent dans Aujourd’hui, sur les graphiques et dans le rapport.',
+    minUrineMl: 'Minimum d’urines par jour',
+    maxStoolMl: 'Volume maximal de selles par jour',
+    maxOtherDrinksMl: 'Limite de boissons par jour',
+    hints: {
+      minUrineMl: 'Une journée n’est signalée qu’une fois terminée.',
+      maxStoolMl: 'Débit de stomie compris.',
+      maxOtherDrinksMl: 'La solution de réhydratation n’est pas comptée.',
+    },
+    saved: 'Objectifs enregistrés',
+  },
+  collection: {
+    name: 'Recueil de {{hours}}\u00a0heures',
+    emptyTitle: 'Aucun recueil pour l’instant',
+    emptyMessage:
+      'Votre équipe peut vous demander de tout mesurer pendant 24 ou 48\u00a0heures. Démarrez ici et notez comme d’habitude\u00a0: vous aurez les totaux de cette période exacte.',
+    start: 'Démarrer un recueil',
+    startNow: 'Démarrer',
+    length: 'Durée',
+    hours: '{{hours}}\u00a0heures',
+    startTitle: 'Début',
+    formMessage:
+      'Notez urines, selles et boissons comme d’habitude. Tout compte, de l’heure de début jusqu’à juste avant la fin, et un rappel vous prévient quand c’est terminé.',
+    started: 'Recueil démarré',
+    deleted: 'Recueil supprimé. Ses saisies sont conservées.',
+    edit: 'Modifier le recueil',
+    running: 'En cours',
+    finished: 'Terminé',
+    remaining: 'Encore {{duration}}',
+    ends: 'Fin\u00a0: {{time}}',
+    soFar: 'Pour l’instant',
+    perDay: 'Par 24\u00a0heures',
+    total: '{{volume}} en {{hours}}\u00a0heures',
+    previous: 'La dernière fois\u00a0: {{volume}}',
+    change: 'Écart\u00a0: {{volume}}',
+    comparedWith: 'Comparé au recueil du {{date}}.',
+    noVolume: 'Aucun volume noté',
+    unmeasured_one: '{{count}} saisie sans volume',
+    unmeasured_other: '{{count}} saisies sans volume',
+    earlier: 'Recueils précédents',
+    missing: 'Ce recueil a été supprimé',
+  },
+  emergency: {
+    edit: 'Modifier la carte d’urgence',
+    incompleteTitle: 'Complétez votre carte',
+    incompleteMessage:
+      'Remplissez-la avec votre équipe soignante, pour pouvoir la montrer en cas d’urgence.',
+    fillIn: 'Remplir la carte',
+    born: 'Naissance le {{date}}',
+    nutrition: {
+      PN: 'Nutrition parentérale à domicile, par cathéter central',
+      EN: 'Nutrition entérale à domicile, par sonde',
+    },
+    team: 'Équipe soignante',
+    patient: 'Informations médicales',
+    teamPhone: 'Téléphone de l’équipe',
+    teamInstructions: 'Consignes de l’équipe',
+    instructionsHint: 'Avec les mots de votre équipe.',
+    allergies: 'Allergies',
+    allergiesHint: 'S’il n’y en a pas, écrivez «\u00a0Aucune connue\u00a0».',
+    diagnosis: 'Diagnostic',
+    bowelAnatomy: 'Anatomie digestive',
+    bowelAnatomyHint: 'Intestin restant et stomie éventuelle.',
+    lineAndTube: 'Cathéter et sonde',
+    lineAndTubeHint: 'Type, emplacement et date de pose.',
+    prescriptions: 'Prescriptions en cours',
+    notRecorded: 'Non renseigné',
+    invalidPhone:
+      'Saisissez un seul numéro, en chiffres. Indiquez un poste ou un second numéro dans les consignes.',
+    textLength:
+      'Utilisez 400 caractères au plus, pour que la carte tienne sur une page',
+    instructionsLength:
+      'Utilisez 1\u00a0500 caractères au plus, pour que la carte tienne sur une page',
+    saved: 'Carte d’urgence enregistrée',
+    call: 'Appeler mon équipe',
+    addPhone: 'Ajouter le numéro de l’équipe',
+    callFailed:
+      'Cet appareil n’a pas pu lancer l’appel. Composez le {{phone}}.',
+    pdfTitle: 'PDF d’une page',
+    pdfMessage: 'À imprimer, ou à envoyer à un proche aidant.',
+    fileName: 'Carte-urgence',
+    footer:
+      'Informations saisies par le patient ou un aidant dans Steadyline. Imprimé le {{date}}.',
+  },
+};

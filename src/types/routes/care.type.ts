@@ -1,5 +1,8 @@
 export type CareParamList = {
   Targets: undefined;
   Collections: undefined;
+  Collection: { collectionId: string };
+  CollectionForm: { collectionId?: string };
   EmergencyCard: undefined;
+  EmergencyCardForm: undefined;
 };
