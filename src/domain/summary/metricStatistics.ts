@@ -40,7 +40,7 @@ export function computePerKg(
 }
 
 /** Returns the days with no entry and nothing scheduled, from the type's first entry onward. */
-function listZeroFilledDays(
+export function listZeroFilledDays(
   period: PeriodSummary,
   metric: DailyMetric,
 ): DailySummary[] {
