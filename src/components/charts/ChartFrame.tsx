@@ -53,7 +53,9 @@ export function ChartFrame({
       style={[styles.frame, { paddingLeft: layout.plotLeft }]}
     >
       <View style={styles.plot}>
-        <View style={[styles.canvas, layout.canvas]}>{children(layout)}</View>
+        <View testID="chart-canvas" style={[styles.canvas, layout.canvas]}>
+          {children(layout)}
+        </View>
         <ReferenceLines axis={axis} limits={limits} width={layout.plotWidth} />
         <DaySelector days={days} layout={layout} />
       </View>
@@ -63,7 +65,8 @@ export function ChartFrame({
 }
 
 const styles = StyleSheet.create({
-  frame: { gap: 8, paddingTop: spacing.sm },
+  // The padding leaves room for a one-line tooltip.
+  frame: { gap: 8, paddingTop: spacing.lg },
   plot: { height: PLOT_HEIGHT },
   canvas: { position: 'absolute', pointerEvents: 'none' },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CARD_PADDING } from '../../constants/layout';
+import { joinDetails } from '../../helpers/text.helper';
 import { useLocalization } from '../../hooks/useLocalization';
 import { AppText } from '../AppText';
 import { Figure } from '../Figure';
@@ -17,12 +18,15 @@ type Props = {
     dayCount: number;
     perKg?: string | null;
   } | null;
+  /** Explains which days the average counts. */
+  note?: string;
   onGuidePress(): void;
 };
 
 export function ChartHeadline({
   title,
   average,
+  note,
   onGuidePress,
 }: Props): ReactElement {
   const { t } = useLocalization();
@@ -36,12 +40,11 @@ export function ChartHeadline({
           <>
             <Figure value={average.value} unit={average.unit} />
             <AppText variant="caption" tone="muted">
-              {[
+              {joinDetails([
                 t('charts.overDays', { count: average.dayCount }),
                 average.perKg,
-              ]
-                .filter(Boolean)
-                .join(' · ')}
+                note,
+              ])}
             </AppText>
           </>
         ) : (

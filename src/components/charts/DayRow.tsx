@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/layout';
+import { joinDetails } from '../../helpers/text.helper';
 import { useLocalization } from '../../hooks/useLocalization';
 import type { ChartDayText } from '../../i18n/chartDayText';
 import { capitalizeText } from '../../i18n/formatters';
@@ -50,7 +51,7 @@ export function DayRow({ day, onPress }: Props): ReactElement {
       </View>
       {notes.length > 0 && (
         <AppText variant="caption" tone="muted">
-          {notes.join(' · ')}
+          {joinDetails(notes)}
         </AppText>
       )}
     </Touchable>
@@ -58,7 +59,7 @@ export function DayRow({ day, onPress }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { justifyContent: 'center', paddingVertical: spacing.xs },
+  row: { justifyContent: 'center', paddingVertical: spacing.sm },
   line: {
     maxWidth: '100%',
     flexDirection: 'row',

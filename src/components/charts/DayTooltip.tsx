@@ -4,6 +4,7 @@ import { spacing } from '../../constants/layout';
 import { darkTheme } from '../../constants/theme';
 import { MAX_BAR_FONT_SCALE } from '../../constants/typography';
 import { ThemeContext } from '../../context/ThemeContext';
+import { joinDetails } from '../../helpers/text.helper';
 import { useLocalization } from '../../hooks/useLocalization';
 import type { ChartDayText } from '../../i18n/chartDayText';
 import { AppText } from '../AppText';
@@ -26,9 +27,11 @@ export function DayTooltip({
 }: Props): ReactElement {
   const { t, format } = useLocalization();
   const { date, summary, flag, notes } = day;
-  const title = [format.shortDate(date), summary, flag && t(`common.${flag}`)]
-    .filter(Boolean)
-    .join(' · ');
+  const title = joinDetails([
+    format.shortDate(date),
+    summary,
+    flag && t(`common.${flag}`),
+  ]);
 
   return (
     <View style={[styles.row, { left: -layout.plotLeft }]}>
@@ -50,7 +53,7 @@ export function DayTooltip({
               numberOfLines={3}
               maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             >
-              {notes.join(' · ')}
+              {joinDetails(notes)}
             </AppText>
           )}
         </ThemeContext>

@@ -7,7 +7,10 @@ import {
   isEnergyMetric,
 } from '../../domain/charts/dayBar';
 import type { DailyMetric } from '../../domain/summary/dailyMetrics';
-import { computeMetricStatistics } from '../../domain/summary/metricStatistics';
+import {
+  computeMetricStatistics,
+  listZeroFilledDays,
+} from '../../domain/summary/metricStatistics';
 import {
   computePeriodAdherence,
   type PeriodSummary,
@@ -64,6 +67,7 @@ export function MetricChartCard({
       : t(`common.categories.${group}`);
   const bars = period.days.map(day => createDayBar(day, metric));
   const statistics = computeMetricStatistics(period, metric);
+  const hasZeroFilledDays = listZeroFilledDays(period, metric).length > 0;
   const nutritionType = getNutritionType(metric);
   const targetMl = getTargetStatus(period.days[0]!, metric)?.targetMl ?? null;
   const formatNumber = (value: number): string =>
@@ -87,6 +91,7 @@ export function MetricChartCard({
             ),
           }
         }
+        note={hasZeroFilledDays ? t('charts.zeroFilled') : undefined}
         onGuidePress={() =>
           onGuidePress(
             metric === 'balance' || metric === 'qol' ? metric : 'averages',

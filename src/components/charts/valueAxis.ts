@@ -29,7 +29,7 @@ export function createBarAxis(values: number[]): ValueAxis {
 }
 
 /** Frames `values`, which must not be empty. It goes below zero only if a value does. */
-export function createLineAxis(values: number[]): ValueAxis {
+function createLineAxis(values: number[]): ValueAxis {
   const min = Math.min(...values);
   const max = Math.max(...values);
   const middle = (min + max) / 2;

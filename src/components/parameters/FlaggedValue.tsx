@@ -15,6 +15,7 @@ export function FlaggedValue({ value, parameter }: Props): ReactElement {
   const flag = getRangeFlag(value, parameter);
   return (
     <View style={styles.row}>
+      {flag && <RangeFlagBadge flag={flag} />}
       <AppText
         variant="bodyStrong"
         tone={flag ? 'danger' : 'default'}
@@ -22,7 +23,6 @@ export function FlaggedValue({ value, parameter }: Props): ReactElement {
       >
         {formatParameterValue(value, parameter, localization)}
       </AppText>
-      {flag && <RangeFlagBadge flag={flag} />}
     </View>
   );
 }

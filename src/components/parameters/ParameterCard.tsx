@@ -85,6 +85,7 @@ export function ParameterCard({
       {...appearance}
       caption={caption}
       value={valueText}
+      valueTone={flag ? 'danger' : 'default'}
       accessibilityLabel={[
         caption,
         valueText,
@@ -129,6 +130,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.sm,
+    marginTop: 4,
     paddingTop: spacing.xs,
     borderTopWidth: 1,
     borderTopColor: colors.divider,

@@ -12,6 +12,7 @@ export const charts = {
   perDay: 'a day',
   overDays_one: 'Over {{count}} day',
   overDays_other: 'Over {{count}} days',
+  zeroFilled: 'days off count as 0',
   noAverage: 'No average yet',
   guide: 'How this is calculated',
   adherenceGuide: 'About this percentage',

@@ -29,7 +29,7 @@ export const parameters: Translation<typeof english> = {
   detail: {
     latestValue: 'Dernière valeur',
     noRange: 'Aucun seuil défini',
-    trend: 'Courbe',
+    trend: 'Évolution',
     history: 'Historique',
     emptyMessage:
       'Les valeurs ajoutées apparaissent ici, dans les courbes et dans les rapports.',

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
+import { CallTeamButton } from '../../components/care/CallTeamButton';
 import { useLocalization } from '../../hooks/useLocalization';
 
 export function FeverActions(): ReactElement {
@@ -8,6 +9,7 @@ export function FeverActions(): ReactElement {
   const navigation = useNavigation();
   return (
     <>
+      <CallTeamButton />
       <Button
         variant="secondary"
         icon="card-account-phone-outline"
