@@ -9,6 +9,7 @@ import {
 } from '../../domain/agenda/occurrences';
 import { toLocalDate } from '../../domain/time/localDate';
 import { getDatePart, getTimePart } from '../../domain/time/wallClock';
+import { joinDetails } from '../../helpers/text.helper';
 import { useOutcomeAction } from '../../hooks/agenda/useOutcomeAction';
 import { useLocalization } from '../../hooks/useLocalization';
 import { formatDayAndTime, formatRepeatRule } from '../../i18n/agendaText';
@@ -61,7 +62,7 @@ export function OccurrenceRow({ occurrence, now }: Props): ReactElement {
     <ListRow
       {...getEventAppearance(event)}
       title={event.title}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(details)}
       trailing={
         (status === 'missed' || status === 'skipped') && (
           <Badge

@@ -11,7 +11,7 @@ import { ChipGroup } from '../ChipGroup';
 import { FieldFrame, type FieldLabelProps } from '../form/FieldFrame';
 import { NumberField } from '../form/NumberField';
 
-const PRESET_OFFSETS_MIN = [null, 0, 5, 15, 30, 60, 1440];
+const PRESET_OFFSETS_MIN = [5, 15, 30, 60, 1440];
 const CUSTOM_CHOICE = 'custom';
 
 type Props<Input extends FieldValues, Output> = FieldBinding<Input, Output> &
@@ -33,16 +33,19 @@ export function ReminderOffsetField<Input extends FieldValues, Output>({
   // Typing `50` passes through the preset `5`, which must not close the input.
   const [isTyping, setIsTyping] = useState(false);
 
-  const presets = PRESET_OFFSETS_MIN.map(offsetMin => {
-    const description = formatReminderOffset(offsetMin, localization);
-    return {
-      value: String(offsetMin ?? ''),
-      label: offsetMin
-        ? formatOffsetDuration(offsetMin, localization)
-        : description,
-      accessibilityLabel: description,
-    };
-  });
+  const presets = [
+    {
+      value: '',
+      label: t('reminders.offset.noneShort'),
+      accessibilityLabel: t('reminders.offset.none'),
+    },
+    { value: '0', label: t('reminders.offset.atTime') },
+    ...PRESET_OFFSETS_MIN.map(offsetMin => ({
+      value: String(offsetMin),
+      label: formatOffsetDuration(offsetMin, localization),
+      accessibilityLabel: formatReminderOffset(offsetMin, localization),
+    })),
+  ];
   const isCustom = isTyping || !presets.some(preset => preset.value === value);
 
   function selectChoice(choice: string): void {

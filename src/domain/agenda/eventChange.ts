@@ -45,17 +45,27 @@ function endSeriesBefore(
     : { ...event, endDate: addDaysToDate(getDatePart(occurrenceAt), -1) };
 }
 
-/** Returns null when `event` has no occurrence on the date of `outcome`. */
+/** Returns null when `event` has no occurrence on `date`. */
 function moveOutcome(
   outcome: EventOutcome,
   event: AgendaEvent,
+  date: LocalDate,
 ): EventOutcome | null {
-  const occurrenceAt = joinDateAndTime(
-    getDatePart(outcome.occurrenceAt),
-    getTimePart(event.at),
-  );
+  const occurrenceAt = joinDateAndTime(date, getTimePart(event.at));
   return hasOccurrenceAt(event, occurrenceAt)
     ? { ...outcome, eventId: event.id, occurrenceAt }
+    : null;
+}
+
+/** Moving a single event to a past date corrects its record, so its outcome follows. */
+function findCorrectedDate({
+  event,
+  newValues,
+  today,
+}: EventChange): LocalDate | null {
+  const newDate = newValues && getDatePart(newValues.at);
+  return event.repeat === 'none' && newDate !== null && newDate < today
+    ? newDate
     : null;
 }
 
@@ -63,17 +73,13 @@ function moveOutcome(
  * Returns the records that replace `event` and `outcomes`. An outcome moves to the new
  * occurrence on its date. Without one, care that was already done becomes a single event.
  */
-export function computeEventChange({
-  event,
-  occurrenceAt,
-  outcomes,
-  newValues,
-  today,
-  generateId,
-}: EventChange): EventRecords {
+export function computeEventChange(change: EventChange): EventRecords {
+  const { event, occurrenceAt, outcomes, newValues, today, generateId } =
+    change;
   const endedSeries = endSeriesBefore(event, occurrenceAt);
   const newEvent =
     newValues && createEvent(endedSeries ? generateId() : event.id, newValues);
+  const correctedDate = findCorrectedDate(change);
   const records: EventRecords = {
     events: [endedSeries, newEvent].filter(record => record !== null),
     outcomes: [],
@@ -81,12 +87,18 @@ export function computeEventChange({
 
   for (const outcome of outcomes) {
     const at = outcome.occurrenceAt;
-    const movedOutcome = newEvent && moveOutcome(outcome, newEvent);
-    const isPastCare = outcome.status === 'done' && getDatePart(at) <= today;
+    const date = getDatePart(at);
+    const movedOutcome =
+      newEvent && moveOutcome(outcome, newEvent, correctedDate ?? date);
+    const isDeletedOccurrence = newEvent === null && at === occurrenceAt;
 
     if (movedOutcome) {
       records.outcomes.push(movedOutcome);
-    } else if (isPastCare && at !== occurrenceAt) {
+    } else if (
+      outcome.status === 'done' &&
+      date <= today &&
+      !isDeletedOccurrence
+    ) {
       const eventId = generateId();
       records.events.push(
         createEvent(eventId, { ...event, ...SINGLE_EVENT_VALUES, at }),

@@ -24,6 +24,7 @@ export const reminders = {
   },
   offset: {
     none: 'No reminder',
+    noneShort: 'None',
     atTime: 'At the time',
     before: '{{duration}} before',
     days_one: '{{count}} day',

@@ -30,6 +30,7 @@ export const reminders: Translation<typeof english> = {
   },
   offset: {
     none: 'Pas de rappel',
+    noneShort: 'Aucun',
     atTime: 'À l’heure prévue',
     before: '{{duration}} avant',
     days_one: '{{count}} jour',

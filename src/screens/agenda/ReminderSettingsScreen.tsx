@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ListCard } from '../../components/ListCard';
@@ -11,6 +11,7 @@ import { StackScreen } from '../../components/StackScreen';
 import { useReminderStatus } from '../../hooks/reminders/useReminderStatus';
 import { useAction } from '../../hooks/useAction';
 import { useLocalization } from '../../hooks/useLocalization';
+import { useNow } from '../../hooks/useNow';
 import { useServices } from '../../hooks/useServices';
 import { TEST_REMINDER_DELAY_SECONDS } from '../../services/reminders.service';
 
@@ -18,6 +19,16 @@ export function ReminderSettingsScreen(): ReactElement {
   const { t } = useLocalization();
   const { reminders } = useServices();
   const { permissions, nextReminder, hasFailed } = useReminderStatus();
+  const now = useNow();
+  const hasNextReminderFired =
+    nextReminder !== null && nextReminder.fireAt <= now.getTime();
+
+  // Delivering a notification does not run a reconciliation by itself.
+  useEffect(() => {
+    if (hasNextReminderFired) {
+      void reminders.reconcileReminders();
+    }
+  }, [hasNextReminderFired, reminders]);
 
   const testAction = useAction(async () => {
     await reminders.sendTestReminder();
