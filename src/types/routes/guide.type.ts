@@ -1,3 +1,5 @@
+import type { GuideTopic } from '../../domain/guideTopics';
+
 export type GuideParamList = {
-  Guide: { topic?: string };
+  Guide: { topic?: GuideTopic };
 };
