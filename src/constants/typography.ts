@@ -15,6 +15,7 @@ export const textVariants = {
   subheading: { fontFamily: bold, fontSize: 16, lineHeight: 22 },
   button: { fontFamily: bold, fontSize: 17, lineHeight: 23 },
   value: { fontFamily: semiBold, fontSize: 16, lineHeight: 22 },
+  large: { fontFamily: semiBold, fontSize: 20, lineHeight: 28 },
   lead: { fontFamily: regular, fontSize: 17, lineHeight: 23 },
   body: { fontFamily: regular, fontSize: 15, lineHeight: 21 },
   bodyStrong: { fontFamily: semiBold, fontSize: 15, lineHeight: 20 },

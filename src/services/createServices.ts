@@ -90,6 +90,7 @@ export async function createServices(
   };
 
   const pdf = createPdfService(context);
+  const profile = createProfileService(context);
   const reminders = createRemindersService(context);
   const storedFiles = createStoredFilesService(context);
   const summaries = createSummaryService(context);
@@ -102,7 +103,7 @@ export async function createServices(
     collections: createCollectionsService(context, reminders),
     csv: createCsvService(context, summaries),
     diary: createDiaryService(context),
-    emergencyCard: createEmergencyCardService(context, pdf),
+    emergencyCard: createEmergencyCardService(context, profile, pdf),
     erase: createEraseService(context, storedFiles, reminders),
     infusions: createInfusionsService(context, reminders),
     nutrition: createNutritionService(context, reminders),
@@ -110,7 +111,7 @@ export async function createServices(
     photos: createPhotosService(context, storedFiles),
     preferences,
     prescriptions: createPrescriptionsService(context, reminders),
-    profile: createProfileService(context),
+    profile,
     reminders,
     reports: createReportsService(context, summaries, storedFiles, pdf),
     restore: createRestoreService(context, storedFiles, reminders),

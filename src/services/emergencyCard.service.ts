@@ -1,11 +1,46 @@
+import type { EmergencyCard } from '../domain/care/emergencyCard';
+import { listPrescriptionsInPhase } from '../domain/prescriptions/prescriptionOverview';
+import { renderEmergencyCard } from '../report/renderEmergencyCard';
+import { listPrescriptions } from '../storage/repositories/prescription.repository';
+import type { ExportFile } from '../types/files.type';
 import type { PdfService } from './pdf.service';
+import type { ProfileService } from './profile.service';
 import type { ServiceContext } from './serviceContext';
 
-export type EmergencyCardService = Record<never, never>;
+export type EmergencyCardService = {
+  getCard(): Promise<EmergencyCard | null>;
+  exportPdf(card: EmergencyCard): Promise<ExportFile>;
+};
 
 export function createEmergencyCardService(
-  _context: ServiceContext,
-  _pdf: PdfService,
+  { database, preferences, getToday }: ServiceContext,
+  profileService: ProfileService,
+  pdf: PdfService,
 ): EmergencyCardService {
-  return {};
+  return {
+    async getCard() {
+      const profile = await profileService.getProfile();
+      const weightKg = await profileService.getLatestWeightKg();
+      const prescriptions = await database.runQuery(listPrescriptions);
+      const activePrescriptions = listPrescriptionsInPhase(
+        prescriptions,
+        'active',
+        getToday(),
+      );
+      return profile && { profile, weightKg, activePrescriptions };
+    },
+
+    exportPdf(card) {
+      const localization = preferences.getLocalization();
+      return pdf.exportHtml(
+        renderEmergencyCard(
+          card,
+          localization,
+          pdf.getPageFormat(),
+          getToday(),
+        ),
+        `Steadyline-${localization.t('care.emergency.fileName')}.pdf`,
+      );
+    },
+  };
 }

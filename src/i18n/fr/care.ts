@@ -5,7 +5,7 @@ export const care: Translation<typeof english> = {
   targets: {
     title: 'Objectifs de votre équipe',
     message:
-      'Saisissez uniquement les chiffres donnés par votre équipe soignante et laissez les autres vides. Ils apparaissent dans Aujourd’hui, sur les graphiques et dans le rapport.',
+      'Saisissez uniquement les chiffres donnés par votre équipe soignante et laissez les autres vides. Ils apparaissent dans Aujourd’hui, sur les courbes et dans le rapport.',
     minUrineMl: 'Minimum d’urines par jour',
     maxStoolMl: 'Volume maximal de selles par jour',
     maxOtherDrinksMl: 'Limite de boissons par jour',
@@ -31,15 +31,14 @@ export const care: Translation<typeof english> = {
     started: 'Recueil démarré',
     deleted: 'Recueil supprimé. Ses saisies sont conservées.',
     edit: 'Modifier le recueil',
-    running: 'En cours',
     finished: 'Terminé',
     remaining: 'Encore {{duration}}',
+    starts: 'Début\u00a0: {{time}}',
     ends: 'Fin\u00a0: {{time}}',
     soFar: 'Pour l’instant',
     perDay: 'Par 24\u00a0heures',
     total: '{{volume}} en {{hours}}\u00a0heures',
     previous: 'La dernière fois\u00a0: {{volume}}',
-    change: 'Écart\u00a0: {{volume}}',
     comparedWith: 'Comparé au recueil du {{date}}.',
     noVolume: 'Aucun volume noté',
     unmeasured_one: '{{count}} saisie sans volume',
@@ -71,6 +70,7 @@ export const care: Translation<typeof english> = {
     lineAndTube: 'Cathéter et sonde',
     lineAndTubeHint: 'Type, emplacement et date de pose.',
     prescriptions: 'Prescriptions en cours',
+    dailyVolume: '{{volume}} par jour',
     notRecorded: 'Non renseigné',
     invalidPhone:
       'Saisissez un seul numéro, en chiffres. Indiquez un poste ou un second numéro dans les consignes.',
@@ -85,7 +85,7 @@ export const care: Translation<typeof english> = {
       'Cet appareil n’a pas pu lancer l’appel. Composez le {{phone}}.',
     pdfTitle: 'PDF d’une page',
     pdfMessage: 'À imprimer, ou à envoyer à un proche aidant.',
-    fileName: 'Carte-urgence',
+    fileName: 'carte-urgence',
     footer:
       'Informations saisies par le patient ou un aidant dans Steadyline. Imprimé le {{date}}.',
   },

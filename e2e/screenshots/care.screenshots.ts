@@ -1,0 +1,83 @@
+import { buildCollectionPeriod } from '../../test/builders';
+import { defineScreenshots } from './defineScreenshots';
+
+/** Returns steps that open Settings, then press the control named by each translation key. */
+function pressFromSettings(...translationKeys) {
+  return async ({ pressControl, t }) => {
+    for (const key of ['common.settings', ...translationKeys]) {
+      await pressControl(t(key));
+    }
+  };
+}
+
+const adult = { scenario: 'adult' };
+const empty = { scenario: 'empty' };
+const runningCollection = {
+  ...adult,
+  records: {
+    collectionPeriods: [
+      buildCollectionPeriod({ startAt: '2027-01-07T08:00:00+01:00' }),
+    ],
+  },
+};
+const openCollections = pressFromSettings('settings.collection');
+const openCard = pressFromSettings('settings.emergencyCard');
+const openGuide = pressFromSettings('settings.guide');
+
+defineScreenshots([
+  {
+    name: 'targets',
+    options: adult,
+    runSteps: pressFromSettings('settings.targets'),
+  },
+  { name: 'collections-empty', options: empty, runSteps: openCollections },
+  { name: 'collections-finished', options: adult, runSteps: openCollections },
+  {
+    name: 'collections-running',
+    options: runningCollection,
+    runSteps: openCollections,
+  },
+  {
+    name: 'collections-error',
+    options: { ...empty, fail: 'read:collection_periods' },
+    runSteps: openCollections,
+  },
+  {
+    name: 'collection-form',
+    options: empty,
+    runSteps: pressFromSettings('settings.collection', 'care.collection.start'),
+  },
+  { name: 'emergency-card', options: adult, isTall: true, runSteps: openCard },
+  { name: 'emergency-card-empty', options: empty, runSteps: openCard },
+  {
+    name: 'emergency-card-form',
+    options: adult,
+    isTall: true,
+    runSteps: pressFromSettings(
+      'settings.emergencyCard',
+      'care.emergency.edit',
+    ),
+  },
+  {
+    name: 'emergency-card-export',
+    options: adult,
+    runSteps: pressFromSettings(
+      'settings.emergencyCard',
+      'care.emergency.pdfTitle',
+    ),
+  },
+  {
+    name: 'guide',
+    options: empty,
+    isTall: true,
+    runSteps: pressFromSettings('settings.guide', 'guide.topics.bristol.title'),
+  },
+  {
+    name: 'guide-no-result',
+    options: empty,
+    async runSteps(app) {
+      await openGuide(app);
+      await app.fillField(app.t('guide.search'), 'xylophone');
+    },
+  },
+]);

@@ -1,0 +1,56 @@
+import { type ReactElement, useState } from 'react';
+import {
+  type ExportFileLoader,
+  useFileExport,
+} from '../../hooks/useFileExport';
+import { useLocalization } from '../../hooks/useLocalization';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { ButtonRow } from '../ButtonRow';
+import { IconButton } from '../IconButton';
+import { Sheet } from '../Sheet';
+
+type Props = { loadFile: ExportFileLoader };
+
+/** A header button that offers to save or share the card's PDF. */
+export function EmergencyCardExportButton({ loadFile }: Props): ReactElement {
+  const { t } = useLocalization();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const fileExport = useFileExport();
+
+  return (
+    <>
+      <IconButton
+        icon="share-variant-outline"
+        accessibilityLabel={t('care.emergency.pdfTitle')}
+        onPress={() => setIsSheetVisible(true)}
+      />
+      <Sheet
+        isVisible={isSheetVisible}
+        title={t('care.emergency.pdfTitle')}
+        onClose={() => setIsSheetVisible(false)}
+      >
+        {closeAndRun => (
+          <>
+            <AppText tone="muted">{t('care.emergency.pdfMessage')}</AppText>
+            <ButtonRow>
+              <Button
+                variant="secondary"
+                icon="tray-arrow-down"
+                label={t('common.save')}
+                onPress={() => closeAndRun(() => fileExport.saveFile(loadFile))}
+              />
+              <Button
+                icon="share-variant-outline"
+                label={t('common.share')}
+                onPress={() =>
+                  closeAndRun(() => fileExport.shareFile(loadFile))
+                }
+              />
+            </ButtonRow>
+          </>
+        )}
+      </Sheet>
+    </>
+  );
+}

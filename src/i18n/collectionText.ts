@@ -1,0 +1,18 @@
+import { getCollectionEnd } from '../domain/care/collection';
+import type { CollectionPeriod } from '../domain/entities/collectionPeriod';
+import type { LocalDate } from '../domain/time/localDate';
+import { toWallClockTime } from '../domain/time/wallClock';
+import { formatDayAndTime } from './agendaText';
+import type { Localization } from './localization';
+
+/** `End: Tomorrow, 08:00` */
+export function describeCollectionEnd(
+  period: CollectionPeriod,
+  today: LocalDate,
+  localization: Localization,
+): string {
+  const end = toWallClockTime(getCollectionEnd(period));
+  return localization.t('care.collection.ends', {
+    time: formatDayAndTime(end, today, localization),
+  });
+}

@@ -1,0 +1,133 @@
+import { useNavigation } from '@react-navigation/native';
+import { startOfMinute } from 'date-fns/startOfMinute';
+import { type ReactElement, useState } from 'react';
+import { AppText } from '../../components/AppText';
+import { FieldCard } from '../../components/FieldCard';
+import { DateField } from '../../components/form/DateField';
+import { FormScreen } from '../../components/form/FormScreen';
+import { TimeField } from '../../components/form/TimeField';
+import { QueryScreen } from '../../components/QueryScreen';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import {
+  applyCollectionFields,
+  createCollectionFormSchema,
+} from '../../domain/care/collectionForm';
+import {
+  COLLECTION_DURATIONS_HOURS,
+  type CollectionPeriod,
+} from '../../domain/entities/collectionPeriod';
+import { toTimestamp } from '../../domain/time/timestamp';
+import { getDatePart, getTimePart } from '../../domain/time/wallClock';
+import { useAction } from '../../hooks/useAction';
+import { useAppForm } from '../../hooks/useAppForm';
+import { useDependencies } from '../../hooks/useDependencies';
+import { useLocalization } from '../../hooks/useLocalization';
+import { useToday } from '../../hooks/useNow';
+import { useServiceQuery } from '../../hooks/useServiceQuery';
+import { useServices } from '../../hooks/useServices';
+import { describeCollectionEnd } from '../../i18n/collectionText';
+import type { RootScreenProps } from '../../types/navigation.type';
+
+type Props = { storedPeriod: CollectionPeriod | undefined };
+
+function CollectionForm({ storedPeriod }: Props): ReactElement {
+  const localization = useLocalization();
+  const { t } = localization;
+  const navigation =
+    useNavigation<RootScreenProps<'CollectionForm'>['navigation']>();
+  const { collections, reminders } = useServices();
+  const { generateId, getCurrentTime } = useDependencies();
+  const today = useToday();
+  const [period] = useState<CollectionPeriod>(
+    () =>
+      storedPeriod ?? {
+        id: generateId(),
+        startAt: toTimestamp(startOfMinute(getCurrentTime())),
+        durationHours: 24,
+      },
+  );
+  const form = useAppForm({
+    schema: createCollectionFormSchema(period, getCurrentTime),
+    defaultValues: {
+      durationHours: period.durationHours,
+      date: getDatePart(period.startAt),
+      time: getTimePart(period.startAt),
+    },
+    async onSave(changedPeriod) {
+      await reminders.requestPermissionIfUndetermined();
+      await collections.savePeriod(changedPeriod);
+      return {
+        message: t(storedPeriod ? 'common.saved' : 'care.collection.started'),
+      };
+    },
+  });
+  const deleteAction = useAction(async () => {
+    await collections.deletePeriod(period.id);
+    form.leaveForm(() => navigation.popTo('Collections'));
+    return {
+      message: t('care.collection.deleted'),
+      undo: () => collections.savePeriod(period),
+    };
+  });
+  const fields = form.watch();
+
+  return (
+    <FormScreen
+      title={t(storedPeriod ? 'care.collection.edit' : 'care.collection.start')}
+      form={form}
+      saveLabel={storedPeriod ? undefined : t('care.collection.startNow')}
+      onDelete={storedPeriod && deleteAction.run}
+    >
+      <SegmentedControl
+        accessibilityLabel={t('care.collection.length')}
+        options={COLLECTION_DURATIONS_HOURS.map(hours => ({
+          value: hours,
+          label: t('care.collection.hours', { hours }),
+        }))}
+        value={fields.durationHours}
+        onChange={hours => form.changeValue('durationHours', hours)}
+      />
+      <FieldCard icon="clock-outline" title={t('care.collection.startTitle')}>
+        <DateField
+          control={form.control}
+          name="date"
+          label={t('common.date')}
+          maximumDate={today}
+        />
+        <TimeField
+          control={form.control}
+          name="time"
+          label={t('common.time')}
+          hint={describeCollectionEnd(
+            applyCollectionFields(period, fields),
+            today,
+            localization,
+          )}
+        />
+      </FieldCard>
+      <AppText tone="muted">{t('care.collection.formMessage')}</AppText>
+    </FormScreen>
+  );
+}
+
+export function CollectionFormScreen({
+  route,
+}: RootScreenProps<'CollectionForm'>): ReactElement {
+  const { t } = useLocalization();
+  const periodsQuery = useServiceQuery(
+    ['collectionFormSource'],
+    services => services.collections.listPeriods(),
+    { isSnapshot: true },
+  );
+  return (
+    <QueryScreen title={t('settings.collection')} query={periodsQuery}>
+      {periods => (
+        <CollectionForm
+          storedPeriod={periods.find(
+            ({ id }) => id === route.params.collectionId,
+          )}
+        />
+      )}
+    </QueryScreen>
+  );
+}

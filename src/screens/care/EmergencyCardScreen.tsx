@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { Banner } from '../../components/Banner';
+import { CallTeamButton } from '../../components/care/CallTeamButton';
+import { EmergencyCardExportButton } from '../../components/care/EmergencyCardExportButton';
+import { EmergencyCardView } from '../../components/care/EmergencyCardView';
+import { IconButton } from '../../components/IconButton';
+import { QueryView } from '../../components/QueryView';
+import { StackScreen } from '../../components/StackScreen';
+import { useLocalization } from '../../hooks/useLocalization';
+import { useServiceQuery } from '../../hooks/useServiceQuery';
+import { useServices } from '../../hooks/useServices';
+import { describeEmergencyCard } from '../../i18n/emergencyCardText';
+import type { RootScreenProps } from '../../types/navigation.type';
+
+export function EmergencyCardScreen({
+  navigation,
+}: RootScreenProps<'EmergencyCard'>): ReactElement {
+  const localization = useLocalization();
+  const { t } = localization;
+  const { emergencyCard } = useServices();
+  const cardQuery = useServiceQuery(['emergencyCard'], () =>
+    emergencyCard.getCard(),
+  );
+  const loadedCard = cardQuery.data;
+  const openForm = (): void => navigation.navigate('EmergencyCardForm');
+
+  const headerActions = (
+    <>
+      <IconButton
+        icon="pencil-outline"
+        accessibilityLabel={t('care.emergency.edit')}
+        onPress={openForm}
+      />
+      {loadedCard && (
+        <EmergencyCardExportButton
+          loadFile={() => emergencyCard.exportPdf(loadedCard)}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <StackScreen
+      title={t('settings.emergencyCard')}
+      headerAction={headerActions}
+      footer={<CallTeamButton />}
+    >
+      <QueryView query={cardQuery}>
+        {card =>
+          card && (
+            <>
+              {card.profile.teamPhone === null && (
+                <Banner
+                  variant="info"
+                  title={t('care.emergency.incompleteTitle')}
+                  message={t('care.emergency.incompleteMessage')}
+                  action={{
+                    label: t('care.emergency.fillIn'),
+                    onPress: openForm,
+                  }}
+                />
+              )}
+              <EmergencyCardView
+                text={describeEmergencyCard(card, localization)}
+              />
+            </>
+          )
+        }
+      </QueryView>
+    </StackScreen>
+  );
+}
