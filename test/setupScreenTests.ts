@@ -1,4 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
+// Loading Testing Library reinstalls fake timers without their options, so it must load first.
+import '@testing-library/react-native';
 import { format } from 'node:util';
 
 jest.mock('react-native-keyboard-controller', () =>
