@@ -3,6 +3,7 @@ import { html } from './document/html';
 import type { Section } from './layout/block.type';
 import type { ReportContext } from './reportContext';
 import { createAveragesSection } from './sections/averages';
+import { createCollectionSections } from './sections/collections';
 import {
   createBalanceTrendSection,
   createDailyFluidsSection,
@@ -70,6 +71,7 @@ function listFullReportSections(context: ReportContext): SectionList {
     { ...createTrendOverview(context), endsFirstPage: true },
   ];
   const details = [
+    includesSection('fluids') && createCollectionSections(context),
     includesSection('nutrition') && [
       prescriptions.ended,
       createDailyNutritionSection(context),

@@ -19,7 +19,6 @@ import { FieldCard } from '../FieldCard';
 import { ChipField } from '../form/ChipField';
 import { DateField } from '../form/DateField';
 import { FieldError } from '../form/FieldError';
-import { FieldRow } from '../form/FieldRow';
 
 type Props = ReferenceDates & {
   control: Control<ReportFormValues, unknown, ReportOptions>;
@@ -74,7 +73,7 @@ export function PeriodCard({
         options={options}
       />
       {isCustom && (
-        <FieldRow>
+        <>
           <DateField
             control={control}
             name="from"
@@ -87,7 +86,7 @@ export function PeriodCard({
             label={t('report.period.to')}
             maximumDate={today}
           />
-        </FieldRow>
+        </>
       )}
       {errorCode ? (
         <FieldError error={t(`report.errors.${errorCode}`)} />

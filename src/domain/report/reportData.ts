@@ -1,4 +1,5 @@
 import type { Occurrence } from '../agenda/occurrences';
+import type { CollectionResult } from '../care/collection';
 import type { IntakeOutput } from '../entities/intakeOutput';
 import type { Photo } from '../entities/photo';
 import type { Prescription } from '../entities/prescription';
@@ -17,6 +18,7 @@ export type ReportRecords = {
   parameterSeries: ParameterSeries[];
   intakeOutputsWithNotes: IntakeOutput[];
   bristolCounts: BristolCount[];
+  collectionResults: CollectionResult[];
   occurrences: Occurrence[];
   photos: Photo[];
 };

@@ -236,13 +236,9 @@ export const report = {
       typedShare: 'Share of stools with a type',
     },
     collections: {
-      title: '24 and 48 hour collections',
-      start: 'Start',
-      length: 'Length',
-      measure: 'Measure',
+      title: '{{hours}} hour collection from {{date}}, {{time}}',
       total: 'Total',
-      perDay: 'Per 24 h',
-      previous: 'Previous, per 24 h',
+      previous: 'Previous ({{date}}), per 24 hours',
       change: 'Change',
     },
     qol: {

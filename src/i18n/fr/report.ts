@@ -240,13 +240,9 @@ export const report: Translation<typeof english> = {
       typedShare: 'Part des selles de type connu',
     },
     collections: {
-      title: 'Recueils de 24 et 48 heures',
-      start: 'Début',
-      length: 'Durée',
-      measure: 'Mesure',
+      title: 'Recueil de {{hours}} heures à partir du {{date}}, {{time}}',
       total: 'Total',
-      perDay: 'Par 24 h',
-      previous: 'Précédent, par 24 h',
+      previous: 'Précédent ({{date}}), par 24 heures',
       change: 'Écart',
     },
     qol: {

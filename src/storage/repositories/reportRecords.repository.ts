@@ -23,6 +23,7 @@ import { intakeOutputs, qolEntries } from '../schema/diary.schema';
 import { nutritionEntries } from '../schema/nutrition.schema';
 import { parameterValues } from '../schema/parameters.schema';
 import { photos } from '../schema/photos.schema';
+import { listFinishedCollectionResults } from './collection.repository';
 import { listOccurrences } from './occurrence.repository';
 import { listParameters } from './parameter.repository';
 import { listParameterValues } from './parameterValue.repository';
@@ -107,6 +108,11 @@ export async function loadReportRecords(
     parameterSeries: await listParameterSeries(connection, range),
     intakeOutputsWithNotes: await listIntakeOutputsWithNotes(connection, range),
     bristolCounts: await countStoolsByBristolType(connection, range),
+    collectionResults: await listFinishedCollectionResults(
+      connection,
+      range,
+      now,
+    ),
     occurrences: await listOccurrences(connection, range, now),
     photos: await listPhotosInRange(connection, range),
   };

@@ -1,0 +1,131 @@
+import {
+  buildParameter,
+  buildPrescription,
+  buildProfile,
+} from '../../test/builders';
+import { buildReport } from '../../test/report/buildReport';
+import {
+  buildFluidOn,
+  buildInfusionOn,
+  buildWeightOn,
+} from '../../test/report/februaryRecords';
+
+const NO_EXCEPTIONS = 'None, against the bounds and targets set in the app.';
+const TODAY_ONLY = { range: { from: '2027-02-10', to: '2027-02-10' } };
+
+describe('out of range and exceptions', () => {
+  it('lists a value of an archived parameter', async () => {
+    const { rows } = await buildReport({
+      parameters: [buildParameter({ low: 50, high: 70, archived: true })],
+      parameterValues: [buildWeightOn(2, 70.5)],
+    });
+
+    expect(rows).toContain(
+      'Tue 2 Feb | ▲ Weight 70.5 kg | High · Range 50–70 kg',
+    );
+  });
+
+  it('does not list a value on its bound', async () => {
+    const { pages } = await buildReport({
+      parameters: [buildParameter({ low: 50 })],
+      parameterValues: [buildWeightOn(2, 50)],
+    });
+
+    expect(pages[0]).toContain(NO_EXCEPTIONS);
+  });
+
+  it.each([
+    [
+      'urine',
+      { minUrineMl: 800 },
+      '▼ Urine 720 mL | Low · Target at least 800 mL',
+    ],
+    [
+      'stool',
+      { maxStoolMl: 700 },
+      '▲ Stool volume 720 mL | High · Target at most 700 mL',
+    ],
+    [
+      'drink',
+      { maxOtherDrinksMl: 500 },
+      '▲ Other drinks 720 mL | High · Limit 500 mL, apart from rehydration solution',
+    ],
+  ])(
+    'lists a day outside the %s target',
+    async (kind, target, expectedCells) => {
+      const { rows } = await buildReport({
+        profile: buildProfile(target),
+        intakeOutputs: [buildFluidOn(2, kind, 720)],
+      });
+
+      expect(rows).toContain(`Tue 2 Feb | ${expectedCells}`);
+    },
+  );
+
+  it('quotes the note of a skipped infusion', async () => {
+    const { rows } = await buildReport({
+      nutritionEntries: [buildInfusionOn(3, 0, { notes: 'Pump alarm' })],
+    });
+
+    expect(rows).toContain(
+      'Wed 3 Feb | Infusion skipped | Lipid bag · “Pump alarm”',
+    );
+  });
+
+  it('gives the scheduled volume of an unrecorded infusion', async () => {
+    const { rows } = await buildReport({
+      prescriptions: [buildPrescription({ weekdays: [1, 5] })],
+      nutritionEntries: [buildInfusionOn(1, 2000)],
+    });
+
+    expect(rows).toContain(
+      'Fri 5 Feb | Infusion not recorded | Lipid bag · 2,000 mL scheduled',
+    );
+  });
+
+  it('does not list what is still to come today', async () => {
+    const { pages } = await buildReport({
+      options: TODAY_ONLY,
+      profile: buildProfile({ minUrineMl: 800 }),
+      prescriptions: [buildPrescription()],
+      intakeOutputs: [buildFluidOn(10, 'urine', 200)],
+    });
+
+    expect(pages[0]).toContain(NO_EXCEPTIONS);
+  });
+});
+
+describe('more than five exceptions', () => {
+  const records = {
+    profile: buildProfile({ minUrineMl: 800 }),
+    parameters: [buildParameter({ low: 50 })],
+    parameterValues: [buildWeightOn(1, 48)],
+    intakeOutputs: [3, 4, 5, 6, 7].map(day =>
+      buildFluidOn(day, 'urine', 700 + day),
+    ),
+  };
+
+  it('puts the five most recent on page one', async () => {
+    const { pages } = await buildReport(records);
+
+    expect(pages[0].match(/▼ [A-Z]\w+ \d+/g)).toEqual([
+      '▼ Urine 707',
+      '▼ Urine 706',
+      '▼ Urine 705',
+      '▼ Urine 704',
+      '▼ Urine 703',
+    ]);
+  });
+
+  it('counts every kind on page one', async () => {
+    const { pages } = await buildReport(records);
+
+    expect(pages[0]).toContain('In all: Urine (low) × 5, Weight (low) × 1.');
+  });
+
+  it('lists the older ones on a later page', async () => {
+    const { pages } = await buildReport(records);
+
+    expect(pages[1]).toContain('Mon 1 Feb ▼ Weight 48 kg');
+  });
+});

@@ -1,0 +1,212 @@
+import {
+  buildIntakeOutput,
+  buildNutritionEntry,
+  buildParameter,
+  buildPrescription,
+  buildProfile,
+} from '../../test/builders';
+import { buildReport } from '../../test/report/buildReport';
+import {
+  buildFluidOn,
+  buildInfusionOn,
+  buildWeightOn,
+} from '../../test/report/februaryRecords';
+
+describe('profile header', () => {
+  it('shows the profile', async () => {
+    const { pages } = await buildReport({
+      profile: buildProfile({
+        diagnosis: 'Short bowel syndrome',
+        weightKg: 48,
+        heightCm: 164,
+        doctorName: 'Dr Moreau',
+      }),
+    });
+
+    expect(pages[0]).toContain(
+      'Sam Short bowel syndrome 48 kg · 164 cm · Referring doctor: Dr Moreau',
+    );
+  });
+
+  it.each([
+    ['2027-01-18', '20 days (born 18 Jan 2027)'],
+    ['2025-12-07', '14 months (born 7 Dec 2025)'],
+    ['1990-02-08', '36 years (born 8 Feb 1990)'],
+  ])(
+    'gives the age on the last day for a birth on %s',
+    async (birthDate, expectedAge) => {
+      const { pages } = await buildReport({
+        profile: buildProfile({ birthDate }),
+      });
+
+      expect(pages[0]).toContain(expectedAge);
+    },
+  );
+
+  it('prints a long diagnosis in full on a later page', async () => {
+    const diagnosis = `${'Short bowel syndrome. '.repeat(10)}Jejunostomy.`;
+
+    const { pages } = await buildReport({
+      profile: buildProfile({ diagnosis }),
+      intakeOutputs: [buildFluidOn(1, 'urine', 900)],
+    });
+
+    expect(pages[1]).toContain(diagnosis);
+  });
+});
+
+describe('key figures', () => {
+  it('gives 10 L a week for 2000 mL on five nights', async () => {
+    const { pages } = await buildReport({
+      nutritionEntries: [1, 2, 3, 4, 5].map(day => buildInfusionOn(day, 2000)),
+    });
+
+    expect(pages[0]).toContain('PN given per week 10 L average of 7 days');
+  });
+
+  it('does not extrapolate a week from two days', async () => {
+    const { pages } = await buildReport({
+      nutritionEntries: [buildInfusionOn(6, 2000), buildInfusionOn(7, 1800)],
+    });
+
+    expect(pages[0]).toContain('PN given per day 1,900 mL average of 2 days');
+  });
+
+  it('shows the unrecorded count beside adherence', async () => {
+    const { pages } = await buildReport({
+      prescriptions: [buildPrescription({ weekdays: [1, 3, 5] })],
+      nutritionEntries: [buildInfusionOn(1, 2000), buildInfusionOn(3, 0)],
+    });
+
+    expect(pages[0]).toContain(
+      'PN adherence 50% on recorded days Infusions recorded 2 of 3 1 not recorded',
+    );
+  });
+
+  it('gives a weight change to 10 g', async () => {
+    const { pages } = await buildReport({
+      parameters: [buildParameter()],
+      parameterValues: [buildWeightOn(1, 9.12), buildWeightOn(7, 9.05)],
+    });
+
+    expect(pages[0]).toContain('Weight change −0.07 kg from 9.12 to 9.05 kg');
+  });
+});
+
+describe('daily averages', () => {
+  it('averages the three recorded days of seven', async () => {
+    const { rows } = await buildReport({
+      intakeOutputs: [
+        buildFluidOn(1, 'urine', 1200),
+        buildFluidOn(3, 'urine', 1000),
+        buildFluidOn(6, 'urine', 800),
+      ],
+    });
+
+    expect(rows).toContain('Urine | 1,000 mL | 800–1,200 | 3');
+  });
+
+  it('gives energy per kg', async () => {
+    const { rows } = await buildReport({
+      profile: buildProfile({ weightKg: 50 }),
+      nutritionEntries: [buildInfusionOn(7, 2000, { kcal: 1600 })],
+    });
+
+    expect(rows).toContain(
+      'Parenteral energy | 1,600 kcal | 32 kcal/kg | 1,600 | 1',
+    );
+  });
+
+  it('compares with exactly the previous seven days', async () => {
+    const { rows } = await buildReport({
+      intakeOutputs: [
+        buildIntakeOutput({
+          kind: 'urine',
+          at: '2027-01-24T23:59:00+01:00',
+          volumeMl: 100,
+        }),
+        buildIntakeOutput({
+          kind: 'urine',
+          at: '2027-01-25T00:00:00+01:00',
+          volumeMl: 700,
+        }),
+        buildIntakeOutput({
+          kind: 'urine',
+          at: '2027-01-31T23:59:00+01:00',
+          volumeMl: 900,
+        }),
+        buildFluidOn(1, 'urine', 1200),
+      ],
+    });
+
+    expect(rows).toContain('Urine | 1,200 mL | 1,200 | 1 | 800 mL | 2');
+  });
+
+  it('omits enteral nutrition that stopped before the previous period', async () => {
+    const { text } = await buildReport({
+      nutritionEntries: [
+        buildNutritionEntry({ type: 'EN', date: '2026-03-01' }),
+        buildInfusionOn(1, 2000),
+      ],
+    });
+
+    expect(text).not.toMatch(/Enteral|EN /);
+  });
+});
+
+describe('a prescription changed within the range', () => {
+  const records = {
+    prescriptions: [
+      buildPrescription({ volumeMl: 2500, endDate: '2027-02-03' }),
+      buildPrescription({ volumeMl: 2000, startDate: '2027-02-04' }),
+    ],
+    nutritionEntries: [buildInfusionOn(4, 2000)],
+  };
+
+  it('is on page one as of the last day', async () => {
+    const { pages } = await buildReport(records);
+
+    expect(pages[0]).toContain(
+      'Since Lipid bag (PN) Every day 2,000 mL 4 Feb 2027 Daily averages',
+    );
+  });
+
+  it('keeps its earlier volume in a later table', async () => {
+    const { rows } = await buildReport(records);
+
+    expect(rows).toContain(
+      'Lipid bag (PN) | Every day | 2,500 mL | 1 Feb 2027 | 3 Feb 2027',
+    );
+  });
+
+  it('is marked once on the trends', async () => {
+    const { pages } = await buildReport(records);
+
+    expect(pages[0]).toContain('prescription changed (4 Feb).');
+  });
+});
+
+describe('questions', () => {
+  it('are on page one', async () => {
+    const { pages } = await buildReport({
+      options: { questions: 'One more night off?' },
+      intakeOutputs: [buildFluidOn(1, 'urine', 900)],
+    });
+
+    expect(pages[0]).toContain('Questions for my team One more night off?');
+  });
+
+  it('move the whole trend chart to page two when they fill page one', async () => {
+    const { pages } = await buildReport({
+      options: { questions: 'Why?\n'.repeat(44) },
+      intakeOutputs: [
+        buildFluidOn(1, 'urine', 900),
+        buildFluidOn(1, 'stool', 600),
+      ],
+    });
+
+    expect(pages[1]).toMatch(
+      /Page 2 of 2 Trends Urine, mL .* Stool volume, mL/,
+    );
+  });
+});
