@@ -4,6 +4,7 @@ import { spacing } from '../../constants/layout';
 import { MAX_BAR_FONT_SCALE } from '../../constants/typography';
 import type { Photo } from '../../domain/entities/photo';
 import { getDatePart, getTimePart } from '../../domain/time/wallClock';
+import { joinDetails } from '../../helpers/text.helper';
 import { useLocalization } from '../../hooks/useLocalization';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
@@ -32,7 +33,7 @@ export function ComparisonPane({ photo, isStacked }: Props): ReactElement {
           numberOfLines={isStacked ? 1 : 3}
           maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         >
-          {photo.caption ? `${time} · ${photo.caption}` : time}
+          {joinDetails([time, photo.caption])}
         </AppText>
       </View>
     </Card>

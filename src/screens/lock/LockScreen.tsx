@@ -1,17 +1,12 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import {
-  BackHandler,
-  Keyboard,
-  Platform,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Logo } from '../../components/Logo';
 import { Screen } from '../../components/Screen';
 import { spacing } from '../../constants/layout';
+import { useExitOnBackPress } from '../../hooks/lock/useExitOnBackPress';
 import { useAction } from '../../hooks/useAction';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useServices } from '../../hooks/useServices';
@@ -21,23 +16,6 @@ type Props = {
   isLocked: boolean;
   onUnlock(): void;
 };
-
-/** Without this, Android's back button would close the screens behind the lock. */
-function useExitOnBackPress(): void {
-  useEffect(() => {
-    if (Platform.OS !== 'android') {
-      return;
-    }
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        BackHandler.exitApp();
-        return true;
-      },
-    );
-    return () => subscription.remove();
-  }, []);
-}
 
 export function LockScreen({ isLocked, onUnlock }: Props): ReactElement {
   const { t } = useLocalization();

@@ -1,0 +1,26 @@
+import { listPhotoLabels, renderPhotosTab } from '../renderPhotosTab';
+import { pressButton } from '../userActions';
+
+async function takePhoto() {
+  const app = await renderPhotosTab();
+  await pressButton('Take a photo');
+  await pressButton('Take photo');
+  await pressButton('Save');
+  return app;
+}
+
+describe('check 8: a photo taken in the Photos tab', () => {
+  it('appears in the grid', async () => {
+    await takePhoto();
+
+    expect(listPhotoLabels()).toEqual(['Photo, 10 February 2027, 14:30']);
+  });
+
+  it('has one file on the device, in the private data directory', async () => {
+    const { fileSystem } = await takePhoto();
+
+    expect(fileSystem.listFilePaths()).toEqual([
+      expect.stringMatching(/^\/data\/photos\/[\w-]+\.jpg$/),
+    ]);
+  });
+});

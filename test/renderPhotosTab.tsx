@@ -1,0 +1,21 @@
+import { screen } from '@testing-library/react-native';
+import { writePhotoFiles } from './photos';
+import { renderApp } from './renderApp';
+import { openTab } from './userActions';
+
+/** Seeds `photos` with their files, and opens the Photos tab. */
+export async function renderPhotosTab(photos = []) {
+  const app = await renderApp({
+    photos,
+    prepareFakes: ({ fileSystem }) => writePhotoFiles(fileSystem, photos),
+  });
+  await openTab('Photos');
+  return app;
+}
+
+/** Returns the labels of the photos that have `role` on the current screen. */
+export function listPhotoLabels(role = 'button') {
+  return screen
+    .queryAllByRole(role, { name: /^Photo, / })
+    .map(({ props }) => props.accessibilityLabel);
+}
