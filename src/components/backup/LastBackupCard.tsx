@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/layout';
-import { isOutdated } from '../../domain/backup/backupAge';
+import { countDaysSince } from '../../domain/backup/backupAge';
 import type { LocalDate } from '../../domain/time/localDate';
 import type { Timestamp } from '../../domain/time/timestamp';
 import { useLocalization } from '../../hooks/useLocalization';
@@ -11,12 +11,23 @@ import { AppText } from '../AppText';
 import { IconBadge } from '../IconBadge';
 import { SummaryCard } from '../SummaryCard';
 
-type Props = { lastBackupAt: Timestamp | null; today: LocalDate };
+type Props = {
+  lastBackupAt: Timestamp | null;
+  today: LocalDate;
+  /** The age from which the icon is a warning. */
+  warningAgeDays: number;
+};
 
-export function LastBackupCard({ lastBackupAt, today }: Props): ReactElement {
+export function LastBackupCard({
+  lastBackupAt,
+  today,
+  warningAgeDays,
+}: Props): ReactElement {
   const localization = useLocalization();
   const { t } = localization;
-  const isRecent = lastBackupAt !== null && !isOutdated(lastBackupAt, today);
+  const isRecent =
+    lastBackupAt !== null &&
+    countDaysSince(lastBackupAt, today) < warningAgeDays;
   return (
     <SummaryCard accessible style={styles.card}>
       <View style={styles.labels}>

@@ -2,7 +2,7 @@ import { countDaysBetween, type LocalDate } from '../time/localDate';
 import type { Timestamp } from '../time/timestamp';
 import { getDatePart } from '../time/wallClock';
 
-const BACKUP_INTERVAL_DAYS = 30;
+export const BACKUP_INTERVAL_DAYS = 30;
 
 type BackupHistory = {
   profileCreatedAt: Timestamp;
@@ -15,10 +15,6 @@ export function countDaysSince(timestamp: Timestamp, today: LocalDate): number {
   return Math.max(0, countDaysBetween(getDatePart(timestamp), today));
 }
 
-export function isOutdated(timestamp: Timestamp, today: LocalDate): boolean {
-  return countDaysSince(timestamp, today) >= BACKUP_INTERVAL_DAYS;
-}
-
 /** Setup, a backup and a dismissal each postpone the prompt by 30 days. */
 export function isBackupPromptDue(
   { profileCreatedAt, lastBackupAt, backupPromptDismissedAt }: BackupHistory,
@@ -26,5 +22,7 @@ export function isBackupPromptDue(
 ): boolean {
   return [lastBackupAt ?? profileCreatedAt, backupPromptDismissedAt]
     .filter(timestamp => timestamp !== null)
-    .every(timestamp => isOutdated(timestamp, today));
+    .every(
+      timestamp => countDaysSince(timestamp, today) >= BACKUP_INTERVAL_DAYS,
+    );
 }

@@ -7,6 +7,7 @@ import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { SectionTitle } from '../../components/SectionTitle';
 import { StackScreen } from '../../components/StackScreen';
+import { BACKUP_INTERVAL_DAYS } from '../../domain/backup/backupAge';
 import { useSaveBackup } from '../../hooks/backup/useSaveBackup';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useToday } from '../../hooks/useNow';
@@ -47,7 +48,11 @@ export function BackupScreen({
   return (
     <StackScreen title={title} footer={footer}>
       {notice && <Banner {...notice} />}
-      <LastBackupCard lastBackupAt={lastBackupAt} today={today} />
+      <LastBackupCard
+        lastBackupAt={lastBackupAt}
+        today={today}
+        warningAgeDays={BACKUP_INTERVAL_DAYS}
+      />
       <SectionTitle title={t('backup.advice.title')} />
       <ListCard>
         {ADVICE_ROWS.map(({ key, icon, tone }) => (

@@ -31,19 +31,19 @@ export function EraseDataScreen(): ReactElement {
     );
   }
 
+  // Erase is not the bottom button, so that a double tap cannot land on the sheet's confirm button.
   const footer = (
     <>
-      <Button
-        variant="secondary"
-        label={t('backup.erase.saveFirst')}
-        isDisabled={isErasing}
-        onPress={saveBackup}
-      />
       <Button
         variant="danger"
         label={title}
         isBusy={isErasing}
         onPress={confirmAndErase}
+      />
+      <Button
+        label={t('backup.erase.saveFirst')}
+        isDisabled={isErasing}
+        onPress={saveBackup}
       />
     </>
   );
@@ -54,7 +54,11 @@ export function EraseDataScreen(): ReactElement {
         title={t('backup.erase.warning')}
         message={t('backup.erase.warningDetail')}
       />
-      <LastBackupCard lastBackupAt={lastBackupAt} today={today} />
+      <LastBackupCard
+        lastBackupAt={lastBackupAt}
+        today={today}
+        warningAgeDays={1}
+      />
       <SectionTitle title={t('backup.erase.contents')} />
       <QueryView query={contentsQuery}>
         {contents => (

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useDispatch } from 'react-redux';
-import { AppText } from '../../components/AppText';
 import { BackupPreview } from '../../components/backup/BackupPreview';
 import { ProgressScreen } from '../../components/backup/ProgressScreen';
+import { RestoreFailure } from '../../components/backup/RestoreFailure';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryScreen } from '../../components/QueryScreen';
@@ -86,21 +86,7 @@ export function RestoreBackupScreen({
   return (
     <StackScreen title={title} footer={chooseButton}>
       {state.status === 'failed' ? (
-        <EmptyState
-          icon="file-alert-outline"
-          tone="danger"
-          title={state.title}
-          message={state.message}
-        >
-          <AppText
-            role="alert"
-            variant="bodyStrong"
-            tone="primary"
-            align="center"
-          >
-            {t('backup.restore.unchanged')}
-          </AppText>
-        </EmptyState>
+        <RestoreFailure title={state.title} message={state.message} />
       ) : (
         <EmptyState
           icon="backup-restore"
