@@ -1,0 +1,73 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { useState } from 'react';
+import { renderScreens } from '../../test/renderScreens';
+import { pressButton, waitForIdle } from '../../test/userActions';
+import { AppLockedContext } from '../context/AppLockedContext';
+import { useConfirmation } from '../hooks/useConfirmation';
+import { Button } from './Button';
+import { Sheet } from './Sheet';
+
+function OpenSheet({ followUp }) {
+  const [isVisible, setIsVisible] = useState(true);
+  return (
+    <Sheet
+      isVisible={isVisible}
+      title="Add a photo"
+      onClose={() => setIsVisible(false)}
+    >
+      {closeAndRun => (
+        <Button label="Import" onPress={() => closeAndRun(followUp)} />
+      )}
+    </Sheet>
+  );
+}
+
+it('runs a follow-up only after the sheet is hidden', async () => {
+  const followUp = jest.fn();
+  await renderScreens({ SheetScreen: () => <OpenSheet followUp={followUp} /> });
+  fireEvent.press(screen.getByRole('button', { name: 'Import' }));
+  expect(followUp).not.toHaveBeenCalled();
+
+  await waitForIdle();
+  expect(followUp).toHaveBeenCalledTimes(1);
+});
+
+it('is hidden while the app is locked', async () => {
+  const LockedScreen = () => (
+    <AppLockedContext value>
+      <OpenSheet />
+    </AppLockedContext>
+  );
+  await renderScreens({ LockedScreen });
+
+  expect(screen.queryByText('Add a photo')).toBeNull();
+});
+
+it.each([
+  ['Save anyway', true],
+  ['Cancel', false],
+  ['Close', false],
+])(
+  'resolves a confirmation answered with "%s" to %s',
+  async (label, expectedAnswer) => {
+    const onAnswer = jest.fn();
+    function QuestionScreen() {
+      const requestConfirmation = useConfirmation();
+      const confirmation = {
+        title: 'More than prescribed',
+        confirmLabel: 'Save anyway',
+      };
+      return (
+        <Button
+          label="Save"
+          onPress={() => requestConfirmation(confirmation).then(onAnswer)}
+        />
+      );
+    }
+    await renderScreens({ QuestionScreen });
+    await pressButton('Save');
+    await pressButton(label);
+
+    expect(onAnswer.mock.calls).toEqual([[expectedAnswer]]);
+  },
+);
