@@ -48,7 +48,8 @@ export function Sheet({
     followUp?.();
   }
 
-  if (isAppLocked) {
+  // A closing sheet stays mounted, because its callbacks run only at the end of the animation.
+  if (isAppLocked && isVisible) {
     return null;
   }
   return (
@@ -68,9 +69,11 @@ export function Sheet({
       onModalHide={handleModalHide}
       style={styles.modal}
     >
-      <SheetPanel title={isTitleHidden ? undefined : title} onClose={onClose}>
-        {typeof children === 'function' ? children(closeAndRun) : children}
-      </SheetPanel>
+      {!isAppLocked && (
+        <SheetPanel title={isTitleHidden ? undefined : title} onClose={onClose}>
+          {typeof children === 'function' ? children(closeAndRun) : children}
+        </SheetPanel>
+      )}
     </Modal>
   );
 }
