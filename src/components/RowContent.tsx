@@ -1,11 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { IconName } from '../constants/appearance';
 import { spacing } from '../constants/layout';
 import type { ToneName } from '../constants/theme';
 import type { ForegroundTone } from '../hooks/useForegroundColor';
 import { AppText } from './AppText';
 import { IconBadge } from './IconBadge';
+
+/** Below this window width, divided by the font scale, long words need the icon's space. */
+const MIN_WIDTH_WITH_ICON = 190;
 
 export type RowLabelProps = {
   title: string;
@@ -36,9 +39,11 @@ export function RowContent({
   children,
   indicator,
 }: Props): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const isIconVisible = width / fontScale >= MIN_WIDTH_WITH_ICON;
   return (
     <View style={styles.row}>
-      {icon && <IconBadge icon={icon} tone={tone} />}
+      {icon && isIconVisible && <IconBadge icon={icon} tone={tone} />}
       <View style={styles.body}>
         <View style={styles.labels}>
           <AppText variant="bodyStrong" tone={titleTone}>

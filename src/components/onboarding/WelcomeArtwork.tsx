@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import { useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Path } from 'react-native-svg';
 import type { Appearance } from '../../constants/appearance';
@@ -13,6 +13,13 @@ import { CheckMark } from '../CheckMark';
 import { IconBadge } from '../IconBadge';
 import { SummaryCard } from '../SummaryCard';
 
+/** Below this window height, divided by the font scale, the lower cards would push the app's name off screen. */
+const MIN_FULL_HEIGHT = 780;
+
+function ArtworkText(props: ComponentProps<typeof AppText>): ReactElement {
+  return <AppText {...props} allowFontScaling={false} />;
+}
+
 type BarProps = {
   label: string;
   value: string;
@@ -23,14 +30,9 @@ function ArtworkBar({ label, value, segments }: BarProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.row}>
-      <AppText
-        allowFontScaling={false}
-        variant="caption"
-        tone="muted"
-        style={styles.barLabel}
-      >
+      <ArtworkText variant="caption" tone="muted" style={styles.barLabel}>
         {label}
-      </AppText>
+      </ArtworkText>
       <View style={styles.track}>
         {segments.map(([tone, width]) => (
           <View
@@ -39,14 +41,9 @@ function ArtworkBar({ label, value, segments }: BarProps): ReactElement {
           />
         ))}
       </View>
-      <AppText
-        allowFontScaling={false}
-        variant="label"
-        align="right"
-        style={styles.barValue}
-      >
+      <ArtworkText variant="label" align="right" style={styles.barValue}>
         {value}
-      </AppText>
+      </ArtworkText>
     </View>
   );
 }
@@ -71,12 +68,10 @@ function ArtworkCard({
     <Card style={[styles.row, style]}>
       <IconBadge icon={icon} tone={tone} />
       <View style={styles.fill}>
-        <AppText allowFontScaling={false} variant="bodyStrong">
-          {title}
-        </AppText>
-        <AppText allowFontScaling={false} variant="caption" tone="muted">
+        <ArtworkText variant="bodyStrong">{title}</ArtworkText>
+        <ArtworkText variant="caption" tone="muted">
           {subtitle}
-        </AppText>
+        </ArtworkText>
       </View>
       {children}
     </Card>
@@ -89,6 +84,7 @@ export function WelcomeArtwork(): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { height, fontScale } = useWindowDimensions();
 
   return (
     <View
@@ -97,19 +93,15 @@ export function WelcomeArtwork(): ReactElement {
     >
       <View style={styles.cards}>
         <SummaryCard style={styles.balanceCard}>
-          <AppText allowFontScaling={false} variant="caption" tone="muted">
+          <ArtworkText variant="caption" tone="muted">
             {t('onboarding.artwork.balance')}
-          </AppText>
-          <AppText allowFontScaling={false} variant="figure">
+          </ArtworkText>
+          <ArtworkText variant="figure">
             {format.signedNumber(800)}
-            <AppText
-              allowFontScaling={false}
-              variant="bodyStrong"
-              style={styles.unit}
-            >
+            <ArtworkText variant="bodyStrong" style={styles.unit}>
               {' mL'}
-            </AppText>
-          </AppText>
+            </ArtworkText>
+          </ArtworkText>
           <ArtworkBar
             label={t('onboarding.artwork.in')}
             value={format.volume(2300)}
@@ -127,28 +119,32 @@ export function WelcomeArtwork(): ReactElement {
             ]}
           />
         </SummaryCard>
-        <ArtworkCard
-          icon="iv-bag"
-          tone="primary"
-          title={t('onboarding.artwork.bag')}
-          subtitle={t('onboarding.artwork.reminder', {
-            time: format.time('19:30'),
-          })}
-          style={styles.reminderCard}
-        >
-          <CheckMark isChecked />
-        </ArtworkCard>
-        <ArtworkCard
-          icon="file-document-outline"
-          tone="blue"
-          title={t('onboarding.artwork.report')}
-          subtitle={t('onboarding.artwork.reportStatus')}
-          style={styles.reportCard}
-        />
+        {height / fontScale >= MIN_FULL_HEIGHT && (
+          <>
+            <ArtworkCard
+              icon="iv-bag"
+              tone="primary"
+              title={t('onboarding.artwork.bag')}
+              subtitle={t('onboarding.artwork.reminder', {
+                time: format.time('19:30'),
+              })}
+              style={styles.reminderCard}
+            >
+              <CheckMark isChecked />
+            </ArtworkCard>
+            <ArtworkCard
+              icon="file-document-outline"
+              tone="blue"
+              title={t('onboarding.artwork.report')}
+              subtitle={t('onboarding.artwork.reportStatus')}
+              style={styles.reportCard}
+            />
+          </>
+        )}
       </View>
       <Svg
         width="100%"
-        height={84}
+        height={height / 10}
         viewBox="0 0 100 100"
         preserveAspectRatio="none"
         style={styles.edge}

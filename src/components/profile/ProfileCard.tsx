@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/layout';
+import { joinDetails } from '../../helpers/text.helper';
 import { useLocalization } from '../../hooks/useLocalization';
 import { AppText } from '../AppText';
 import { Avatar } from '../Avatar';
@@ -22,7 +23,7 @@ export function ProfileCard({
 }: Props): ReactElement {
   const { t, format } = useLocalization();
   const weight = weightKg === null ? null : format.quantity(weightKg, 'kg');
-  const details = [diagnosis, weight].filter(Boolean).join(' · ');
+  const details = joinDetails([diagnosis, weight]);
 
   return (
     <SummaryCard style={styles.card}>
