@@ -63,6 +63,23 @@ function useChangedFormCount(isDirty: boolean): void {
   }, [isDirty, dispatch]);
 }
 
+/** react-hook-form revalidates only the changed field, but changing a date can also correct its time. */
+function useErrorRefresh<Input extends FieldValues, Output>({
+  formState: { errors },
+  watch,
+  trigger,
+}: UseFormReturn<Input, unknown, Output>): void {
+  useEffect(() => {
+    const subscription = watch(() => {
+      const invalidNames = Object.keys(errors) as FieldPath<Input>[];
+      if (invalidNames.length > 0) {
+        void trigger(invalidNames);
+      }
+    });
+    return subscription.unsubscribe;
+  }, [errors, watch, trigger]);
+}
+
 export function useAppForm<Input extends FieldValues, Output>({
   schema,
   defaultValues,
@@ -83,6 +100,7 @@ export function useAppForm<Input extends FieldValues, Output>({
   const { isDirty, submitCount } = form.formState;
   const leaveForm = useDiscardGuard(confirmsDiscard && isDirty);
   useChangedFormCount(isDirty);
+  useErrorRefresh(form);
 
   const saveAction = useAction(
     async (values: Output) => {
