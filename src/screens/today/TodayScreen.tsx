@@ -1,6 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useRef, type ReactElement } from 'react';
 import { ScrollView, type View } from 'react-native';
+import { ReminderFailureBanner } from '../../components/reminders/ReminderFailureBanner';
 import { Screen, screenStyles } from '../../components/Screen';
 import { TodayHeader } from '../../components/today/TodayHeader';
 import { useToday } from '../../hooks/useNow';
@@ -45,14 +46,15 @@ export function TodayScreen({
         contentContainerStyle={screenStyles.content}
       >
         <DateSection />
+        <ReminderFailureBanner />
         {isToday && <RunningInfusionsSection />}
-        {isToday && <RunningCollectionSection />}
         <DayOverviewSection
           date={selectedDate}
           quickAddCardsRef={quickAddCardsRef}
           afterBalance={isToday && <UnrecordedYesterdaySection />}
           afterCards={
             <>
+              {isToday && <RunningCollectionSection />}
               <ParametersSection date={selectedDate} />
               {isToday && <BackupPromptSection />}
               <DayEventsSection date={selectedDate} />
