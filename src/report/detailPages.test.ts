@@ -2,6 +2,7 @@ import {
   buildActiveInfusion,
   buildCollectionPeriod,
   buildEvent,
+  buildNutritionEntry,
   buildParameter,
   buildParameterValue,
   buildPrescription,
@@ -33,6 +34,25 @@ describe('daily nutrition', () => {
     });
 
     expect(rows).toContain(expectedRow);
+  });
+
+  it('has no row before the first infusion of the diary', async () => {
+    const { text } = await buildReport({
+      nutritionEntries: [buildInfusionOn(2, 2000)],
+    });
+
+    expect(text).not.toContain('Mon 1 Feb');
+  });
+
+  it('keeps a night off at the start of the range', async () => {
+    const { rows } = await buildReport({
+      nutritionEntries: [
+        buildNutritionEntry({ date: '2027-01-31' }),
+        buildInfusionOn(2, 2000),
+      ],
+    });
+
+    expect(rows).toContain('Mon 1 Feb | – | Not prescribed | –');
   });
 
   it('shows a second, unrecorded bag beside 100%', async () => {

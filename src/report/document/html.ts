@@ -23,10 +23,11 @@ export function html(
   literals: TemplateStringsArray,
   ...contents: HtmlContent[]
 ): Html {
-  const parts = literals.map(
-    (literal, index) => literal + serializeContent(contents[index] ?? null),
+  const markup = literals.reduce(
+    (prefix, literal, index) =>
+      prefix + serializeContent(contents[index - 1] ?? null) + literal,
   );
-  return { markup: parts.join('') };
+  return { markup };
 }
 
 /** Keeps the line breaks, spaces and writing direction of `text`. */

@@ -128,10 +128,16 @@ export function createBalanceTrendSection(context: ReportContext): Section {
 
 export function createDailyFluidsSection(context: ReportContext): Section {
   const { t, period, widthPx } = context;
-  const days = dropLeadingDays(period.days, hasFluidEntries);
+  const days = dropLeadingDays(
+    period.days,
+    day => hasFluidEntries(day) || day.balance !== null,
+  );
   return {
     title: t('report.pdf.fluids.title'),
-    contents: [createTable(days, listColumns(context), widthPx)],
+    contents: [
+      days.some(hasFluidEntries) &&
+        createTable(days, listColumns(context), widthPx),
+    ],
     footnote: createFootnote(t('report.pdf.fluids.legend'), widthPx),
   };
 }

@@ -4,6 +4,7 @@ import {
 } from '../../domain/entities/category';
 import { listMissingPrescriptions } from '../../domain/report/reportExceptions';
 import type { DailySummary } from '../../domain/summary/dailySummary';
+import type { PeriodSummary } from '../../domain/summary/periodSummary';
 import type { Section } from '../layout/block.type';
 import { type Cell, type Column, createTable } from '../layout/createTable';
 import { createFootnote } from '../layout/textBlocks';
@@ -25,6 +26,18 @@ const STYLE_BY_STATE = {
 
 function usesType(day: DailySummary, type: NutritionType): boolean {
   return day.nutrition[type].state !== 'notPrescribed';
+}
+
+function hasStartedType(
+  day: DailySummary,
+  type: NutritionType,
+  { firstEntryDates }: PeriodSummary,
+): boolean {
+  const firstEntryDate = type === 'IV' ? null : firstEntryDates[type];
+  return (
+    usesType(day, type) ||
+    (firstEntryDate !== null && firstEntryDate < day.date)
+  );
 }
 
 /** The volume or the day's state, then any bag of that day that the volume leaves out. */
@@ -101,7 +114,7 @@ export function createDailyNutritionSection(context: ReportContext): Section {
     period.days.some(day => usesType(day, type)),
   );
   const days = dropLeadingDays(period.days, day =>
-    types.some(type => usesType(day, type)),
+    types.some(type => hasStartedType(day, type, period)),
   );
   const columns = [
     createDateColumn(context),
