@@ -5,7 +5,7 @@ import { toWallClockTime } from '../domain/time/wallClock';
 import { formatDayAndTime } from './agendaText';
 import type { Localization } from './localization';
 
-/** `End: Tomorrow, 08:00` */
+/** `End: Tomorrow at 08:00` */
 export function describeCollectionEnd(
   period: CollectionPeriod,
   today: LocalDate,

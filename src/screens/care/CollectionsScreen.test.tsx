@@ -73,5 +73,5 @@ it('cancels the reminder of a deleted collection', async () => {
 it('shows a running collection on Today', async () => {
   await renderApp({ collectionPeriods: [runningPeriod] });
 
-  expect(screen.getByText('End: Tomorrow, 08:00')).toBeOnTheScreen();
+  expect(screen.getByText('End: Tomorrow at 08:00')).toBeOnTheScreen();
 });
