@@ -28,8 +28,6 @@ export type Formatters = {
   duration(totalMinutes: number): string;
   /** `Friday 8 January` */
   longDate(date: string): string;
-  /** `Friday 8 January 2027` */
-  longDateWithYear(date: string): string;
   /** `8 January` */
   dayAndMonth(date: string): string;
   /** `8 Jan` */
@@ -176,11 +174,6 @@ export function createFormatters({
       ),
     duration: formatDuration,
     longDate: createDateFormatter({ ...longDay, weekday: 'long' }),
-    longDateWithYear: createDateFormatter({
-      ...longDay,
-      weekday: 'long',
-      year: 'numeric',
-    }),
     dayAndMonth: createDateFormatter(longDay),
     shortDate: createDateFormatter(shortDay),
     shortDateWithWeekday: createDateFormatter({
