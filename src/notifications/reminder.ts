@@ -1,9 +1,9 @@
-import { addHours } from 'date-fns/addHours';
 import {
   getOccurrenceKey,
   hasOutcome,
   type Occurrence,
 } from '../domain/agenda/occurrences';
+import { getCollectionEnd } from '../domain/care/collection';
 import type { ActiveInfusion } from '../domain/entities/activeInfusion';
 import type { CollectionPeriod } from '../domain/entities/collectionPeriod';
 import type { NutritionEntry } from '../domain/entities/nutritionEntry';
@@ -147,6 +147,6 @@ export function getCollectionSubject(
     kind: 'collection',
     key: period.id,
     target: { kind: 'collection', collectionId: period.id },
-    dueAt: addHours(period.startAt, period.durationHours),
+    dueAt: getCollectionEnd(period),
   };
 }

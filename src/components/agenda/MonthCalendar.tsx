@@ -17,7 +17,11 @@ import { capitalizeText } from '../../i18n/formatters';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { IconButton } from '../IconButton';
-import { CalendarDay, type DayMarking } from './CalendarDay';
+import {
+  CALENDAR_MAX_FONT_SCALE,
+  CalendarDay,
+  type DayMarking,
+} from './CalendarDay';
 import { KindMarker } from './KindMarker';
 import { WeekdayHeader } from './WeekdayHeader';
 
@@ -85,7 +89,12 @@ export function MonthCalendar({
           accessibilityLabel={t('agenda.previousMonth')}
           onPress={() => selectMonthOf(addDaysToDate(month.from, -1))}
         />
-        <AppText role="heading" variant="bodyStrong" align="center">
+        <AppText
+          role="heading"
+          variant="bodyStrong"
+          align="center"
+          maxFontSizeMultiplier={CALENDAR_MAX_FONT_SCALE}
+        >
           {title}
         </AppText>
         <IconButton

@@ -22,7 +22,7 @@ export type OccurrenceResolver = (
   at: WallClockTime,
 ) => Occurrence;
 
-export const MISSED_AFTER_HOURS = 24;
+const MISSED_AFTER_HOURS = 24;
 
 export function getOccurrenceKey({ event, at }: Occurrence): OccurrenceKey {
   return { eventId: event.id, occurrenceAt: at };

@@ -1,0 +1,34 @@
+import { screen } from '@testing-library/react-native';
+import { buildEvent } from '../../../test/builders';
+import { listStatuses } from '../../../test/reminderHelpers';
+import { renderApp } from '../../../test/renderApp';
+import { pickDate, pressCheckbox } from '../../../test/userActions';
+
+const now = '2027-02-10T10:00:00+01:00';
+const events = [buildEvent({ at: '2027-02-01T20:00', repeat: 'daily' })];
+
+it('marks an event of today done in one tap', async () => {
+  const app = await renderApp({ now, events });
+
+  await pressCheckbox('Done: Line lock, Today at 20:00');
+
+  expect(await listStatuses(app, '2027-02-10')).toEqual([
+    '2027-02-10T20:00 done',
+  ]);
+});
+
+it('disappears when nothing remains to do', async () => {
+  await renderApp({ now, events });
+
+  await pressCheckbox(/Line lock/);
+
+  expect(screen.queryByText('Coming up')).toBeNull();
+});
+
+it('shows the status of the events of an earlier day', async () => {
+  await renderApp({ now, events });
+
+  await pickDate('Day shown', '2027-02-08');
+
+  expect(screen.getByText('Missed')).toBeVisible();
+});
