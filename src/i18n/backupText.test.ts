@@ -9,6 +9,7 @@ import {
 } from '../../test/builders';
 import { BackupError } from '../domain/backup/backupError';
 import { parseBackup } from '../domain/backup/parseBackup';
+import { parseDocument } from '../domain/backup/parseDocument';
 import { describeBackupError, formatBackupAge } from './backupText';
 import { createLocalization } from './localization';
 
@@ -24,10 +25,12 @@ const OUTCOME = {
   status: 'done',
 };
 
-function describeRefusal(overrides, localization = english) {
-  return parseBackup(buildBackupJson(overrides), () => {}).catch(error =>
-    describeBackupError(error, localization),
-  );
+async function describeRefusal(overrides, localization = english) {
+  try {
+    await parseBackup(parseDocument(buildBackupJson(overrides)), () => {});
+  } catch (error) {
+    return describeBackupError(error, localization);
+  }
 }
 
 it.each([

@@ -70,6 +70,16 @@ describe('the saved file', () => {
     ]);
   });
 
+  it('escapes the characters outside ASCII', async () => {
+    const app = await createDiary({
+      intakeOutputs: [buildIntakeOutput({ notes: 'Thé 🙂' })],
+    });
+
+    const files = unzipFiles(await exportBackup(app));
+
+    expect(files['backup.json']).toContain('"Th\\u00e9 \\ud83d\\ude42"');
+  });
+
   it('includes the photos after the data directory has moved', async () => {
     const app = await createDiary({ photos: buildPhotos(['stoma']) });
     app.fileSystem.moveDataDirectory('/moved');

@@ -1,6 +1,7 @@
 import { buildBackupJson } from '../../../test/backup/backupFiles';
 import { buildProfile } from '../../../test/builders';
 import { parseBackup } from './parseBackup';
+import { parseDocument } from './parseDocument';
 
 const EVENT = {
   id: 'clinic',
@@ -18,8 +19,8 @@ const PHOTO = {
   height: 600,
 };
 
-function parseOverrides(overrides) {
-  return parseBackup(buildBackupJson(overrides), () => {});
+async function parseOverrides(overrides) {
+  return parseBackup(parseDocument(buildBackupJson(overrides)), () => {});
 }
 
 async function parseRecords(overrides) {

@@ -1,6 +1,3 @@
-import satisfies from 'semver/functions/satisfies';
-import valid from 'semver/functions/valid';
-import { z } from 'zod';
 import { splitIntoChunks, sumNumbers } from '../../helpers/array.helper';
 import { createProgressCounter } from '../../helpers/progress.helper';
 import type { ProgressListener } from '../../types/files.type';
@@ -9,7 +6,7 @@ import type { EventOutcome } from '../entities/event';
 import { timestampSchema } from '../entities/valueSchemas';
 import type { Timestamp } from '../time/timestamp';
 import { BackupError } from './backupError';
-import { SUPPORTED_VERSION_RANGE } from './backupFormat';
+import type { BackupDocument } from './parseDocument';
 import { parseRecord } from './parseRecord';
 import { assertRecordsConsistent, getOutcomeKey } from './recordConsistency';
 import type { BackupRecord, CollectionName } from './recordSchemas';
@@ -20,49 +17,13 @@ export type ParsedBackup = {
   records: DiaryRecords;
 };
 
-type BackupDocument = Record<string, unknown>;
-
 const VALIDATION_CHUNK_SIZE = 500;
-const BYTE_ORDER_MARK_PATTERN = /^\ufeff/;
-
-/** A decoder's output for bytes that are not UTF-8. Export writes it only as an escape. */
-export const REPLACEMENT_CHARACTER = '\ufffd';
 
 const OPTIONAL_COLLECTIONS: CollectionName[] = [
   'activeInfusions',
   'eventOutcomes',
   'collectionPeriods',
 ];
-
-function parseJson(text: string): unknown {
-  if (text.trim() === '') {
-    throw new BackupError({ cause: 'emptyFile' });
-  }
-  if (text.includes(REPLACEMENT_CHARACTER)) {
-    throw new BackupError({ cause: 'invalidEncoding' });
-  }
-  try {
-    return JSON.parse(text.replace(BYTE_ORDER_MARK_PATTERN, ''));
-  } catch {
-    throw new BackupError({ cause: 'damagedFile' });
-  }
-}
-
-function parseDocument(text: string): BackupDocument {
-  const document = z.looseObject({}).catch({}).parse(parseJson(text));
-  const version = valid(z.string().catch('').parse(document.version));
-  // The version comes first, because a later one may have no `profile`.
-  if (version !== null && !satisfies(version, SUPPORTED_VERSION_RANGE)) {
-    throw new BackupError({ cause: 'unknownVersion', version });
-  }
-  if (!('profile' in document)) {
-    throw new BackupError({ cause: 'foreignFile' });
-  }
-  if (version === null) {
-    throw new BackupError({ cause: 'invalidVersion' });
-  }
-  return document;
-}
 
 /** Adds an outcome for each event whose `status` is `done`, unless it already has one. */
 function addDoneOutcomes(
@@ -134,10 +95,9 @@ async function parseRecords(
 
 /** Returns records that the database accepts, or rejects with a `BackupError`. */
 export async function parseBackup(
-  text: string,
+  document: BackupDocument,
   onProgress: ProgressListener,
 ): Promise<ParsedBackup> {
-  const document = parseDocument(text);
   const records = await parseRecords(document, onProgress);
   assertRecordsConsistent(records);
   return {

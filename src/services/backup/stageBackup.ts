@@ -6,6 +6,10 @@ import {
   parseBackup,
   type ParsedBackup,
 } from '../../domain/backup/parseBackup';
+import {
+  type BackupDocument,
+  parseDocument,
+} from '../../domain/backup/parseDocument';
 import { scaleProgress } from '../../helpers/progress.helper';
 import type { AppDependencies } from '../../types/dependencies.type';
 import type { FileSystem, ProgressListener } from '../../types/files.type';
@@ -67,6 +71,17 @@ async function unpackBackup(
   return `${outputDirectory}/${jsonEntryPath}`;
 }
 
+/** The file's text is local to this function, so its memory is free before validation starts. */
+async function readDocument(
+  fileSystem: FileSystem,
+  jsonPath: string,
+  onProgress: ProgressListener,
+): Promise<BackupDocument> {
+  // An archive's index can understate a size, and a bare file has no index.
+  assertJsonSize((await fileSystem.getFileSize(jsonPath)) ?? 0);
+  return parseDocument(await fileSystem.readText(jsonPath, onProgress));
+}
+
 /** Unpacks `sourcePath` into `stagingDirectory` and validates it, without touching the diary. */
 export async function stageBackup(
   dependencies: AppDependencies,
@@ -81,10 +96,12 @@ export async function stageBackup(
     stagingDirectory,
     scaleProgress(onProgress, 0, 0.3),
   );
-  // An archive's index can understate a size, and a bare file has no index.
-  assertJsonSize((await fileSystem.getFileSize(jsonPath)) ?? 0);
   const { exportedAt, records } = await parseBackup(
-    await fileSystem.readText(jsonPath, scaleProgress(onProgress, 0.3, 0.6)),
+    await readDocument(
+      fileSystem,
+      jsonPath,
+      scaleProgress(onProgress, 0.3, 0.6),
+    ),
     scaleProgress(onProgress, 0.6, 0.95),
   );
 
