@@ -12,7 +12,7 @@ const FINISH_TOLERANCE_MIN = 60;
 const DEFAULT_FINISH_LIMIT_MIN = 16 * 60;
 
 /** A pump runs for a fixed duration, so daylight saving does not change the result. */
-export function computePrescribedDurationMin({
+function computePrescribedDurationMin({
   hoursStart,
   hoursEnd,
 }: Pick<Prescription, 'hoursStart' | 'hoursEnd'>): number | null {

@@ -37,7 +37,6 @@ type SchemaOptions = {
   getCurrentTime(): Date;
 };
 
-/** Returns null, for unknown, when the scaled energy exceeds the limit of the field. */
 function scalePrescribedEnergy(
   { prescribedMl, prescribedKcal }: EntryDraft,
   volumeMl: number | null,
@@ -45,8 +44,10 @@ function scalePrescribedEnergy(
   if (volumeMl === prescribedMl) {
     return prescribedKcal;
   }
-  const reference = { volumeMl: prescribedMl, kcal: prescribedKcal };
-  return shape.kcal.safeParse(scaleEnergy(reference, volumeMl)).data ?? null;
+  return scaleEnergy(
+    { volumeMl: prescribedMl, kcal: prescribedKcal },
+    volumeMl,
+  );
 }
 
 /** Scales the prescribed energy, unless `draft` was saved with an energy of its own. */

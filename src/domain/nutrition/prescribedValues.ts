@@ -1,5 +1,6 @@
 import type { NutritionEntry } from '../entities/nutritionEntry';
 import type { Prescription } from '../entities/prescription';
+import { kcalSchema } from '../entities/valueSchemas';
 
 /** The fields that an entry or a running infusion copies from its prescription. */
 export type PrescribedValues = Pick<
@@ -21,7 +22,10 @@ export function copyPrescribedValues(
   };
 }
 
-/** Returns the energy of `volumeMl` at the density of `reference`, or null when either is unknown. */
+/**
+ * Returns the energy of `volumeMl` at the density of `reference`. The result is null when
+ * either is unknown, or when a mistyped volume takes it outside the range of `kcalSchema`.
+ */
 export function scaleEnergy(
   reference: EnergyReference,
   volumeMl: number | null,
@@ -29,5 +33,6 @@ export function scaleEnergy(
   if (volumeMl === null || reference.kcal === null || !reference.volumeMl) {
     return null;
   }
-  return Math.round((reference.kcal * volumeMl) / reference.volumeMl);
+  const kcal = Math.round((reference.kcal * volumeMl) / reference.volumeMl);
+  return kcalSchema.safeParse(kcal).data ?? null;
 }

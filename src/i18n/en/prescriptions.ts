@@ -83,7 +83,7 @@ export const prescriptions = {
     done: 'Prescription ended',
   },
   delete: {
-    confirm: 'Delete',
+    confirm: 'Yes, delete',
     title: 'Delete this prescription?',
     message:
       'The entries you recorded with it are kept. If your team stopped it, end it instead, so that it stays in your history.',

@@ -87,7 +87,7 @@ export const prescriptions: Translation<typeof english> = {
     done: 'Prescription arrêtée',
   },
   delete: {
-    confirm: 'Supprimer',
+    confirm: 'Oui, supprimer',
     title: 'Supprimer cette prescription ?',
     message:
       'Vos saisies sont conservées. Si votre équipe y a mis fin, arrêtez-la plutôt : elle restera dans votre historique.',

@@ -1,0 +1,89 @@
+import { screen } from '@testing-library/react-native';
+import { buildActiveInfusion, buildProfile } from '../../../test/builders';
+import {
+  buildOvernightEntry,
+  listStoredEntries,
+  overnightPrescription,
+} from '../../../test/nutritionHelpers';
+import { renderApp } from '../../../test/renderApp';
+import { pressButton, typeText } from '../../../test/userActions';
+
+const YESTERDAY = '2027-02-09';
+const RECORD_BUTTON = 'Given as prescribed: Lipid bag';
+
+function renderToday(options = {}) {
+  return renderApp({ prescriptions: [overnightPrescription], ...options });
+}
+
+it('records yesterday as prescribed in one tap', async () => {
+  const app = await renderToday();
+  await pressButton(RECORD_BUTTON);
+
+  expect(await listStoredEntries(app, YESTERDAY)).toMatchObject([
+    { prescriptionId: 'lipid', givenMl: 2000, kcal: 1600 },
+  ]);
+});
+
+it('stores no end time that is still in the future', async () => {
+  const app = await renderToday({ now: '2027-02-10T07:00:00+01:00' });
+  await pressButton(RECORD_BUTTON);
+
+  expect(await listStoredEntries(app, YESTERDAY)).toMatchObject([
+    { endAt: null },
+  ]);
+});
+
+it('returns after Undo', async () => {
+  await renderToday();
+  await pressButton(RECORD_BUTTON);
+  await pressButton('Undo');
+
+  expect(screen.getByRole('button', { name: RECORD_BUTTON })).toBeOnTheScreen();
+});
+
+it('opens the form on yesterday with Edit', async () => {
+  const app = await renderToday();
+  await pressButton('Edit: Lipid bag');
+  await typeText('Given', '1200');
+  await pressButton('Save');
+
+  expect(await listStoredEntries(app, YESTERDAY)).toMatchObject([
+    { givenMl: 1200 },
+  ]);
+});
+
+it.each([
+  [
+    'the bag was skipped',
+    {
+      nutritionEntries: [buildOvernightEntry({ date: YESTERDAY, givenMl: 0 })],
+    },
+  ],
+  [
+    'another bag was given',
+    {
+      nutritionEntries: [
+        buildOvernightEntry({ date: YESTERDAY, prescriptionId: null }),
+      ],
+    },
+  ],
+  [
+    'the bag is still running',
+    {
+      activeInfusions: [
+        buildActiveInfusion({
+          prescriptionId: 'lipid',
+          startAt: '2027-02-09T20:00:00+01:00',
+        }),
+      ],
+    },
+  ],
+  [
+    'the category is hidden',
+    { profile: buildProfile({ enabledCategories: ['urine'] }) },
+  ],
+])('is absent when %s', async (_reason, records) => {
+  await renderToday(records);
+
+  expect(screen.queryByRole('button', { name: RECORD_BUTTON })).toBeNull();
+});
