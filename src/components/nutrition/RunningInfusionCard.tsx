@@ -106,6 +106,7 @@ export function RunningInfusionCard({
   return (
     <CategoryCard
       {...CATEGORY_APPEARANCE[type]}
+      isHighlighted
       caption={joinDetails([product, format.volume(prescribedMl)])}
       value={
         expectedEnd
