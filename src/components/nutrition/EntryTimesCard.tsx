@@ -14,7 +14,7 @@ import {
 import { getDatePart } from '../../domain/time/wallClock';
 import { joinDetails } from '../../helpers/text.helper';
 import type { NutritionAppForm } from '../../hooks/nutrition/useNutritionForm';
-import { useUnrecordedPrescriptions } from '../../hooks/nutrition/useUnrecordedPrescriptions';
+import { useIsUnrecorded } from '../../hooks/nutrition/useIsUnrecorded';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useToday } from '../../hooks/useNow';
 import { AppText } from '../AppText';
@@ -103,9 +103,7 @@ export function EntryTimesCard({
     name: ['date', 'givenMl'],
   });
   const isSkipped = isNewlySkipped(draft, parseWholeNumber(givenText));
-  const isYesterdayUnrecorded = useUnrecordedPrescriptions(yesterday).some(
-    ({ type }) => type === draft.type,
-  );
+  const isYesterdayUnrecorded = useIsUnrecorded(draft.type, yesterday);
 
   function selectDate(selectedDate: LocalDate): void {
     form.changeValue('date', selectedDate);

@@ -39,7 +39,7 @@ export function NutritionCard({
   const plannedCount = boluses.length + dueBags.length;
 
   function describeBag({ product, hoursStart }: Prescription): string {
-    return joinDetails([product, hoursStart && format.time(hoursStart)]);
+    return joinDetails([hoursStart && format.time(hoursStart), product]);
   }
 
   function describeDueVolume({ volumeMl }: Prescription): string {
@@ -54,7 +54,7 @@ export function NutritionCard({
         caption={t(`common.categories.${type}`)}
         value={describeDueVolume(firstDueBag)}
         detail={
-          <AppText variant="caption" tone="muted">
+          <AppText variant="caption" tone="muted" numberOfLines={1}>
             {describeBag(firstDueBag)}
           </AppText>
         }

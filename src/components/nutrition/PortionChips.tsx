@@ -11,6 +11,17 @@ type Props = {
   onSelect(volumeMl: number): void;
 };
 
+/** `volumeMl` is null while there is no volume to take the portion of. */
+type Portion = {
+  volumeMl: number | null;
+  label: string;
+  accessibilityLabel?: string;
+};
+
+function scaleVolume(volumeMl: number | null, fraction: number): number | null {
+  return volumeMl ? Math.round(volumeMl * fraction) : null;
+}
+
 export function PortionChips({
   prescribedMl,
   doseMl,
@@ -18,38 +29,47 @@ export function PortionChips({
   onSelect,
 }: Props): ReactElement {
   const { t } = useLocalization();
-
-  function computePortion(fraction: number): number | null {
-    return prescribedMl ? Math.round(prescribedMl * fraction) : null;
-  }
-
-  function renderChip(
-    volumeMl: number | null,
-    label: string,
-    accessibilityLabel?: string,
-  ): ReactElement {
-    return (
-      <Chip
-        label={label}
-        accessibilityLabel={accessibilityLabel}
-        isDisabled={volumeMl === null}
-        isSelected={volumeMl !== null && volumeMl === givenMl}
-        onPress={() => volumeMl !== null && onSelect(volumeMl)}
-      />
-    );
-  }
+  const all = {
+    volumeMl: scaleVolume(prescribedMl, 1),
+    label: t('nutrition.form.portions.all'),
+  };
+  const skipped = { volumeMl: 0, label: t('nutrition.skipped') };
+  const bagPortions: Portion[] = [
+    all,
+    {
+      volumeMl: scaleVolume(prescribedMl, 0.75),
+      label: '¾',
+      accessibilityLabel: t('nutrition.form.portions.threeQuarters'),
+    },
+    {
+      volumeMl: scaleVolume(prescribedMl, 0.5),
+      label: '½',
+      accessibilityLabel: t('nutrition.form.portions.half'),
+    },
+    skipped,
+  ];
+  const dosePortions: Portion[] = [
+    { volumeMl: doseMl, label: t('nutrition.form.portions.dose') },
+    {
+      volumeMl: scaleVolume(doseMl, 0.5),
+      label: t('nutrition.form.portions.halfDose'),
+    },
+    all,
+    skipped,
+  ];
+  const portions = doseMl === null ? bagPortions : dosePortions;
 
   return (
     <ChipRow role="radiogroup" aria-label={t('nutrition.form.portions.label')}>
-      {doseMl !== null && renderChip(doseMl, t('nutrition.form.portions.dose'))}
-      {renderChip(computePortion(1), t('nutrition.form.portions.all'))}
-      {renderChip(
-        computePortion(0.75),
-        '¾',
-        t('nutrition.form.portions.threeQuarters'),
-      )}
-      {renderChip(computePortion(0.5), '½', t('nutrition.form.portions.half'))}
-      {renderChip(0, t('nutrition.skipped'))}
+      {portions.map(({ volumeMl, ...labels }) => (
+        <Chip
+          key={labels.label}
+          {...labels}
+          isDisabled={volumeMl === null}
+          isSelected={volumeMl !== null && volumeMl === givenMl}
+          onPress={() => volumeMl !== null && onSelect(volumeMl)}
+        />
+      ))}
     </ChipRow>
   );
 }

@@ -17,7 +17,8 @@ export const nutrition = {
     given: 'Given',
     portions: {
       label: 'Portion',
-      dose: 'One dose',
+      dose: '1 dose',
+      halfDose: '½ dose',
       all: 'All',
       threeQuarters: 'Three quarters',
       half: 'Half',

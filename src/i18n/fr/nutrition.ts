@@ -24,7 +24,8 @@ export const nutrition: Translation<typeof english> = {
     given: 'Reçu',
     portions: {
       label: 'Quantité reçue',
-      dose: 'Une prise',
+      dose: '1 prise',
+      halfDose: '½ prise',
       all: 'Tout',
       threeQuarters: 'Trois quarts',
       half: 'La moitié',

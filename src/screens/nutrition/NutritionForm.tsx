@@ -120,7 +120,7 @@ export function NutritionForm({
           }}
         />
       )}
-      {!entry && (
+      {(isNewEntry || isFinishing) && (
         <RecordedEntriesCard
           entries={day.entries}
           onEntryPress={({ id, date }) =>

@@ -79,6 +79,22 @@ it.each([
     },
   ],
   [
+    'a bag started after midnight is running',
+    {
+      activeInfusions: [
+        buildActiveInfusion({ startAt: '2027-02-10T00:30:00+01:00' }),
+      ],
+    },
+  ],
+  [
+    'a bag started after midnight is recorded',
+    {
+      nutritionEntries: [
+        buildOvernightEntry({ startAt: '2027-02-10T00:30:00+01:00' }),
+      ],
+    },
+  ],
+  [
     'the category is hidden',
     { profile: buildProfile({ enabledCategories: ['urine'] }) },
   ],
@@ -86,4 +102,15 @@ it.each([
   await renderToday(records);
 
   expect(screen.queryByRole('button', { name: RECORD_BUTTON })).toBeNull();
+});
+
+it('stays once the next evening’s bag is recorded', async () => {
+  await renderToday({
+    now: '2027-02-10T21:00:00+01:00',
+    nutritionEntries: [
+      buildOvernightEntry({ startAt: '2027-02-10T20:00:00+01:00' }),
+    ],
+  });
+
+  expect(screen.getByRole('button', { name: RECORD_BUTTON })).toBeOnTheScreen();
 });

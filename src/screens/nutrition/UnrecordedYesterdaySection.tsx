@@ -4,23 +4,27 @@ import { AppText } from '../../components/AppText';
 import { CardButton } from '../../components/today/CardButton';
 import { CategoryCard } from '../../components/today/CategoryCard';
 import { CATEGORY_APPEARANCE } from '../../constants/appearance';
+import { NUTRITION_TYPES } from '../../domain/entities/category';
 import type { Prescription } from '../../domain/entities/prescription';
+import { mayHoldPreviousBag } from '../../domain/nutrition/dayPlan';
 import { createPrescribedEntry } from '../../domain/nutrition/entryFactories';
 import { endsOnNextDay } from '../../domain/nutrition/entryTimes';
-import { addDaysToDate, type LocalDate } from '../../domain/time/localDate';
-import { joinDetails } from '../../helpers/text.helper';
+import {
+  createRangeEndingOn,
+  type LocalDate,
+} from '../../domain/time/localDate';
 import { useSaveEntry } from '../../hooks/nutrition/useSaveEntry';
-import { useUnrecordedPrescriptions } from '../../hooks/nutrition/useUnrecordedPrescriptions';
 import { useAction } from '../../hooks/useAction';
 import { useDependencies } from '../../hooks/useDependencies';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useToday } from '../../hooks/useNow';
 import { useProfile } from '../../hooks/useProfile';
+import { useServiceQuery } from '../../hooks/useServiceQuery';
 
 type Props = { prescription: Prescription; date: LocalDate };
 
 function UnrecordedCard({ prescription, date }: Props): ReactElement {
-  const { t, format } = useLocalization();
+  const { t } = useLocalization();
   const navigation = useNavigation();
   const { generateId, getCurrentTime } = useDependencies();
   const saveEntry = useSaveEntry();
@@ -32,7 +36,7 @@ function UnrecordedCard({ prescription, date }: Props): ReactElement {
     ),
   );
 
-  const { type, product, volumeMl, hoursStart, hoursEnd } = prescription;
+  const { type, product, hoursStart, hoursEnd } = prescription;
   const given = t('nutrition.yesterday.given');
   const asPrescribed = t('nutrition.yesterday.asPrescribed');
 
@@ -55,8 +59,8 @@ function UnrecordedCard({ prescription, date }: Props): ReactElement {
       )}
       value={t('nutrition.card.notRecorded')}
       detail={
-        <AppText variant="caption" tone="muted">
-          {joinDetails([product, format.volume(volumeMl)])}
+        <AppText variant="caption" tone="muted" numberOfLines={1}>
+          {product}
         </AppText>
       }
       onPress={openForm}
@@ -89,14 +93,24 @@ function UnrecordedCard({ prescription, date }: Props): ReactElement {
 
 export function UnrecordedYesterdaySection(): ReactNode {
   const { enabledCategories } = useProfile();
-  const yesterday = addDaysToDate(useToday(), -1);
-  return useUnrecordedPrescriptions(yesterday)
-    .filter(({ type }) => enabledCategories.includes(type))
+  const range = createRangeEndingOn(useToday(), 2);
+  const periodQuery = useServiceQuery(['yesterdayAndToday', range], services =>
+    services.summaries.getPeriodSummary(range),
+  );
+  const [yesterday, today] = periodQuery.isSuccess ? periodQuery.data.days : [];
+  if (!yesterday || !today) {
+    return null;
+  }
+  return NUTRITION_TYPES.filter(
+    type =>
+      enabledCategories.includes(type) && !mayHoldPreviousBag(today, type),
+  )
+    .flatMap(type => yesterday.nutrition[type].unrecordedPrescriptions)
     .map(prescription => (
       <UnrecordedCard
-        key={`${yesterday} ${prescription.id}`}
+        key={`${yesterday.date} ${prescription.id}`}
         prescription={prescription}
-        date={yesterday}
+        date={yesterday.date}
       />
     ));
 }
