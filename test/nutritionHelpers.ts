@@ -1,3 +1,4 @@
+import { screen } from '@testing-library/react-native';
 import { buildNutritionEntry, buildPrescription } from './builders';
 
 export const overnightPrescription = buildPrescription({
@@ -18,4 +19,9 @@ export function buildOvernightEntry(overrides = {}) {
 
 export async function listStoredEntries({ services }, date = '2027-02-10') {
   return (await services.summaries.getDailySummary(date)).nutritionEntries;
+}
+
+/** The card precedes the day's entries, which can have the same name. */
+export function getNutritionCard(name = 'Parenteral nutrition') {
+  return screen.getAllByRole('button', { name })[0];
 }

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildPrescription } from '../builders';
+import { getNutritionCard } from '../nutritionHelpers';
 import { renderApp } from '../renderApp';
 import { pressButton, typeText } from '../userActions';
 
@@ -17,8 +18,6 @@ describe('Acceptance check 2: an active PN prescription of 2000 mL', () => {
     await typeText('Given', '1800');
     await pressButton('Save');
 
-    expect(
-      screen.getByRole('button', { name: 'Parenteral nutrition' }),
-    ).toHaveTextContent(/1,800 of 2,000\smL90%/);
+    expect(getNutritionCard()).toHaveTextContent(/1,800 of 2,000\smL90%/);
   });
 });

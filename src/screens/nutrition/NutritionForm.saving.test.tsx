@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import {
   buildOvernightEntry,
+  getNutritionCard,
   listStoredEntries,
   overnightPrescription,
 } from '../../../test/nutritionHelpers';
@@ -19,7 +20,8 @@ async function openForm(options = {}) {
     prescriptions: [overnightPrescription],
     ...options,
   });
-  await pressButton('Parenteral nutrition');
+  fireEvent.press(getNutritionCard());
+  await waitForIdle();
   return app;
 }
 

@@ -6,6 +6,7 @@ import {
 } from '../../../test/builders';
 import {
   buildOvernightEntry,
+  getNutritionCard,
   overnightPrescription,
 } from '../../../test/nutritionHelpers';
 import { renderApp } from '../../../test/renderApp';
@@ -17,7 +18,7 @@ const daytimeBag = buildPrescription({
 });
 
 function expectCardTexts(category, expectedTexts) {
-  const card = within(screen.getByRole('button', { name: category }));
+  const card = within(getNutritionCard(category));
   for (const text of expectedTexts) {
     expect(card.getByText(text)).toBeOnTheScreen();
   }
