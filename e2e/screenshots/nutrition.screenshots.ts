@@ -81,7 +81,11 @@ defineScreenshots([
       ],
     }),
   },
-  { name: 'nutrition-card-child', options: { scenario: 'child' } },
+  {
+    name: 'nutrition-card-child',
+    isTall: true,
+    options: { scenario: 'child' },
+  },
   {
     name: 'nutrition-card-child-past',
     options: { scenario: 'child' },

@@ -47,11 +47,13 @@ export function PrescriptionCard({
       : format.shortDateWithYear(date);
   }
 
-  const subtitle = joinDetails([
+  const regimen = joinDetails([
     format.volume(volumeMl),
     weekdays.length === 0 && days,
     !isEnded && describePrescriptionDoses(prescription, localization),
     !isEnded && describePrescriptionHours(prescription, localization),
+  ]);
+  const dates = joinDetails([
     phase === 'upcoming' &&
       t('prescriptions.fromDate', { date: formatDate(startDate) }),
     endDate && t('prescriptions.untilDate', { date: formatDate(endDate) }),
@@ -63,7 +65,8 @@ export function PrescriptionCard({
       accessibilityLabel={joinDetails([
         product,
         phaseLabel,
-        subtitle,
+        regimen,
+        dates,
         hasWeekdayStrip && days,
       ])}
       onPress={onPress}
@@ -73,7 +76,7 @@ export function PrescriptionCard({
           icon={isEnded ? 'history' : icon}
           tone={isEnded ? 'neutral' : tone}
           title={product}
-          subtitle={subtitle}
+          subtitle={dates ? `${regimen}\n${dates}` : regimen}
         >
           <Badge label={phaseLabel} tone={phaseTones[phase]} />
         </RowContent>

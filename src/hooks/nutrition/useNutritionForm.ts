@@ -70,10 +70,6 @@ export function useNutritionForm(
 
   const givenText = useWatch({ control: form.control, name: 'givenMl' });
   const kcal = computeGivenEnergy(draft, parseWholeNumber(givenText));
-  usePrefill(
-    form,
-    { ...draftInput, kcal: format.editableNumber(kcal) },
-    form.submitCount > 0,
-  );
+  usePrefill(form, { ...draftInput, kcal: format.editableNumber(kcal) });
   return form;
 }

@@ -18,7 +18,6 @@ export function usePrefill(
     setValue,
   }: Pick<UseFormReturn<NutritionFormInput>, 'getValues' | 'setValue'>,
   prefill: NutritionFormInput,
-  shouldValidate: boolean,
 ): void {
   const previousPrefillRef = useRef(prefill);
 
@@ -28,7 +27,7 @@ export function usePrefill(
     for (const name of PREFILLED_FIELDS) {
       const value = getValues(name);
       if (value === previousPrefill[name] && value !== prefill[name]) {
-        setValue(name, prefill[name], { shouldValidate });
+        setValue(name, prefill[name]);
       }
     }
   });
