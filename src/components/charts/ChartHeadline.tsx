@@ -7,8 +7,6 @@ import { AppText } from '../AppText';
 import { Figure } from '../Figure';
 import { IconButton } from '../IconButton';
 
-export type GuideTopic = 'averages' | 'balance' | 'adherence' | 'qol';
-
 type Props = {
   title: string;
   /** Null when no day counts towards an average. */

@@ -80,17 +80,22 @@ export function ReferenceLineMark({
   testID,
 }: LineProps): ReactElement {
   const { colors } = useTheme();
+  const ends = { x1: 0, x2: width, y1: y, y2: y };
+  if (!isDashed) {
+    return <Line {...ends} testID={testID} stroke={colors.mutedText} />;
+  }
+  const dashes = { ...ends, strokeDasharray: REFERENCE_LINE_DASHES };
+  // The outline keeps the dashes visible over a bar of similar brightness.
   return (
-    <Line
-      testID={testID}
-      x1={0}
-      x2={width}
-      y1={y}
-      y2={y}
-      stroke={isDashed ? colors.text : colors.mutedText}
-      strokeWidth={isDashed ? 1.25 : 1}
-      strokeDasharray={isDashed ? REFERENCE_LINE_DASHES : undefined}
-    />
+    <>
+      <Line {...dashes} stroke={colors.card} strokeWidth={3} />
+      <Line
+        {...dashes}
+        testID={testID}
+        stroke={colors.text}
+        strokeWidth={1.25}
+      />
+    </>
   );
 }
 

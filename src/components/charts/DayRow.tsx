@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../constants/layout';
 import { joinDetails } from '../../helpers/text.helper';
 import { useLocalization } from '../../hooks/useLocalization';
@@ -9,11 +9,15 @@ import { AppText } from '../AppText';
 import { RangeFlagBadge } from '../RangeFlagBadge';
 import { Touchable } from '../Touchable';
 
+/** Below this width for the date, the value moves to its own line. */
+const MIN_DATE_WIDTH = 100;
+
 type Props = { day: ChartDayText; onPress(): void };
 
 export function DayRow({ day, onPress }: Props): ReactElement {
   const { t, format } = useLocalization();
   const { summary, hasValue, flag, notes } = day;
+  const flexBasis = MIN_DATE_WIDTH * useWindowDimensions().fontScale;
   const dateText = capitalizeText(format.longDate(day.date));
 
   return (
@@ -31,7 +35,7 @@ export function DayRow({ day, onPress }: Props): ReactElement {
       style={styles.row}
     >
       <View style={styles.line}>
-        <AppText style={styles.date}>{dateText}</AppText>
+        <AppText style={[styles.date, { flexBasis }]}>{dateText}</AppText>
         <View style={styles.line}>
           {flag && <RangeFlagBadge flag={flag} />}
           {hasValue ? (
@@ -67,5 +71,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: 8,
   },
-  date: { flexGrow: 1, flexBasis: 100 },
+  date: { flexGrow: 1 },
 });

@@ -6,6 +6,7 @@ import {
   getTargetStatus,
   isEnergyMetric,
 } from '../../domain/charts/dayBar';
+import type { GuideTopic } from '../../domain/guideTopics';
 import type { DailyMetric } from '../../domain/summary/dailyMetrics';
 import {
   computeMetricStatistics,
@@ -26,7 +27,7 @@ import {
 import { Card } from '../Card';
 import { ChipGroup } from '../ChipGroup';
 import { AdherenceTiles } from './AdherenceTiles';
-import { ChartHeadline, type GuideTopic } from './ChartHeadline';
+import { ChartHeadline } from './ChartHeadline';
 import { ChartLegend } from './ChartLegend';
 import { getChartAppearance } from './chartTheme';
 import { DailyBarChart } from './DailyBarChart';

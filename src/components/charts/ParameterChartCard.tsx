@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import type { ParameterSelection } from '../../domain/charts/chartSelection';
+import type { GuideTopic } from '../../domain/guideTopics';
 import { computeParameterStatistics } from '../../domain/parameters/parameterStatistics';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useTheme } from '../../hooks/useTheme';
@@ -11,7 +12,7 @@ import {
   VALUE_FRACTION_DIGITS,
 } from '../../i18n/parameterText';
 import { Card } from '../Card';
-import { ChartHeadline, type GuideTopic } from './ChartHeadline';
+import { ChartHeadline } from './ChartHeadline';
 import { ChartLegend, type LegendItem } from './ChartLegend';
 import { getChartAppearance } from './chartTheme';
 import { ParameterLineChart } from './ParameterLineChart';

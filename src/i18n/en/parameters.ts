@@ -94,7 +94,7 @@ export const parameters = {
       'This looks like °C, but your temperature is recorded in °F',
   },
   fever: {
-    title: 'Fever',
+    title: 'Fever · {{temperature}}',
     heading: 'Call your team now',
     message:
       'A fever with a central line needs an urgent call to your care team, day or night.',

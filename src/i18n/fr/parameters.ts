@@ -100,7 +100,7 @@ export const parameters: Translation<typeof english> = {
       'Cette valeur semble en °C, mais votre température est notée en °F',
   },
   fever: {
-    title: 'Fièvre',
+    title: 'Fièvre · {{temperature}}',
     heading: 'Appelez votre équipe maintenant',
     message:
       'Avec un cathéter central, toute fièvre nécessite un appel urgent à votre équipe soignante, de jour comme de nuit.',

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useDispatch } from 'react-redux';
 import { ChartChips } from '../../components/charts/ChartChips';
-import type { GuideTopic } from '../../components/charts/ChartHeadline';
 import { getChartAppearance } from '../../components/charts/chartTheme';
 import { DayRow } from '../../components/charts/DayRow';
 import { MetricChartCard } from '../../components/charts/MetricChartCard';
@@ -16,6 +15,7 @@ import {
   type ChartData,
   resolveChartSelection,
 } from '../../domain/charts/chartSelection';
+import type { GuideTopic } from '../../domain/guideTopics';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useSelectedDate } from '../../hooks/useSelectedDate';
 import { type ChartDayText, describeChartDays } from '../../i18n/chartDayText';

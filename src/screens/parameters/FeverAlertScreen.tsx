@@ -1,17 +1,16 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { Figure } from '../../components/Figure';
+import { CallTeamButton } from '../../components/care/CallTeamButton';
+import { FieldCard } from '../../components/FieldCard';
 import { Icon } from '../../components/Icon';
 import { StackScreen } from '../../components/StackScreen';
 import { spacing } from '../../constants/layout';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useProfile } from '../../hooks/useProfile';
 import { createThemedStyles } from '../../hooks/useTheme';
-import { FieldCard } from '../../components/FieldCard';
 import type { RootScreenProps } from '../../types/navigation.type';
-import { FeverActions } from './FeverActions';
+import { EmergencyCardButton } from './EmergencyCardButton';
 
 /** A screen and not a sheet, so that a stray tap cannot dismiss it. */
 export function FeverAlertScreen({
@@ -20,21 +19,22 @@ export function FeverAlertScreen({
   const { t, format } = useLocalization();
   const styles = useStyles();
   const { teamInstructions } = useProfile();
-  const { value, unit } = route.params;
+  const temperature = format.quantity(route.params.value, route.params.unit);
 
   return (
-    <StackScreen title={t('parameters.fever.title')} footer={<FeverActions />}>
+    <StackScreen
+      title={t('parameters.fever.title', { temperature })}
+      footer={<CallTeamButton />}
+    >
       <Card accessible role="alert" style={styles.alert}>
-        <View style={styles.temperature}>
-          <Icon name="thermometer-alert" tone="danger" size={56} />
-          <Figure value={format.number(value)} unit={unit} tone="danger" />
-        </View>
+        <Icon name="thermometer-alert" tone="danger" size={52} />
         <AppText variant="title" align="center">
           {t('parameters.fever.heading')}
         </AppText>
         <AppText variant="lead" align="center">
           {t('parameters.fever.message')}
         </AppText>
+        <AppText align="center">{t('parameters.fever.unreachable')}</AppText>
       </Card>
       {!!teamInstructions && (
         <FieldCard
@@ -44,18 +44,16 @@ export function FeverAlertScreen({
           <AppText variant="lead">{teamInstructions}</AppText>
         </FieldCard>
       )}
-      <AppText tone="muted" align="center">
-        {t('parameters.fever.unreachable')}
-      </AppText>
+      <EmergencyCardButton />
     </StackScreen>
   );
 }
 
 const useStyles = createThemedStyles(({ tones }) => ({
   alert: {
-    paddingVertical: spacing.lg,
+    alignItems: 'center',
+    paddingVertical: spacing.md,
     borderColor: tones.danger.accent,
     backgroundColor: tones.danger.surface,
   },
-  temperature: { alignItems: 'center', gap: spacing.xs },
 }));

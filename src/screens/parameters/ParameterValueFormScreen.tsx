@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { CallTeamButton } from '../../components/care/CallTeamButton';
 import { FieldCard } from '../../components/FieldCard';
 import { ChipField } from '../../components/form/ChipField';
 import { DateTimeRow } from '../../components/form/DateTimeRow';
@@ -26,7 +27,7 @@ import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { useServices } from '../../hooks/useServices';
 import { formatParameterName } from '../../i18n/parameterText';
 import type { RootScreenProps } from '../../types/navigation.type';
-import { FeverActions } from './FeverActions';
+import { EmergencyCardButton } from './EmergencyCardButton';
 
 type Props = ValueFormOptions & { savedParameterKey: string | undefined };
 
@@ -40,13 +41,14 @@ function ValueForm({ savedParameterKey, ...options }: Props): ReactElement {
   const { fixedParameter, editedValue, date = today } = options;
   const { form, selectableParameters, selectedParameter, typedValue } =
     useValueForm(options);
-  const { control, setValue } = form;
+  const { control, setValue, clearErrors } = form;
 
   useEffect(() => {
     if (savedParameterKey) {
-      setValue('parameterKey', savedParameterKey, { shouldValidate: true });
+      setValue('parameterKey', savedParameterKey);
+      clearErrors();
     }
-  }, [savedParameterKey, setValue]);
+  }, [savedParameterKey, setValue, clearErrors]);
 
   const deleteAction = useAction(async (value: ParameterValue) => {
     await service.deleteValue(value.id);
@@ -82,7 +84,8 @@ function ValueForm({ savedParameterKey, ...options }: Props): ReactElement {
           title={t('parameters.fever.heading')}
           message={t('parameters.fever.message')}
         >
-          <FeverActions />
+          <CallTeamButton />
+          <EmergencyCardButton />
         </Banner>
       )}
       {!fixedParameter && (
