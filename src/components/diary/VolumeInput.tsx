@@ -1,10 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { MAX_BAR_FONT_SCALE, textVariants } from '../../constants/typography';
+import { textVariants } from '../../constants/typography';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from '../AppText';
 import { useInputStyles } from '../form/useInputStyles';
+
+/** The digits are already twice the size of body text, and four of them must fit at 320 dp. */
+const MAX_FONT_SCALE = 1.25;
 
 type Props = {
   value: string;
@@ -39,7 +42,7 @@ export function VolumeInput({
         cursorColor={colors.primary}
         keyboardAppearance={scheme}
         keyboardType="number-pad"
-        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         selectTextOnFocus
         value={value}
         onChangeText={onChangeText}
@@ -49,7 +52,7 @@ export function VolumeInput({
       />
       <AppText
         variant="bodyStrong"
-        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={[inputStyles.suffix, styles.unit]}
       >
         mL

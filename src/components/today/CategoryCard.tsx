@@ -91,7 +91,7 @@ const wrappingRow = {
 
 const styles = StyleSheet.create({
   card: { gap: 2, padding: spacing.xs, paddingLeft: CARD_PADDING },
-  row: { ...wrappingRow, justifyContent: 'flex-end', gap: 2 },
+  row: { ...wrappingRow, justifyContent: 'flex-end', rowGap: spacing.xs },
   summary: {
     flexGrow: 1,
     flexShrink: 1,

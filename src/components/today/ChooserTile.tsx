@@ -9,7 +9,7 @@ import { Touchable } from '../Touchable';
 
 export const TILE_MARGIN = 4;
 
-const MIN_COLUMN_WIDTH = 104;
+const MIN_COLUMN_WIDTH = 118;
 const MAX_COLUMN_COUNT = 3;
 
 type Props = Appearance & { label: string; onPress(): void };

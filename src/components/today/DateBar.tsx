@@ -44,7 +44,8 @@ export function DateBar({
         <Icon name="calendar-blank-outline" size={18} />
         <AppText
           variant="bodyStrong"
-          align="center"
+          numberOfLines={1}
+          adjustsFontSizeToFit
           maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         >
           {dateText}
@@ -74,7 +75,7 @@ export function DateBar({
 
 const styles = StyleSheet.create({
   // The touch targets are taller than their text, and take the place of the gaps around the bar.
-  bar: { flexDirection: 'row', margin: -spacing.sm },
+  bar: { flexDirection: 'row', margin: -spacing.sm, marginTop: -14 },
   dateButton: {
     flex: 1,
     flexDirection: 'row',

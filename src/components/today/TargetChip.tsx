@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CATEGORY_APPEARANCE } from '../../constants/appearance';
-import { radii, spacing } from '../../constants/layout';
+import { radii } from '../../constants/layout';
 import type { IntakeOutputKind } from '../../domain/entities/category';
 import type { TargetStatus } from '../../domain/summary/targetStatus';
 import { useLocalization } from '../../hooks/useLocalization';
@@ -29,7 +29,7 @@ export function TargetChip({ kind, status }: Props): ReactElement {
 const styles = StyleSheet.create({
   chip: {
     maxWidth: '100%',
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: 4,
     borderRadius: radii.input,
   },
 });

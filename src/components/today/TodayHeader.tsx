@@ -31,6 +31,8 @@ export function TodayHeader({
         <AppText
           variant="caption"
           tone="muted"
+          numberOfLines={1}
+          adjustsFontSizeToFit
           maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         >
           {t(`common.greetings.${dayPeriod}`)}

@@ -1,6 +1,6 @@
 import { startOfWeek } from 'date-fns/startOfWeek';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { radii } from '../../constants/layout';
 import { MAX_BAR_FONT_SCALE } from '../../constants/typography';
 import {
@@ -15,6 +15,8 @@ import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
 
 const DAY_MARGIN = 3;
+/** With larger text, only a weekday's initial fits. */
+const MAX_SHORT_NAME_FONT_SCALE = 1.15;
 
 type Props = {
   selectedDate: LocalDate;
@@ -29,6 +31,8 @@ export function WeekStrip({
 }: Props): ReactElement {
   const { t, format } = useLocalization();
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const nameWidth = fontScale > MAX_SHORT_NAME_FONT_SCALE ? 'narrow' : 'short';
   const firstDate = toLocalDate(
     startOfWeek(parseLocalDate(selectedDate), {
       weekStartsOn: format.firstWeekday,
@@ -52,11 +56,9 @@ export function WeekStrip({
           <AppText
             variant="caption"
             tone="muted"
-            numberOfLines={1}
-            adjustsFontSizeToFit
             maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           >
-            {format.weekday(weekday)}
+            {format.weekday(weekday, nameWidth)}
           </AppText>
           <AppText
             variant="value"
