@@ -48,7 +48,8 @@ const varied = {
 
 async function openList({ pressControl, t }: AppDriver): Promise<void> {
   await pressControl(t('common.settings'));
-  await pressControl(t('parameters.title'));
+  // The row's name grows when its subtitle loads.
+  await pressControl(new RegExp(`^${t('parameters.title')}`));
 }
 
 async function openNewParameterForm(app: AppDriver): Promise<void> {

@@ -36,8 +36,7 @@ export function DayRow({ day, onPress }: Props): ReactElement {
     >
       <View style={styles.line}>
         <AppText style={[styles.date, { flexBasis }]}>{dateText}</AppText>
-        <View style={styles.line}>
-          {flag && <RangeFlagBadge flag={flag} />}
+        <View style={[styles.line, styles.value]}>
           {hasValue ? (
             <AppText
               variant="bodyStrong"
@@ -51,6 +50,7 @@ export function DayRow({ day, onPress }: Props): ReactElement {
               {summary}
             </AppText>
           )}
+          {flag && <RangeFlagBadge flag={flag} />}
         </View>
       </View>
       {notes.length > 0 && (
@@ -71,5 +71,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: 8,
   },
+  // The flag is read after the value, and drawn before it so that the values line up.
+  value: { flexDirection: 'row-reverse', justifyContent: 'flex-end' },
   date: { flexGrow: 1 },
 });

@@ -89,8 +89,8 @@ export function ParameterCard({
       accessibilityLabel={[
         caption,
         valueText,
-        flag && t(`common.${flag}`),
         boundsCaption,
+        flag && t(`common.${flag}`),
       ]
         .filter(Boolean)
         .join(', ')}

@@ -26,7 +26,7 @@ it('stores 38,6 as 38.6 and flags it High', async () => {
   await pressButton('Back');
 
   expect(
-    screen.getByLabelText(/38\.6\s°C, High, Your range/),
+    screen.getByLabelText(/38\.6\s°C, Your range.*, High$/),
   ).toBeOnTheScreen();
 });
 

@@ -15,7 +15,7 @@ it('reads a weight of 48 with bounds 50–70 as Low to a screen reader', async (
 
   expect(
     screen.getByRole('button', {
-      name: 'Weight · 08:00, 48 kg, Low, Your range: 50–70 kg',
+      name: 'Weight · 08:00, 48 kg, Your range: 50–70 kg, Low',
     }),
   ).toBeOnTheScreen();
 });
