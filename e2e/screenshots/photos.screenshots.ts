@@ -80,7 +80,7 @@ defineScreenshots([
     options: empty,
     async runSteps(app) {
       await openCamera(app);
-      await app.page.getByRole('checkbox', { name: 'Flash' }).waitFor();
+      await app.page.getByLabel(app.t('photos.camera.turnFlashOn')).waitFor();
       await app.page
         .locator('video')
         .dispatchEvent('error', { bubbles: false });
@@ -129,7 +129,7 @@ defineScreenshots([
     },
     async runSteps(app) {
       await openViewer(app);
-      await app.page.mouse.dblclick(160, 260, { delay: 30 });
+      await app.page.mouse.dblclick(180, 240);
     },
   },
   {

@@ -77,7 +77,7 @@ export function PhotoForm({
           name="caption"
           label={t('photos.form.caption')}
           isLabelHidden
-          placeholder={t('photos.form.captionPlaceholder')}
+          placeholder={t('common.optional')}
         />
         {!hasCaption && (
           <CaptionSuggestions

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/layout';
+import { MAX_BAR_FONT_SCALE } from '../../constants/typography';
 import type { PhotoWithAdjacentIds } from '../../domain/entities/photo';
 import { getDatePart, getTimePart } from '../../domain/time/wallClock';
 import { useLocalization } from '../../hooks/useLocalization';
@@ -56,6 +57,7 @@ export function PhotoPager({
           aria-live="polite"
           variant="subheading"
           align="center"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           style={styles.date}
         >
           {`${day}, ${format.time(getTimePart(photo.takenAt))}`}
@@ -72,9 +74,14 @@ export function PhotoPager({
 }
 
 const styles = StyleSheet.create({
-  pager: { flex: 1, gap: spacing.sm, paddingHorizontal: spacing.md },
+  pager: {
+    flex: 1,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingBottom: spacing.xs,
+  },
   photo: { flex: 1, marginHorizontal: -spacing.md },
-  caption: { flexGrow: 0, maxHeight: 96 },
+  caption: { flexGrow: 0, maxHeight: 74 },
   dateRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   date: { flex: 1 },
 });

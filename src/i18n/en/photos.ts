@@ -3,6 +3,7 @@ export const photos = {
   photoLabel: 'Photo, {{date}}, {{time}}',
   takePhoto: 'Take a photo',
   openCamera: 'Open the camera',
+  importShort: 'Import',
   importPhoto: 'Import from gallery',
   emptyTitle: 'No photos yet',
   emptyMessage:
@@ -16,7 +17,8 @@ export const photos = {
   camera: {
     title: 'Camera',
     shutter: 'Take photo',
-    flash: 'Flash',
+    turnFlashOn: 'Turn the flash on',
+    turnFlashOff: 'Turn the flash off',
     useFront: 'Use the front camera',
     useBack: 'Use the back camera',
     privacyNote: 'Never saved to your gallery',
@@ -39,7 +41,6 @@ export const photos = {
     newTitle: 'New photo',
     editTitle: 'Edit photo',
     caption: 'Caption',
-    captionPlaceholder: 'What does it show? (optional)',
     suggestions: {
       lineSite: 'Line site',
       stoma: 'Stoma',

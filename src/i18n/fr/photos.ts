@@ -6,6 +6,7 @@ export const photos: Translation<typeof english> = {
   photoLabel: 'Photo, {{date}}, {{time}}',
   takePhoto: 'Prendre une photo',
   openCamera: 'Ouvrir l’appareil photo',
+  importShort: 'Importer',
   importPhoto: 'Importer de la galerie',
   emptyTitle: 'Pas encore de photo',
   emptyMessage:
@@ -19,7 +20,8 @@ export const photos: Translation<typeof english> = {
   camera: {
     title: 'Appareil photo',
     shutter: 'Prendre la photo',
-    flash: 'Flash',
+    turnFlashOn: 'Activer le flash',
+    turnFlashOff: 'Désactiver le flash',
     useFront: 'Utiliser la caméra avant',
     useBack: 'Utiliser la caméra arrière',
     privacyNote: 'Jamais enregistrée dans votre galerie',
@@ -43,7 +45,6 @@ export const photos: Translation<typeof english> = {
     newTitle: 'Nouvelle photo',
     editTitle: 'Modifier la photo',
     caption: 'Légende',
-    captionPlaceholder: 'Que montre-t-elle\u00a0? (facultatif)',
     suggestions: {
       lineSite: 'Cathéter',
       stoma: 'Stomie',

@@ -8,7 +8,6 @@ import {
   advanceTimers,
   foregroundApp,
   pressButton,
-  pressCheckbox,
   setAppState,
 } from '../../../test/userActions';
 
@@ -33,7 +32,7 @@ it('adds a photo from the "+" chooser to the grid', async () => {
 it('captures with the flash once it is turned on', async () => {
   const { camera } = await openCamera();
 
-  await pressCheckbox('Flash');
+  await pressButton('Turn the flash on');
   await pressButton('Take photo');
 
   expect(camera.captures).toEqual([{ position: 'back', isFlashOn: true }]);
@@ -51,7 +50,7 @@ it('captures with the front camera after a switch', async () => {
 it('hides the flash control on a camera without a flash', async () => {
   await openCamera({ hasFlash: false });
 
-  expect(screen.queryByRole('checkbox', { name: 'Flash' })).toBeNull();
+  expect(screen.queryByRole('button', { name: /flash/ })).toBeNull();
 });
 
 it('stops the camera in the background', async () => {

@@ -1,6 +1,6 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Chip } from '../../components/Chip';
+import { IconButton } from '../../components/IconButton';
 import { CameraControls } from '../../components/photos/CameraControls';
 import { CameraProblem } from '../../components/photos/CameraProblem';
 import { DarkScreen } from '../../components/photos/DarkScreen';
@@ -58,11 +58,14 @@ export function CameraScreen(): ReactElement {
       isScrollable={false}
       headerAction={
         session.hasFlash && (
-          <Chip
-            role="checkbox"
+          <IconButton
             icon={isFlashOn ? 'flash' : 'flash-off'}
-            label={t('photos.camera.flash')}
-            isSelected={isFlashOn}
+            tone={isFlashOn ? 'amber' : 'muted'}
+            accessibilityLabel={t(
+              isFlashOn
+                ? 'photos.camera.turnFlashOff'
+                : 'photos.camera.turnFlashOn',
+            )}
             onPress={() => setIsFlashOn(!isFlashOn)}
           />
         )

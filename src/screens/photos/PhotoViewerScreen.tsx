@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
 import { IconButton } from '../../components/IconButton';
 import { DarkScreen } from '../../components/photos/DarkScreen';
 import { MissingPhoto } from '../../components/photos/MissingPhoto';
@@ -28,6 +27,9 @@ export function PhotoViewerScreen({
     { keepsPreviousData: true },
   );
   const photo = pageQuery.isSuccess ? pageQuery.data?.photo : undefined;
+  const hasOtherPhotos = !!(
+    pageQuery.data?.earlierId ?? pageQuery.data?.laterId
+  );
 
   const deleteAction = useAction(async (deletedPhoto: Photo) => {
     const isConfirmed = await requestConfirmation({
@@ -47,35 +49,36 @@ export function PhotoViewerScreen({
     return { message: t('photos.viewer.deleted') };
   });
 
-  const deleteButton = photo && (
-    <IconButton
-      icon="trash-can-outline"
-      tone="danger"
-      accessibilityLabel={t('common.delete')}
-      onPress={() => deleteAction.run(photo)}
-    />
-  );
-  const footer = photo && (
-    <ButtonRow>
-      <Button
-        variant="secondary"
-        label={t('photos.comparison.compare')}
-        isDisabled={!pageQuery.data?.earlierId && !pageQuery.data?.laterId}
-        onPress={() =>
-          navigation.navigate('PhotoSelection', { selectedIds: [photo.id] })
-        }
-      />
-      <Button
-        label={t('common.edit')}
+  const headerActions = photo && (
+    <>
+      <IconButton
+        icon="pencil-outline"
+        accessibilityLabel={t('common.edit')}
         onPress={() => navigation.navigate('EditPhoto', { photoId: photo.id })}
       />
-    </ButtonRow>
+      <IconButton
+        icon="trash-can-outline"
+        tone="danger"
+        accessibilityLabel={t('common.delete')}
+        onPress={() => deleteAction.run(photo)}
+      />
+    </>
+  );
+  const footer = photo && hasOtherPhotos && (
+    <Button
+      variant="secondary"
+      icon="compare"
+      label={t('photos.comparison.compare')}
+      onPress={() =>
+        navigation.navigate('PhotoSelection', { selectedIds: [photo.id] })
+      }
+    />
   );
 
   return (
     <DarkScreen
       title={t('photos.photo')}
-      headerAction={deleteButton}
+      headerAction={headerActions}
       footer={footer}
       isScrollable={!photo}
     >

@@ -29,7 +29,8 @@ export function PhotosScreen({
     <ChipRow>
       <Chip
         icon="image-plus-outline"
-        label={t('photos.importPhoto')}
+        label={t('photos.importShort')}
+        accessibilityLabel={t('photos.importPhoto')}
         onPress={importPhoto}
       />
       {photos.length > 1 && (
