@@ -10,7 +10,7 @@ async function openList({ pressControl, t }: AppDriver) {
 async function openPrescription(app: AppDriver, product: string) {
   await openList(app);
   await app.pressControl(
-    `${product} · ${app.t('prescriptions.phases.active')}`,
+    new RegExp(`${product}.*${app.t('prescriptions.phases.active')}`),
   );
 }
 

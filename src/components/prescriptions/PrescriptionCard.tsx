@@ -8,7 +8,6 @@ import { joinDetails } from '../../helpers/text.helper';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useToday } from '../../hooks/useNow';
 import {
-  describePrescriptionDays,
   describePrescriptionDoses,
   describePrescriptionHours,
 } from '../../i18n/prescriptionText';
@@ -38,7 +37,6 @@ export function PrescriptionCard({
     upcoming: 'blue',
     ended: 'neutral',
   } as const;
-  const days = describePrescriptionDays(prescription, localization);
 
   function formatDate(date: LocalDate): string {
     const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
@@ -49,7 +47,7 @@ export function PrescriptionCard({
 
   const regimen = joinDetails([
     format.volume(volumeMl),
-    weekdays.length === 0 && days,
+    weekdays.length === 0 && t('prescriptions.asNeeded'),
     !isEnded && describePrescriptionDoses(prescription, localization),
     !isEnded && describePrescriptionHours(prescription, localization),
   ]);
@@ -61,16 +59,7 @@ export function PrescriptionCard({
   const hasWeekdayStrip = !isEnded && weekdays.length > 0;
 
   return (
-    <Touchable
-      accessibilityLabel={joinDetails([
-        product,
-        phaseLabel,
-        regimen,
-        dates,
-        hasWeekdayStrip && days,
-      ])}
-      onPress={onPress}
-    >
+    <Touchable accessibilityLabel={undefined} onPress={onPress}>
       <Card style={styles.card}>
         <RowContent
           icon={isEnded ? 'history' : icon}

@@ -3,15 +3,21 @@ import { StyleSheet, View } from 'react-native';
 import type { ToneName } from '../../constants/theme';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useTheme } from '../../hooks/useTheme';
+import { describePrescriptionDays } from '../../i18n/prescriptionText';
 import { AppText } from '../AppText';
 
 type Props = { weekdays: number[]; tone: ToneName };
 
 export function WeekdayStrip({ weekdays, tone }: Props): ReactElement {
-  const { format } = useLocalization();
+  const localization = useLocalization();
+  const { format } = localization;
   const backgroundColor = useTheme().tones[tone].surface;
   return (
-    <View style={styles.strip}>
+    <View
+      role="img"
+      aria-label={describePrescriptionDays({ weekdays }, localization)}
+      style={styles.strip}
+    >
       {format.orderedWeekdays.map(weekday => {
         const isScheduled = weekdays.includes(weekday);
         return (
