@@ -34,8 +34,7 @@ export const report = {
     future: 'The end date is in the future',
     noSection: 'Switch on at least one kind of record, such as Nutrition',
     createTitle: 'The PDF could not be created',
-    createMessage:
-      'If it fails again, try a shorter period or leave out the photos.',
+    createMessage: 'A shorter period may help.',
   },
   history: {
     title: 'Past reports',
@@ -192,10 +191,10 @@ export const report = {
     },
     nutrition: {
       title: 'Nutrition, day by day',
-      prescribed: '{{type}} prescribed\nmL',
-      given: '{{type}} given\nmL',
-      adherence: '{{type}}\nadherence',
-      energy: '{{type}} energy\nkcal',
+      prescribed: '{{type}}\nprescribed\nmL',
+      given: '{{type}}\ngiven\nmL',
+      adherence: '{{type}}\nadherence\n%',
+      energy: '{{type}}\nenergy\nkcal',
       runningCount: '{{running}} running',
       legend:
         'Skipped: recorded as 0 mL given. Not recorded: scheduled, but nothing was entered. Not prescribed: nothing was scheduled.',

@@ -37,8 +37,7 @@ export const report: Translation<typeof english> = {
     future: 'La date de fin est dans le futur',
     noSection: 'Activez au moins un type de saisie, par exemple Nutrition',
     createTitle: 'Le PDF n’a pas pu être créé',
-    createMessage:
-      'Si l’échec se répète, réduisez la période ou retirez les photos.',
+    createMessage: 'Essayez une période plus courte.',
   },
   history: {
     title: 'Rapports précédents',
@@ -146,9 +145,9 @@ export const report: Translation<typeof english> = {
         drink: 'Limite\u00a0: {{volume}}, hors soluté de réhydratation',
       },
       skipped: {
-        PN: 'Perfusion non administrée',
-        EN: 'Nutrition entérale non administrée',
-        IV: 'Hydratation IV non administrée',
+        PN: 'Perfusion non passée',
+        EN: 'Nutrition entérale non passée',
+        IV: 'Hydratation IV non passée',
       },
       notRecorded: {
         PN: 'Perfusion non notée',
@@ -190,19 +189,19 @@ export const report: Translation<typeof english> = {
       title: 'Évolution',
       changes: 'Tirets\u00a0: prescription modifiée ({{dates}}).',
       limit: 'Pointillés\u00a0: limite ou objectif.',
-      skipped: '× Non administré.',
-      notRecorded: '? Non noté.',
+      skipped: '× Non passée.',
+      notRecorded: '? Non notée.',
       incomplete: 'Barre pâle\u00a0: jour incomplet.',
     },
     nutrition: {
       title: 'Nutrition, jour par jour',
-      prescribed: '{{type}} prescrite\nmL',
-      given: '{{type}} reçue\nmL',
-      adherence: '{{type}}\nobserv.',
-      energy: '{{type}} énergie\nkcal',
+      prescribed: '{{type}}\nprescrite\nmL',
+      given: '{{type}}\nreçue\nmL',
+      adherence: '{{type}}\nobservance\n%',
+      energy: '{{type}}\nénergie\nkcal',
       runningCount: '{{running}} en cours',
       legend:
-        'Non administré\u00a0: 0 mL noté. Non noté\u00a0: prévu, mais rien n’a été noté. Non prescrit\u00a0: rien n’était prévu.',
+        'Non passée\u00a0: 0 mL noté. Non notée\u00a0: prévue, mais rien n’a été noté. Non prescrite\u00a0: rien n’était prévu.',
     },
     fluids: {
       title: 'Boissons et pertes, jour par jour',
