@@ -7,6 +7,8 @@ import type { ForegroundTone } from '../hooks/useForegroundColor';
 import { AppText } from './AppText';
 import { IconBadge } from './IconBadge';
 
+const MIN_LABEL_WIDTH = 130;
+
 /** Below this window width, divided by the font scale, long words need the icon's space. */
 const MIN_WIDTH_WITH_ICON = 190;
 
@@ -45,7 +47,9 @@ export function RowContent({
     <View style={styles.row}>
       {icon && isIconVisible && <IconBadge icon={icon} tone={tone} />}
       <View style={styles.body}>
-        <View style={styles.labels}>
+        <View
+          style={[styles.labels, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}
+        >
           <AppText variant="bodyStrong" tone={titleTone}>
             {title}
           </AppText>
@@ -82,5 +86,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: 2,
   },
-  labels: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+  labels: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,17 +1,20 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../constants/layout';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { AppText } from '../AppText';
+
+const MIN_TEXT_WIDTH = 120;
 
 type Props = { product: string; status: string; children?: ReactNode };
 
 /** One prescription inside a nutrition card, with its one-tap button. */
 export function PlannedRow({ product, status, children }: Props): ReactElement {
   const styles = useStyles();
+  const flexBasis = MIN_TEXT_WIDTH * useWindowDimensions().fontScale;
   return (
     <View style={styles.row}>
-      <View accessible style={styles.texts}>
+      <View accessible style={[styles.texts, { flexBasis }]}>
         <AppText variant="caption" tone="muted">
           {product}
         </AppText>
@@ -25,11 +28,13 @@ export function PlannedRow({ product, status, children }: Props): ReactElement {
 const useStyles = createThemedStyles(({ colors }) => ({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     gap: spacing.sm,
     paddingTop: spacing.xs,
     borderTopWidth: 1,
     borderTopColor: colors.divider,
   },
-  texts: { flex: 1 },
+  texts: { flexGrow: 1, flexShrink: 1 },
 }));
