@@ -1,6 +1,5 @@
 import type { AgendaEvent } from '../entities/event';
 import { addDaysToDate, type LocalDate, toLocalDate } from '../time/localDate';
-import { getDatePart } from '../time/wallClock';
 import {
   compareOccurrences,
   createOccurrenceResolver,
