@@ -5,7 +5,7 @@ import { createTodayState, EVERYDAY_STATES } from './helpers/todayStates';
 import { waitForIdle } from './helpers/waitForIdle';
 
 function locateQuickAdd(page: Page, entryName: string): Locator {
-  return page.getByRole('button', { name: `Quick add: ${entryName}` }).last();
+  return page.getByRole('button', { name: `Quick add: ${entryName}` });
 }
 
 /** A click at coordinates, unlike `locator.click`, neither scrolls nor waits for an overlay to go. */
@@ -22,9 +22,9 @@ for (const { name, setup } of EVERYDAY_STATES) {
     await openPreview(page, setup);
 
     for (const [entryName, expectedToast] of [
-      ['Water', '250 mL drink added'],
-      ['Urine', '300 mL urine added'],
-      ['Stool', 'Stool added'],
+      ['+250 Water', '250 mL drink added'],
+      ['+300 Urine', '300 mL urine added'],
+      ['+1 Stool', 'Stool added'],
     ] as const) {
       await waitForIdle(page);
       const button = locateQuickAdd(page, entryName);
@@ -44,7 +44,7 @@ test('two taps on one spot add the first two entries of a day', async ({
     createTodayState({ intakeOutputs: [], nutritionEntries: [] }),
   );
   await waitForIdle(page);
-  const centre = await getCentre(locateQuickAdd(page, 'Water'));
+  const centre = await getCentre(locateQuickAdd(page, '+250 Water'));
 
   await page.mouse.click(...centre);
   await expect(app.getText('Fluid balance')).toBeVisible();

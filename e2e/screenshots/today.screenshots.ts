@@ -59,7 +59,10 @@ defineScreenshots([
     options: createTodayState(),
     async runSteps({ pressControl, t }) {
       await pressControl(
-        t('today.quickAdd', { entry: t('common.drinkTypes.water') }),
+        t('today.quickAdd', {
+          amount: '+250',
+          name: t('common.drinkTypes.water'),
+        }),
       );
     },
   },

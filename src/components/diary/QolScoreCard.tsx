@@ -33,7 +33,7 @@ export function QolScoreCard({ control }: Props): ReactElement {
     <View>
       <SummaryCard style={styles.card}>
         <Touchable
-          accessibilityLabel={`${t('common.date')}, ${dateText}`}
+          accessibilityLabel={`${t('common.date')}, ${dateText}. ${t('diary.qol.question')}`}
           onPress={() => setIsPickerVisible(true)}
           style={styles.dateButton}
         >

@@ -5,7 +5,7 @@ import { isKnownDrinkType } from '../../domain/entities/intakeOutput';
 import { useAction } from '../../hooks/useAction';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useServices } from '../../hooks/useServices';
-import { getAddedMessage, getIntakeOutputName } from '../../i18n/entryNames';
+import { getAddedMessage } from '../../i18n/entryNames';
 import type { Translate } from '../../i18n/translation.type';
 import { CardButton } from './CardButton';
 
@@ -40,15 +40,19 @@ export function QuickAddButton({ template }: Props): ReactElement {
 
   const { t, format } = localization;
   const { kind, volumeMl } = template;
-  const name = getIntakeOutputName({ ...template, bristol: null }, t);
-  const entry =
-    volumeMl === null ? name : `${name}, ${format.volume(volumeMl)}`;
+  const amount = format.signedNumber(volumeMl ?? 1);
+  const caption = getCaption(template, t);
+  // Voice control finds a button by its visible text, so the label repeats it.
+  const accessibilityLabel = t(
+    volumeMl === null ? 'today.quickAdd' : 'today.quickAddVolume',
+    { amount, name: caption ?? t(`common.categoriesShort.${kind}`) },
+  );
   return (
     <CardButton
       tone={CATEGORY_APPEARANCE[kind].tone}
-      label={format.signedNumber(volumeMl ?? 1)}
-      caption={getCaption(template, t)}
-      accessibilityLabel={t('today.quickAdd', { entry })}
+      label={amount}
+      caption={caption}
+      accessibilityLabel={accessibilityLabel}
       onPress={addAction.run}
     />
   );

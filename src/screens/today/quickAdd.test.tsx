@@ -13,7 +13,7 @@ import {
   waitForIdle,
 } from '../../../test/userActions';
 
-const WATER_BUTTON = 'Quick add: Water, 250 mL';
+const WATER_BUTTON = 'Quick add: +250 Water, in mL';
 
 it('records the drink of the button at the current time', async () => {
   const app = await renderApp();
@@ -59,7 +59,7 @@ it('adds two entries for two taps during a slow write', async () => {
 
 it('undoes only the latest entry', async () => {
   const app = await renderApp();
-  await pressButton('Quick add: Urine, 200 mL');
+  await pressButton('Quick add: +200 Urine, in mL');
   await pressButton(WATER_BUTTON);
   await pressButton('Undo');
 
@@ -85,9 +85,9 @@ it('offers a drink of the previous days', async () => {
     ],
   });
 
-  expect(
-    screen.getByLabelText('Quick add: Rehydration solution, 330 mL'),
-  ).toHaveTextContent('+330ORS');
+  expect(screen.getByLabelText('Quick add: +330 ORS, in mL')).toHaveTextContent(
+    '+330ORS',
+  );
 });
 
 it('shows a plain add button on a past day', async () => {
