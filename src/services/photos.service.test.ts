@@ -147,6 +147,23 @@ describe('order', () => {
     ]);
   });
 
+  it('reads the latest photos through the date index', async () => {
+    const { services, database } = await createTestServices({ photos });
+    const statementListener = jest.fn();
+    database.setStatementListener(statementListener);
+
+    await services.photos.listLatestPhotos(3);
+
+    const [sql, parameters] = statementListener.mock.lastCall;
+    const plan = await database.executeSql(
+      `EXPLAIN QUERY PLAN ${sql}`,
+      parameters,
+    );
+    expect(plan.flat()).toContain(
+      'SEARCH photos USING INDEX photos_date (date=?)',
+    );
+  });
+
   it.each([
     { id: 'latest', earlierId: 'london', laterId: null },
     { id: 'london', earlierId: 'paris', laterId: 'latest' },

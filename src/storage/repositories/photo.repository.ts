@@ -43,9 +43,16 @@ export async function listLatestPhotos(
   connection: Connection,
   limit: number,
 ): Promise<Photo[]> {
+  // SQLite does not use the date index for the three-part order unless the date has a bound.
+  const latestDates = connection
+    .select({ date: dateColumn })
+    .from(photos)
+    .orderBy(desc(dateColumn))
+    .limit(limit);
   return connection
     .select(photoColumns)
     .from(photos)
+    .where(inArray(dateColumn, latestDates))
     .orderBy(...DESCENDING_ORDER)
     .limit(limit);
 }
