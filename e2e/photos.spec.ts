@@ -53,6 +53,7 @@ test('a captured and an imported photo survive a reload', async ({
   await app.pressControl('Save');
   await expect(locatePhotoTiles(app)).toHaveCount(1);
 
+  await page.clock.fastForward('01:00');
   await importPhoto(app, await createGalleryFile());
   await app.fillField('Caption', 'Stoma bag');
   await app.pressControl('Save');

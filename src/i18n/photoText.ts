@@ -2,14 +2,12 @@ import type { Photo } from '../domain/entities/photo';
 import { getDatePart, getTimePart } from '../domain/time/wallClock';
 import type { Localization } from './localization';
 
-/** For screen readers: `Photo, 1 February 2027, 10:00, Line site`. */
+/** `Photo, 1 Feb 2027, Line site, 10:00`. It contains a tile's visible text, which voice control matches. */
 export function formatPhotoLabel(
   { takenAt, caption }: Photo,
   { t, format }: Localization,
 ): string {
-  const label = t('photos.photoLabel', {
-    date: format.dateWithYear(getDatePart(takenAt)),
-    time: format.time(getTimePart(takenAt)),
-  });
-  return caption ? `${label}, ${caption}` : label;
+  const date = format.shortDateWithYear(getDatePart(takenAt));
+  const time = format.time(getTimePart(takenAt));
+  return [t('photos.photo'), date, caption, time].filter(Boolean).join(', ');
 }

@@ -13,7 +13,7 @@ describe('check 8: a photo taken in the Photos tab', () => {
   it('appears in the grid', async () => {
     await takePhoto();
 
-    expect(listPhotoLabels()).toEqual(['Photo, 10 February 2027, 14:30']);
+    expect(listPhotoLabels()).toEqual(['Photo, 10 Feb 2027, 14:30']);
   });
 
   it('has one file on the device, in the private data directory', async () => {

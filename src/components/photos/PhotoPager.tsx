@@ -81,7 +81,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.xs,
   },
   photo: { flex: 1, marginHorizontal: -spacing.md },
-  caption: { flexGrow: 0, maxHeight: 74 },
+  caption: { flexGrow: 0, maxHeight: 96 },
   dateRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   date: { flex: 1 },
 });

@@ -1,6 +1,5 @@
 export const photos = {
   photo: 'Photo',
-  photoLabel: 'Photo, {{date}}, {{time}}',
   takePhoto: 'Take a photo',
   openCamera: 'Open the camera',
   importShort: 'Import',

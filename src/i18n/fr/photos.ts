@@ -3,7 +3,6 @@ import type { Translation } from '../translation.type';
 
 export const photos: Translation<typeof english> = {
   photo: 'Photo',
-  photoLabel: 'Photo, {{date}}, {{time}}',
   takePhoto: 'Prendre une photo',
   openCamera: 'Ouvrir l’appareil photo',
   importShort: 'Importer',

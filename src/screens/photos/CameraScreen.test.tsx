@@ -26,7 +26,7 @@ it('adds a photo from the "+" chooser to the grid', async () => {
   await pressButton('Take photo');
   await pressButton('Save');
 
-  expect(listPhotoLabels()).toEqual(['Photo, 10 February 2027, 14:30']);
+  expect(listPhotoLabels()).toEqual(['Photo, 10 Feb 2027, 14:30']);
 });
 
 it('captures with the flash once it is turned on', async () => {
@@ -123,7 +123,7 @@ describe('with the permission denied', () => {
     await pressButton('Import from gallery');
     await pressButton('Save');
 
-    expect(listPhotoLabels()).toEqual(['Photo, 10 February 2027, 14:30']);
+    expect(listPhotoLabels()).toEqual(['Photo, 10 Feb 2027, 14:30']);
   });
 
   it('starts once the permission is granted in the system settings', async () => {

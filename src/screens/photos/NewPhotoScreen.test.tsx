@@ -25,7 +25,7 @@ it('saves the caption and the date', async () => {
   await pickDate('Date', '2027-01-28');
   await pressButton('Save');
 
-  expect(listPhotoLabels()).toEqual(['Photo, 28 January 2027, 14:30, Redness']);
+  expect(listPhotoLabels()).toEqual(['Photo, 28 Jan 2027, Redness, 14:30']);
 });
 
 it('fills the caption from a suggestion', async () => {
@@ -73,9 +73,7 @@ it('saves the same photo and caption after a failed save', async () => {
 
   await pressButton('Save');
 
-  expect(listPhotoLabels()).toEqual([
-    'Photo, 10 February 2027, 14:30, Redness',
-  ]);
+  expect(listPhotoLabels()).toEqual(['Photo, 10 Feb 2027, Redness, 14:30']);
 });
 
 it('deletes the temporary file on Back', async () => {

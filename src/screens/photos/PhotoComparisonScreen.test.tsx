@@ -21,18 +21,18 @@ async function selectPhotos(...names) {
 }
 
 it('shows the earlier photo first', async () => {
-  await selectPhotos(/3 February/, /20 January/);
+  await selectPhotos(/3 Feb/, /20 Jan/);
 
   await pressButton('Compare');
 
   expect(listPhotoLabels('image')).toEqual([
-    'Photo, 20 January 2027, 10:00',
-    'Photo, 3 February 2027, 10:00',
+    'Photo, 20 Jan 2027, 10:00',
+    'Photo, 3 Feb 2027, 10:00',
   ]);
 });
 
 it('counts the days between the photos', async () => {
-  await selectPhotos(/3 February/, /20 January/);
+  await selectPhotos(/3 Feb/, /20 Jan/);
 
   await pressButton('Compare');
 
@@ -40,27 +40,27 @@ it('counts the days between the photos', async () => {
 });
 
 it('replaces the second photo with a third', async () => {
-  await selectPhotos(/20 January/, /3 February/, /8 February/);
+  await selectPhotos(/20 Jan/, /3 Feb/, /8 Feb/);
 
   await pressButton('Compare');
 
   expect(listPhotoLabels('image')).toEqual([
-    'Photo, 20 January 2027, 10:00',
-    'Photo, 8 February 2027, 10:00',
+    'Photo, 20 Jan 2027, 10:00',
+    'Photo, 8 Feb 2027, 10:00',
   ]);
 });
 
 it('cannot compare after one of two photos is deselected', async () => {
-  await selectPhotos(/20 January/, /3 February/, /20 January/);
+  await selectPhotos(/20 Jan/, /3 Feb/, /20 Jan/);
 
   expect(screen.getByRole('button', { name: 'Compare' })).toBeDisabled();
 });
 
 it('preselects the photo that the viewer shows', async () => {
   await renderPhotosTab(PHOTOS);
-  await pressButton(/3 February/);
+  await pressButton(/3 Feb/);
 
   await pressButton('Compare');
 
-  expect(screen.getByRole('checkbox', { name: /3 February/ })).toBeChecked();
+  expect(screen.getByRole('checkbox', { name: /3 Feb/ })).toBeChecked();
 });

@@ -16,7 +16,7 @@ const PHOTOS = [
 
 async function openLatestPhoto() {
   const app = await renderPhotosTab(PHOTOS);
-  await pressButton(/3 February/);
+  await pressButton(/3 Feb/);
   return app;
 }
 
@@ -39,7 +39,7 @@ it('steps to the earlier photo', async () => {
 
   await pressButton('Earlier photo');
 
-  expect(listPhotoLabels('image')).toEqual(['Photo, 20 January 2027, 10:00']);
+  expect(listPhotoLabels('image')).toEqual(['Photo, 20 Jan 2027, 10:00']);
 });
 
 it('cannot step past the latest photo', async () => {
@@ -89,7 +89,7 @@ describe('deleting', () => {
 
     await deletePhoto();
 
-    expect(listPhotoLabels()).toEqual(['Photo, 20 January 2027, 10:00']);
+    expect(listPhotoLabels()).toEqual(['Photo, 20 Jan 2027, 10:00']);
   });
 
   it('keeps the photo when the confirmation is cancelled', async () => {
@@ -117,7 +117,7 @@ describe('after the data directory has moved', () => {
     app.fileSystem.moveDataDirectory('/moved');
     await app.restartApp();
     await openTab('Photos');
-    await pressButton(/3 February/);
+    await pressButton(/3 Feb/);
     return app;
   }
 

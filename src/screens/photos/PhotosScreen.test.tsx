@@ -38,8 +38,8 @@ describe('grid', () => {
     ]);
 
     expect(listPhotoLabels()).toEqual([
-      'Photo, 3 February 2027, 10:00',
-      'Photo, 20 January 2027, 10:00, Stoma',
+      'Photo, 3 Feb 2027, 10:00',
+      'Photo, 20 Jan 2027, Stoma, 10:00',
     ]);
   });
 
@@ -89,7 +89,7 @@ describe('grid', () => {
 
     await pressButton('Retry');
 
-    expect(listPhotoLabels()).toEqual(['Photo, 3 February 2027, 10:00']);
+    expect(listPhotoLabels()).toEqual(['Photo, 3 Feb 2027, 10:00']);
   });
 });
 
@@ -100,7 +100,7 @@ describe('gallery import', () => {
     await pressButton('Import from gallery');
     await pressButton('Save');
 
-    expect(listPhotoLabels()).toEqual(['Photo, 10 February 2027, 14:30']);
+    expect(listPhotoLabels()).toEqual(['Photo, 10 Feb 2027, 14:30']);
   });
 
   it('stays on the tab when the picker is cancelled', async () => {
