@@ -74,7 +74,11 @@ export function* generateOccurrenceTimes(
   let at = findNextOccurrenceTime(recurrence, fromDate);
   while (at !== null) {
     yield at;
-    at = findNextOccurrenceTime(recurrence, addDaysToDate(getDatePart(at), 1));
+    // Any occurrence can anchor the rest of its series, which keeps the dates involved close together.
+    at = findNextOccurrenceTime(
+      { ...recurrence, at },
+      addDaysToDate(getDatePart(at), 1),
+    );
   }
 }
 
