@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
+import { Modal, Platform } from 'react-native';
 import { renderScreens } from '../../test/renderScreens';
 import { pressButton, waitForIdle } from '../../test/userActions';
 import { AppLockedContext } from '../context/AppLockedContext';
@@ -30,6 +31,31 @@ it('runs a follow-up only after the sheet is hidden', async () => {
 
   await waitForIdle();
   expect(followUp).toHaveBeenCalledTimes(1);
+});
+
+describe('without a native dismissal event', () => {
+  async function pressImportOn(platform) {
+    const followUp = jest.fn();
+    await renderScreens({
+      SheetScreen: () => <OpenSheet followUp={followUp} />,
+    });
+    const platformStub = jest.replaceProperty(Platform, 'OS', platform);
+    const dismissalStub = jest
+      .spyOn(Modal.prototype, 'componentDidUpdate')
+      .mockImplementation();
+    await pressButton('Import');
+    dismissalStub.mockRestore();
+    platformStub.restore();
+    return followUp;
+  }
+
+  it('postpones the follow-up on iOS', async () => {
+    expect(await pressImportOn('ios')).not.toHaveBeenCalled();
+  });
+
+  it('runs the follow-up on Android', async () => {
+    expect(await pressImportOn('android')).toHaveBeenCalledTimes(1);
+  });
 });
 
 it('is hidden while the app is locked', async () => {

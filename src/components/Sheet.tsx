@@ -1,5 +1,5 @@
 import { useContext, useRef, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, Platform, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { TRANSITION_DURATION_MS } from '../constants/layout';
@@ -32,6 +32,7 @@ export function Sheet({
 }: Props): ReactElement | null {
   const styles = useStyles();
   const isAppLocked = useContext(AppLockedContext);
+  const isIos = Platform.OS === 'ios';
   const followUpRef = useRef<() => void>(undefined);
   // react-native-modal replaces a duration of 0 with 1000 ms.
   const durationMs = useReducedMotion() ? 1 : TRANSITION_DURATION_MS;
@@ -66,7 +67,9 @@ export function Sheet({
       statusBarTranslucent
       onBackButtonPress={onClose}
       onModalWillShow={() => Keyboard.dismiss()}
-      onModalHide={handleModalHide}
+      // On iOS, `onModalHide` precedes the native dismissal, until which no other modal can be presented.
+      onModalHide={isIos ? undefined : handleModalHide}
+      onDismiss={isIos ? handleModalHide : undefined}
       style={styles.modal}
     >
       {!isAppLocked && (
