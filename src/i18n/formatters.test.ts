@@ -12,6 +12,35 @@ const british = createFormat('en', 'GB');
 const american = createFormat('en', 'US', false);
 const french = createFormat('fr', 'FR');
 
+describe('when Intl rounds ties to even, as on iOS', () => {
+  const { NumberFormat } = Intl;
+
+  beforeEach(() => {
+    jest
+      .spyOn(Intl, 'NumberFormat')
+      .mockImplementation(
+        (locale, options) =>
+          new NumberFormat(locale, { ...options, roundingMode: 'halfEven' }),
+      );
+  });
+  afterEach(() => jest.restoreAllMocks());
+
+  it.each([
+    [1250.5, 0, '1,251'],
+    [-650.5, 0, '−651'],
+    [52.25, 1, '52.3'],
+    [1.005, 2, '1.01'],
+  ])('rounds %d to %d decimals as %s', (value, digitCount, expectedText) => {
+    expect(createFormat('en', 'GB').number(value, digitCount)).toBe(
+      expectedText,
+    );
+  });
+
+  it('rounds a percentage up', () => {
+    expect(createFormat('en', 'GB').percent(62.5)).toBe('63%');
+  });
+});
+
 describe('numbers', () => {
   it.each([
     [800, '+800'],

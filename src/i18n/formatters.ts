@@ -74,6 +74,13 @@ function replaceNarrowSpaces(text: string): string {
   return text.replace(/\u202f/g, NO_BREAK_SPACE);
 }
 
+/** On iOS, Intl rounds a tie to the even digit, so 62.5 would be 62 there and 63 on Android. */
+function roundHalfUp(value: number, fractionDigits: number): number {
+  const factor = 10 ** fractionDigits;
+  // toPrecision removes the binary error of a product such as 1.005 * 100.
+  return Math.round(Number((value * factor).toPrecision(15))) / factor;
+}
+
 export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
@@ -134,8 +141,9 @@ export function createFormatters({
     maximumFractionDigits = 2,
     positiveSign = '',
   ): string {
+    const magnitude = roundHalfUp(Math.abs(value), maximumFractionDigits);
     const digits = replaceNarrowSpaces(
-      getNumberFormat({ maximumFractionDigits }).format(Math.abs(value)),
+      getNumberFormat({ maximumFractionDigits }).format(magnitude),
     );
     if (digits === '0') {
       return digits;
@@ -170,7 +178,9 @@ export function createFormatters({
     kcal: energyKcal => format.quantity(energyKcal, 'kcal', 0),
     percent: percentage =>
       replaceNarrowSpaces(
-        getNumberFormat({ style: 'percent' }).format(percentage / 100),
+        getNumberFormat({ style: 'percent' }).format(
+          roundHalfUp(percentage, 0) / 100,
+        ),
       ),
     duration: formatDuration,
     longDate: createDateFormatter({ ...longDay, weekday: 'long' }),
