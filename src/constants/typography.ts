@@ -7,10 +7,11 @@ export const fontFamilies = {
 
 const { regular, semiBold, bold } = fontFamilies;
 
+/** Android clips Literata's descenders below a line height of 1.33 em, so `figure` is for digits only. */
 export const textVariants = {
   figure: { fontFamily: bold, fontSize: 32, lineHeight: 40 },
-  display: { fontFamily: bold, fontSize: 28, lineHeight: 36 },
-  title: { fontFamily: bold, fontSize: 22, lineHeight: 29 },
+  display: { fontFamily: bold, fontSize: 28, lineHeight: 38 },
+  title: { fontFamily: bold, fontSize: 22, lineHeight: 30 },
   heading: { fontFamily: bold, fontSize: 18, lineHeight: 24 },
   subheading: { fontFamily: bold, fontSize: 16, lineHeight: 22 },
   button: { fontFamily: bold, fontSize: 17, lineHeight: 23 },
