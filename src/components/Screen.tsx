@@ -59,6 +59,7 @@ export function Screen({
         {isScrollable ? (
           <ScrollView
             tabIndex={0}
+            keyboardDismissMode="on-drag"
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={screenStyles.content}
           >
