@@ -68,6 +68,7 @@ export async function createBrowserDevice(
     getCurrentTime: () => new Date(),
     generateId: () => crypto.randomUUID(),
     getLocaleSettings: createLocaleSettingsGetter(),
+    launchTimeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
     flagStore: createBrowserFlagStore(storage),
     fileSystem,
     archiver: createBrowserArchiver(fileSystem),

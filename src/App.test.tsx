@@ -113,6 +113,14 @@ describe('time zone', () => {
     expect(system.reloadCount).toBe(1);
   });
 
+  it('reloads when the zone changed before the app was mounted', async () => {
+    const { system } = await renderApp({
+      dependencies: { launchTimeZone: 'America/New_York' },
+    });
+
+    expect(system.reloadCount).toBe(1);
+  });
+
   it('postpones the reload until a changed form is saved', async () => {
     const { system, localeSettings } = await renderApp();
     await changeProfileForm();

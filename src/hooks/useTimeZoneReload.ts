@@ -5,9 +5,10 @@ import { useDependencies } from './useDependencies';
 
 /** Hermes keeps the launch time zone, so a change reloads the app once no form has unsaved changes. */
 export function useTimeZoneReload(): void {
-  const { getLocaleSettings, system } = useDependencies();
-  const [launchTimeZone] = useState(() => getLocaleSettings().timeZone);
-  const [systemTimeZone, setSystemTimeZone] = useState(launchTimeZone);
+  const { getLocaleSettings, launchTimeZone, system } = useDependencies();
+  const [systemTimeZone, setSystemTimeZone] = useState(
+    () => getLocaleSettings().timeZone,
+  );
   const hasChangedForm = useAppSelector(state => state.changedForms.count > 0);
   const shouldReload = systemTimeZone !== launchTimeZone && !hasChangedForm;
 

@@ -23,6 +23,7 @@ export function createNativeDependencies(): AppDependencies {
     getCurrentTime: () => new Date(),
     generateId: () => uuid.v4(),
     getLocaleSettings,
+    launchTimeZone: getLocaleSettings().timeZone,
     flagStore: asyncStorageFlagStore,
     fileSystem: nativeFileSystem,
     archiver: zipArchiver,

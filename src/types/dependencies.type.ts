@@ -28,6 +28,8 @@ export type AppDependencies = {
   getCurrentTime(): Date;
   generateId(): string;
   getLocaleSettings(): LocaleSettings;
+  /** The IANA zone when the JavaScript runtime started, which can be long before `App` mounts. */
+  launchTimeZone: string;
   flagStore: FlagStore;
   fileSystem: FileSystem;
   archiver: Archiver;

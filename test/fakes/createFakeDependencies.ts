@@ -62,6 +62,7 @@ export function createFakeDependencies({
     getCurrentTime: clock.getCurrentTime,
     generateId: () => `id-${++idCount}`,
     getLocaleSettings: () => ({ ...localeSettings }),
+    launchTimeZone: localeSettings.timeZone,
   };
   return { dependencies, clock, database, localeSettings, ...fakes };
 }
