@@ -17,6 +17,8 @@ export function ProfileProvider({
     initialData: initialProfile,
     // No screen offers Retry for this query, and navigation depends on it.
     retry: true,
+    // With the default of 0, the query expires during the first render, which then runs twice.
+    gcTime: Infinity,
   });
   return <ProfileContext value={profile}>{children}</ProfileContext>;
 }

@@ -1,5 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import { toLocalDate, type LocalDate } from '../domain/time/localDate';
+import { parseWallClockTime, toWallClockTime } from '../domain/time/wallClock';
 import { useDependencies } from './useDependencies';
 
 const MINUTE_MS = 60_000;
@@ -12,6 +14,8 @@ function useClock<Value = Date>(select?: (now: Date) => Value): Value {
     queryFn: getCurrentTime,
     initialData: getCurrentTime,
     refetchInterval: () => MINUTE_MS - (getCurrentTime().getTime() % MINUTE_MS),
+    // With the default of 0, the first render's query expires before its component mounts.
+    gcTime: MINUTE_MS,
     select,
   }).data;
 }
@@ -19,6 +23,12 @@ function useClock<Value = Date>(select?: (now: Date) => Value): Value {
 /** For display: it can be a minute old. A write uses `dependencies.getCurrentTime`. */
 export function useNow(): Date {
   return useClock();
+}
+
+/** Returns the start of the current minute. Unlike `useNow`, it does not re-render after every write. */
+export function useCurrentMinute(): Date {
+  const wallClockTime = useClock(toWallClockTime);
+  return useMemo(() => parseWallClockTime(wallClockTime), [wallClockTime]);
 }
 
 /** Re-renders only when the date changes. */

@@ -4,7 +4,7 @@ import { toLocalDate } from '../../domain/time/localDate';
 import { getDatePart } from '../../domain/time/wallClock';
 import { groupByKey } from '../../helpers/array.helper';
 import { useLocalization } from '../../hooks/useLocalization';
-import { useNow } from '../../hooks/useNow';
+import { useCurrentMinute } from '../../hooks/useNow';
 import { AppText } from '../AppText';
 import { SectionTitle } from '../SectionTitle';
 import { OccurrenceCard } from './OccurrenceCard';
@@ -21,7 +21,7 @@ export function OccurrenceDays({
   isNested = false,
 }: Props): ReactNode {
   const { format } = useLocalization();
-  const now = useNow();
+  const now = useCurrentMinute();
   const days = [...groupByKey(occurrences, ({ at }) => getDatePart(at))];
 
   return days.map(([date, dayOccurrences]) => {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   getOccurrenceKey,
@@ -21,7 +21,11 @@ import { getEventAppearance, STATUS_TONES } from './eventAppearance';
 
 type Props = { occurrence: Occurrence; now: Date };
 
-export function OccurrenceRow({ occurrence, now }: Props): ReactElement {
+/** Memoized, so that marking one occurrence renders only its row. */
+export const OccurrenceRow = memo(function OccurrenceRow({
+  occurrence,
+  now,
+}: Props): ReactElement {
   const localization = useLocalization();
   const { t, format } = localization;
   const navigation = useNavigation();
@@ -82,7 +86,7 @@ export function OccurrenceRow({ occurrence, now }: Props): ReactElement {
       }
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   reportButton: { maxWidth: '100%', justifyContent: 'center' },

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { MAX_BAR_FONT_SCALE } from '../../constants/typography';
 import { useLocalization } from '../../hooks/useLocalization';
-import { useNow } from '../../hooks/useNow';
+import { useCurrentMinute } from '../../hooks/useNow';
 import { AppText } from '../AppText';
 import { Avatar } from '../Avatar';
 import { IconButton } from '../IconButton';
@@ -23,7 +23,7 @@ export function TodayHeader({
   onSettingsPress,
 }: Props): ReactElement {
   const { t } = useLocalization();
-  const dayPeriod = getDayPeriod(useNow().getHours());
+  const dayPeriod = getDayPeriod(useCurrentMinute().getHours());
   return (
     <View style={screenStyles.header}>
       <Avatar name={alias} />

@@ -1,7 +1,6 @@
 import type { QueryKey, UseQueryResult } from '@tanstack/react-query';
-import { toWallClockTime } from '../../domain/time/wallClock';
 import type { AgendaService } from '../../services/agenda.service';
-import { useNow } from '../useNow';
+import { useCurrentMinute } from '../useNow';
 import { useServiceQuery } from '../useServiceQuery';
 
 /**
@@ -12,7 +11,7 @@ export function useAgendaQuery<Data extends NonNullable<unknown>>(
   queryKey: QueryKey,
   loadData: (agenda: AgendaService) => Promise<Data>,
 ): UseQueryResult<Data> {
-  const currentMinute = toWallClockTime(useNow());
+  const currentMinute = useCurrentMinute();
   return useServiceQuery(
     [...queryKey, currentMinute],
     ({ agenda }) => loadData(agenda),

@@ -5,14 +5,14 @@ import { SectionTitle } from '../../components/SectionTitle';
 import { type LocalDate, toLocalDate } from '../../domain/time/localDate';
 import { useOccurrences } from '../../hooks/agenda/useOccurrences';
 import { useLocalization } from '../../hooks/useLocalization';
-import { useNow } from '../../hooks/useNow';
+import { useCurrentMinute } from '../../hooks/useNow';
 
 type Props = { date: LocalDate };
 
 /** What remains to do today, or every event of an earlier day. */
 export function DayEventsSection({ date }: Props): ReactNode {
   const { t } = useLocalization();
-  const now = useNow();
+  const now = useCurrentMinute();
   const {
     occurrences = [],
     isError,

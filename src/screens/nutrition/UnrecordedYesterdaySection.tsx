@@ -9,21 +9,19 @@ import type { Prescription } from '../../domain/entities/prescription';
 import { mayHoldPreviousBag } from '../../domain/nutrition/dayPlan';
 import { createPrescribedEntry } from '../../domain/nutrition/entryFactories';
 import { endsOnNextDay } from '../../domain/nutrition/entryTimes';
-import {
-  createRangeEndingOn,
-  type LocalDate,
-} from '../../domain/time/localDate';
+import type { DailySummary } from '../../domain/summary/dailySummary';
+import type { LocalDate } from '../../domain/time/localDate';
 import { useSaveEntry } from '../../hooks/nutrition/useSaveEntry';
 import { useAction } from '../../hooks/useAction';
 import { useDependencies } from '../../hooks/useDependencies';
 import { useLocalization } from '../../hooks/useLocalization';
-import { useToday } from '../../hooks/useNow';
 import { useProfile } from '../../hooks/useProfile';
-import { useServiceQuery } from '../../hooks/useServiceQuery';
 
-type Props = { prescription: Prescription; date: LocalDate };
+type Props = { yesterday: DailySummary; today: DailySummary };
 
-function UnrecordedCard({ prescription, date }: Props): ReactElement {
+type CardProps = { prescription: Prescription; date: LocalDate };
+
+function UnrecordedCard({ prescription, date }: CardProps): ReactElement {
   const { t } = useLocalization();
   const navigation = useNavigation();
   const { generateId, getCurrentTime } = useDependencies();
@@ -91,16 +89,11 @@ function UnrecordedCard({ prescription, date }: Props): ReactElement {
   );
 }
 
-export function UnrecordedYesterdaySection(): ReactNode {
+export function UnrecordedYesterdaySection({
+  yesterday,
+  today,
+}: Props): ReactNode {
   const { enabledCategories } = useProfile();
-  const range = createRangeEndingOn(useToday(), 2);
-  const periodQuery = useServiceQuery(['yesterdayAndToday', range], services =>
-    services.summaries.getPeriodSummary(range),
-  );
-  const [yesterday, today] = periodQuery.isSuccess ? periodQuery.data.days : [];
-  if (!yesterday || !today) {
-    return null;
-  }
   return NUTRITION_TYPES.filter(
     type =>
       enabledCategories.includes(type) && !mayHoldPreviousBag(today, type),

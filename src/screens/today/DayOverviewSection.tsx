@@ -1,5 +1,6 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { memo, type ReactElement, type ReactNode, type Ref } from 'react';
 import type { View } from 'react-native';
+import { Deferred } from '../../components/Deferred';
 import { QueryView } from '../../components/QueryView';
 import { EntryList } from '../../components/today/EntryList';
 import type { LocalDate } from '../../domain/time/localDate';
@@ -7,51 +8,71 @@ import { listDayEntries } from '../../domain/today/dayEntries';
 import { useOpenEntryForm } from '../../hooks/today/useOpenEntryForm';
 import { useToday } from '../../hooks/useNow';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
-import { loadDayOverview } from '../../services/loadDayOverview';
+import {
+  type DayOverview,
+  loadDayOverview,
+} from '../../services/loadDayOverview';
 import { NutritionSection } from '../nutrition/NutritionSection';
+import { UnrecordedYesterdaySection } from '../nutrition/UnrecordedYesterdaySection';
 import { BalanceSection } from './BalanceSection';
 import { DiaryCardsSection } from './DiaryCardsSection';
 
 type Props = {
   date: LocalDate;
   quickAddCardsRef: Ref<View>;
-  /** This and `afterCards` hold sections that load their own data. As props, they skip the render after a quick add. */
-  afterBalance: ReactNode;
+  /** Sections that load their own data. As a prop, they skip the render after a quick add. */
   afterCards: ReactNode;
 };
 
-export function DayOverviewSection({
+/** Memoized, because a query renders its component again whenever another screen opens or closes. */
+const DayContent = memo(function DayContent({
   date,
+  overview,
   quickAddCardsRef,
-  afterBalance,
   afterCards,
-}: Props): ReactElement {
+}: Props & { overview: DayOverview }): ReactElement {
+  const { summary, previousSummary, intakeOutputs } = overview;
+  const isToday = useToday() === date;
+  const openForm = useOpenEntryForm(date);
+
+  return (
+    <>
+      <BalanceSection summary={summary} />
+      {isToday && (
+        <UnrecordedYesterdaySection
+          yesterday={previousSummary}
+          today={summary}
+        />
+      )}
+      <NutritionSection summary={summary} />
+      <DiaryCardsSection
+        overview={overview}
+        quickAddCardsRef={quickAddCardsRef}
+        onOpenForm={openForm}
+      />
+      {afterCards}
+      {/* The entries start off screen and cost more than everything above them. */}
+      <Deferred>
+        <EntryList
+          entries={listDayEntries(summary, intakeOutputs)}
+          onOpenForm={openForm}
+        />
+      </Deferred>
+    </>
+  );
+});
+
+export function DayOverviewSection(props: Props): ReactElement {
+  const { date } = props;
   // At midnight a day becomes a past day, which changes its states and flags.
   const today = useToday();
   const query = useServiceQuery(['dayOverview', date, today], services =>
     loadDayOverview(services, date),
   );
-  const openForm = useOpenEntryForm(date);
 
   return (
     <QueryView query={query} skeletonRowCount={6}>
-      {overview => (
-        <>
-          <BalanceSection summary={overview.summary} />
-          {afterBalance}
-          <NutritionSection summary={overview.summary} />
-          <DiaryCardsSection
-            overview={overview}
-            quickAddCardsRef={quickAddCardsRef}
-            onOpenForm={openForm}
-          />
-          {afterCards}
-          <EntryList
-            entries={listDayEntries(overview.summary, overview.intakeOutputs)}
-            onOpenForm={openForm}
-          />
-        </>
-      )}
+      {overview => <DayContent {...props} overview={overview} />}
     </QueryView>
   );
 }

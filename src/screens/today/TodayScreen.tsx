@@ -12,7 +12,6 @@ import { DayEventsSection } from '../agenda/DayEventsSection';
 import { BackupPromptSection } from '../backup/BackupPromptSection';
 import { RunningCollectionSection } from '../care/RunningCollectionSection';
 import { RunningInfusionsSection } from '../nutrition/RunningInfusionsSection';
-import { UnrecordedYesterdaySection } from '../nutrition/UnrecordedYesterdaySection';
 import { ParametersSection } from '../parameters/ParametersSection';
 import { DateSection } from './DateSection';
 import { DayOverviewSection } from './DayOverviewSection';
@@ -51,7 +50,6 @@ export function TodayScreen({
         <DayOverviewSection
           date={selectedDate}
           quickAddCardsRef={quickAddCardsRef}
-          afterBalance={isToday && <UnrecordedYesterdaySection />}
           afterCards={
             <>
               {isToday && <RunningCollectionSection />}
