@@ -1,5 +1,4 @@
-import { addDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { millisecondsInDay } from 'date-fns/constants';
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { formatISO } from 'date-fns/formatISO';
 
@@ -18,13 +17,19 @@ export function parseLocalDate(date: LocalDate): Date {
   return new Date(`${date}T00:00:00`);
 }
 
+/** Date arithmetic uses UTC, where every day has 24 hours and no slow zone lookup is needed. */
+function toEpochDay(date: LocalDate): number {
+  return Date.parse(date) / millisecondsInDay;
+}
+
 export function addDaysToDate(date: LocalDate, dayCount: number): LocalDate {
-  return toLocalDate(addDays(parseLocalDate(date), dayCount));
+  const epochMs = (toEpochDay(date) + dayCount) * millisecondsInDay;
+  return new Date(epochMs).toISOString().slice(0, 'YYYY-MM-DD'.length);
 }
 
 /** The result is negative when `to` precedes `from`. */
 export function countDaysBetween(from: LocalDate, to: LocalDate): number {
-  return differenceInCalendarDays(parseLocalDate(to), parseLocalDate(from));
+  return toEpochDay(to) - toEpochDay(from);
 }
 
 /** Returns 0 for Sunday to 6 for Saturday. */

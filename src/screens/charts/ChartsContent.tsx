@@ -50,7 +50,12 @@ function RangeControl(): ReactElement {
   );
 }
 
-function DayLink({ day }: { day: ChartDayText }): ReactElement {
+/** Memoized, because the list renders every row again with each batch that it adds. */
+const DayLink = memo(function DayLink({
+  day,
+}: {
+  day: ChartDayText;
+}): ReactElement {
   const navigation = useNavigation<Navigation>();
   const { selectDate } = useSelectedDate();
 
@@ -60,7 +65,7 @@ function DayLink({ day }: { day: ChartDayText }): ReactElement {
   }
 
   return <DayRow day={day} onPress={openDay} />;
-}
+});
 
 /** Memoized, so that a change of tab does not redraw the chart. */
 export const ChartsContent = memo(function ChartsContent({
