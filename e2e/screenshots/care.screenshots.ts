@@ -33,6 +33,19 @@ defineScreenshots([
   { name: 'collections-empty', options: empty, runSteps: openCollections },
   { name: 'collections-finished', options: adult, runSteps: openCollections },
   {
+    name: 'collections-nappies',
+    options: {
+      scenario: 'child',
+      records: {
+        collectionPeriods: [
+          buildCollectionPeriod({ startAt: '2027-01-06T08:00:00+01:00' }),
+        ],
+      },
+    },
+    runSteps: ({ pressControl, t }) =>
+      pressControl(t('care.collection.resultsReady')),
+  },
+  {
     name: 'collections-running',
     options: runningCollection,
     runSteps: openCollections,

@@ -1,9 +1,10 @@
-import { getCollectionEnd } from '../domain/care/collection';
+import { getCollectionEnd, type MeasureKey } from '../domain/care/collection';
 import type { CollectionPeriod } from '../domain/entities/collectionPeriod';
 import type { LocalDate } from '../domain/time/localDate';
 import { toWallClockTime } from '../domain/time/wallClock';
 import { formatDayAndTime } from './agendaText';
 import type { Localization } from './localization';
+import type { Translate } from './translation.type';
 
 /** `End: Tomorrow at 08:00` */
 export function describeCollectionEnd(
@@ -15,4 +16,13 @@ export function describeCollectionEnd(
   return localization.t('care.collection.ends', {
     time: formatDayAndTime(end, today, localization),
   });
+}
+
+export function getMeasureName(
+  { kind, nappyContent }: MeasureKey,
+  t: Translate,
+): string {
+  return nappyContent
+    ? t(`care.collection.nappies.${nappyContent}`)
+    : t(`common.categories.${kind}`);
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { CATEGORY_APPEARANCE } from '../../constants/appearance';
 import type { CollectionMeasure } from '../../domain/care/collection';
 import { useLocalization } from '../../hooks/useLocalization';
+import { getMeasureName } from '../../i18n/collectionText';
 import type { Localization } from '../../i18n/localization';
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
@@ -60,7 +61,7 @@ export function CollectionMeasureRow({
   return (
     <ListRow
       {...CATEGORY_APPEARANCE[kind]}
-      title={t(`common.categories.${kind}`)}
+      title={getMeasureName(measure, t)}
       subtitle={details.join('\n')}
       trailing={
         volumeMl !== null && (

@@ -1,20 +1,39 @@
 import { addHours } from 'date-fns/addHours';
 import type { IntakeOutputKind } from '../entities/category';
 import type { CollectionPeriod } from '../entities/collectionPeriod';
-import type { IntakeOutputTotals } from '../summary/intakeOutputTotals';
+import { NAPPY_CONTENTS, type NappyContent } from '../entities/intakeOutput';
+import {
+  type IntakeOutputSubtotal,
+  sumVolumeTotals,
+  type VolumeTotal,
+} from '../summary/intakeOutputTotals';
 
 const HOURS_PER_DAY = 24;
-const STANDARD_KINDS: IntakeOutputKind[] = ['urine', 'stool', 'drink'];
-const OPTIONAL_KINDS: IntakeOutputKind[] = ['nappy', 'vomit'];
+
+/** Nappies are totalled by content, because the team reads urine and stool separately. */
+export type MeasureKey = {
+  kind: IntakeOutputKind;
+  nappyContent?: NappyContent | null;
+};
+
+const MEASURE_KEYS: MeasureKey[] = [
+  { kind: 'urine' },
+  { kind: 'stool' },
+  ...[...NAPPY_CONTENTS, null].map(nappyContent => ({
+    kind: 'nappy' as const,
+    nappyContent,
+  })),
+  { kind: 'drink' },
+  { kind: 'vomit' },
+];
 
 export type CollectionTotals = {
   period: CollectionPeriod;
-  totals: IntakeOutputTotals;
+  subtotals: IntakeOutputSubtotal[];
 };
 
 /** A volume is null when the window holds no measured entry of that kind. */
-export type CollectionMeasure = {
-  kind: IntakeOutputKind;
+export type CollectionMeasure = MeasureKey & {
   totalMl: number | null;
   perDayMl: number | null;
   previousPerDayMl: number | null;
@@ -44,26 +63,50 @@ export function isCollectionRunning(
   return now < getCollectionEnd(period);
 }
 
+/** True until 24 hours after the end. */
+export function isCollectionCurrent(
+  period: CollectionPeriod,
+  now: Date,
+): boolean {
+  return now < addHours(getCollectionEnd(period), HOURS_PER_DAY);
+}
+
+function sumSubtotals(
+  subtotals: IntakeOutputSubtotal[],
+  key: MeasureKey,
+): VolumeTotal {
+  return sumVolumeTotals(
+    subtotals.filter(
+      ({ kind, nappyContent }) =>
+        kind === key.kind &&
+        (kind !== 'nappy' || nappyContent === key.nappyContent),
+    ),
+  );
+}
+
 function computePerDayMl(
-  { period, totals }: CollectionTotals,
-  kind: IntakeOutputKind,
+  { period, subtotals }: CollectionTotals,
+  key: MeasureKey,
 ): number | null {
-  const { volumeMl } = totals[kind];
+  const { volumeMl } = sumSubtotals(subtotals, key);
   return volumeMl === null
     ? null
     : Math.round((volumeMl * HOURS_PER_DAY) / period.durationHours);
 }
 
 function computeMeasure(
-  kind: IntakeOutputKind,
+  key: MeasureKey,
   current: CollectionTotals,
   previous: CollectionTotals | null,
 ): CollectionMeasure {
-  const { volumeMl, entryCount, measuredCount } = current.totals[kind];
-  const perDayMl = computePerDayMl(current, kind);
-  const previousPerDayMl = previous && computePerDayMl(previous, kind);
+  const { volumeMl, entryCount, measuredCount } = sumSubtotals(
+    current.subtotals,
+    key,
+  );
+  const perDayMl = computePerDayMl(current, key);
+  const previousPerDayMl = previous && computePerDayMl(previous, key);
   return {
-    kind,
+    ...key,
     totalMl: volumeMl,
     perDayMl,
     previousPerDayMl,
@@ -79,13 +122,16 @@ export function computeCollectionResult(
   current: CollectionTotals,
   previous: CollectionTotals | null,
 ): CollectionResult {
-  const kinds = [
-    ...STANDARD_KINDS,
-    ...OPTIONAL_KINDS.filter(kind => current.totals[kind].entryCount > 0),
-  ];
+  const hasNappies = current.subtotals.some(({ kind }) => kind === 'nappy');
+  const requiredKinds = hasNappies ? ['drink'] : ['urine', 'stool', 'drink'];
+  const keys = MEASURE_KEYS.filter(
+    key =>
+      requiredKinds.includes(key.kind) ||
+      sumSubtotals(current.subtotals, key).entryCount > 0,
+  );
   return {
     period: current.period,
     previousPeriod: previous?.period ?? null,
-    measures: kinds.map(kind => computeMeasure(kind, current, previous)),
+    measures: keys.map(key => computeMeasure(key, current, previous)),
   };
 }

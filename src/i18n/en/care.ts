@@ -29,6 +29,12 @@ export const care = {
     deleted: 'Collection deleted. Its entries are kept.',
     edit: 'Edit collection',
     finished: 'Finished',
+    resultsReady: 'Finished: see the totals',
+    nappies: {
+      wet: 'Wet nappies',
+      stool: 'Stool-only nappies',
+      mixed: 'Mixed nappies',
+    },
     remaining: '{{duration}} to go',
     starts: 'Start: {{time}}',
     ends: 'End: {{time}}',

@@ -32,6 +32,12 @@ export const care: Translation<typeof english> = {
     deleted: 'Recueil supprimé. Ses saisies sont conservées.',
     edit: 'Modifier le recueil',
     finished: 'Terminé',
+    resultsReady: 'Terminé\u00a0: voir les totaux',
+    nappies: {
+      wet: 'Couches mouillées',
+      stool: 'Couches avec selles',
+      mixed: 'Couches mixtes',
+    },
     remaining: 'Encore {{duration}}',
     starts: 'Début\u00a0: {{time}}',
     ends: 'Fin\u00a0: {{time}}',

@@ -3,6 +3,7 @@ import type {
   CollectionResult,
 } from '../../domain/care/collection';
 import { getDatePart, getTimePart } from '../../domain/time/wallClock';
+import { getMeasureName } from '../../i18n/collectionText';
 import type { Section } from '../layout/block.type';
 import { type Column, createTable } from '../layout/createTable';
 import type { ReportContext } from '../reportContext';
@@ -20,7 +21,7 @@ function listColumns(
     {
       label: '',
       isText: true,
-      getCell: ({ kind }) => t(`common.categories.${kind}`),
+      getCell: measure => getMeasureName(measure, t),
     },
     {
       label: t('report.pdf.collections.total'),

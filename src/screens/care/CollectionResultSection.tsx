@@ -46,7 +46,7 @@ function CollectionResultView({
       <ListCard>
         {measures.map(measure => (
           <CollectionMeasureRow
-            key={measure.kind}
+            key={`${measure.kind} ${measure.nappyContent}`}
             measure={measure}
             durationHours={period.durationHours}
             isRunning={isRunning}

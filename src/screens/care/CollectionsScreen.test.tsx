@@ -75,3 +75,23 @@ it('shows a running collection on Today', async () => {
 
   expect(screen.getByText('End: Tomorrow at 08:00')).toBeOnTheScreen();
 });
+
+describe('a collection that ended on Wednesday at 08:00', () => {
+  const records = {
+    collectionPeriods: [buildCollectionPeriod()],
+    intakeOutputs: [urine],
+  };
+
+  it('opens its totals from Today', async () => {
+    await renderApp(records);
+    await pressButton('Finished: see the totals');
+
+    expect(screen.getByText('1,100 mL')).toBeOnTheScreen();
+  });
+
+  it('is absent from Today 24 hours later', async () => {
+    await renderApp({ ...records, now: '2027-02-11T08:00:00+01:00' });
+
+    expect(screen.queryByText('48 hour collection')).toBeNull();
+  });
+});

@@ -10,7 +10,7 @@ import { useSelectedDate } from '../../hooks/useSelectedDate';
 import type { TabScreenProps } from '../../types/navigation.type';
 import { DayEventsSection } from '../agenda/DayEventsSection';
 import { BackupPromptSection } from '../backup/BackupPromptSection';
-import { RunningCollectionSection } from '../care/RunningCollectionSection';
+import { CurrentCollectionSection } from '../care/CurrentCollectionSection';
 import { RunningInfusionsSection } from '../nutrition/RunningInfusionsSection';
 import { ParametersSection } from '../parameters/ParametersSection';
 import { DateSection } from './DateSection';
@@ -52,7 +52,7 @@ export function TodayScreen({
           quickAddCardsRef={quickAddCardsRef}
           afterCards={
             <>
-              {isToday && <RunningCollectionSection />}
+              {isToday && <CurrentCollectionSection />}
               <ParametersSection date={selectedDate} />
               {isToday && <BackupPromptSection />}
               <DayEventsSection date={selectedDate} />

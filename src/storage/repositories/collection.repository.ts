@@ -7,7 +7,6 @@ import {
   isCollectionRunning,
 } from '../../domain/care/collection';
 import type { CollectionPeriod } from '../../domain/entities/collectionPeriod';
-import { computeIntakeOutputTotals } from '../../domain/summary/intakeOutputTotals';
 import { type DateRange, toLocalDate } from '../../domain/time/localDate';
 import { getDatePart } from '../../domain/time/wallClock';
 import type { Connection } from '../database';
@@ -50,7 +49,7 @@ async function loadTotals(
     new Date(period.startAt),
     getCollectionEnd(period),
   );
-  return { period, totals: computeIntakeOutputTotals(subtotals) };
+  return { period, subtotals };
 }
 
 /** Compares each selected period with the latest finished one that started before it. */
