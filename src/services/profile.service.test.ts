@@ -48,6 +48,30 @@ describe('updateProfile', () => {
     ).toEqual([['2027-02-10T14:30:00+01:00', 51.4]]);
   });
 
+  it('keeps the weight of earlier days', async () => {
+    const { services } = await createTestServices({
+      profile: buildProfile({ weightKg: 9 }),
+    });
+
+    await services.profile.updateProfile({ weightKg: 9.25 });
+
+    const { weightKg } = await services.summaries.getDailySummary('2027-02-09');
+    expect(weightKg).toBe(9);
+  });
+
+  it('corrects the profile’s weight on the day of setup', async () => {
+    const { services } = await createTestServices({
+      profile: buildProfile({
+        weightKg: 90,
+        createdAt: '2027-02-10T09:00:00+01:00',
+      }),
+    });
+
+    await services.profile.updateProfile({ weightKg: 9 });
+
+    expect(await services.profile.getProfile()).toMatchObject({ weightKg: 9 });
+  });
+
   it('records nothing when the weight equals the latest value', async () => {
     const { services, database } = await createTestServices({
       parameters: [buildParameter()],

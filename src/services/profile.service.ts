@@ -4,6 +4,7 @@ import type {
 } from '../domain/entities/parameter';
 import type { Profile } from '../domain/entities/profile';
 import { toTimestamp } from '../domain/time/timestamp';
+import { getDatePart } from '../domain/time/wallClock';
 import type { Connection } from '../storage/database';
 import {
   findPresetParameter,
@@ -68,6 +69,12 @@ export function createProfileService({
     );
   }
 
+  /** The profile's weight is the divisor of every day before the first weight value. */
+  async function hasHistoricalWeight(connection: Connection): Promise<boolean> {
+    const profile = await findProfile(connection);
+    return !!profile?.weightKg && getDatePart(profile.createdAt) < getToday();
+  }
+
   async function changeWeight(
     connection: Connection,
     weightKg: number | null,
@@ -75,7 +82,9 @@ export function createProfileService({
     if (weightKg === (await findLatestWeightKg(connection))) {
       return;
     }
-    await updateProfile(connection, { weightKg });
+    if (weightKg === null || !(await hasHistoricalWeight(connection))) {
+      await updateProfile(connection, { weightKg });
+    }
     if (weightKg !== null) {
       const parameter = await ensurePresetParameter(connection, 'weight');
       await upsertParameterValue(connection, {
