@@ -89,17 +89,12 @@ export function usePrescriptionForm(
     return { message };
   }
 
-  /** A prescription with no history to preserve is corrected without the question. */
   async function askEffectiveDate(
     revision: PrescriptionRevision,
   ): Promise<ActionResult> {
-    const { startDate } = revision.after;
     const defaultDate = await prescriptions.getDefaultEffectiveDate(
       revision.after,
     );
-    if (defaultDate === startDate && startDate >= today) {
-      return saveRevision(revision, startDate);
-    }
     form.changeValue('effectiveDate', defaultDate);
     setPendingRevision(revision);
     return false;
