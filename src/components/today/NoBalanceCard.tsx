@@ -1,34 +1,32 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CARD_PADDING } from '../../constants/layout';
-import type { DailySummary } from '../../domain/summary/dailySummary';
 import { useLocalization } from '../../hooks/useLocalization';
 import { AppText } from '../AppText';
 import { Logo } from '../Logo';
 import { SummaryCard } from '../SummaryCard';
 
-type Props = { summary: DailySummary };
+type Props = { hasEntries: boolean; isPastDay: boolean };
 
 function getTitleKey({
-  subtotals,
-  qolEntry,
+  hasEntries,
   isPastDay,
-}: DailySummary): 'title' | 'pastTitle' | 'noVolumeTitle' {
-  if (subtotals.length > 0 || qolEntry !== null) {
+}: Props): 'title' | 'pastTitle' | 'noVolumeTitle' {
+  if (hasEntries) {
     return 'noVolumeTitle';
   }
   return isPastDay ? 'pastTitle' : 'title';
 }
 
 /** Replaces the balance on a day without a recorded volume. */
-export function NoBalanceCard({ summary }: Props): ReactElement {
+export function NoBalanceCard(props: Props): ReactElement {
   const { t } = useLocalization();
   return (
     <SummaryCard style={styles.card}>
       <Logo size={48} />
       <View accessible style={styles.texts}>
         <AppText variant="heading">
-          {t(`today.empty.${getTitleKey(summary)}`)}
+          {t(`today.empty.${getTitleKey(props)}`)}
         </AppText>
         <AppText variant="caption" tone="neutral">
           {t('today.empty.message')}

@@ -36,10 +36,14 @@ function describeNutrition(
   );
   const times =
     start && end ? t('today.entries.timeRange', { start, end }) : start;
+  const title = entry.product || typeName;
   return {
     category: entry.type,
-    title: entry.product || typeName,
-    subtitle: joinDetails([times ?? (entry.product && typeName), entry.notes]),
+    title,
+    subtitle: joinDetails([
+      times ?? (title !== typeName && typeName),
+      entry.notes,
+    ]),
     value:
       entry.givenMl === 0
         ? t('today.entries.skipped')

@@ -3,6 +3,8 @@ import {
   buildActiveInfusion,
   buildIntakeOutput,
   buildNutritionEntry,
+  buildParameter,
+  buildParameterValue,
   buildPrescription,
   buildProfile,
 } from '../../../test/builders';
@@ -34,6 +36,15 @@ it('does not show an unrecorded side as 0 mL', async () => {
 it('shows no balance for entries without a volume', async () => {
   await renderApp({
     intakeOutputs: [buildIntakeOutput({ kind: 'stool', volumeMl: null })],
+  });
+
+  expect(screen.getByText('No volumes recorded')).toBeOnTheScreen();
+});
+
+it('counts a parameter value as an entry without a volume', async () => {
+  await renderApp({
+    parameters: [buildParameter()],
+    parameterValues: [buildParameterValue()],
   });
 
   expect(screen.getByText('No volumes recorded')).toBeOnTheScreen();
