@@ -74,6 +74,14 @@ export const PN_STATES = {
   morning: createPnDiary('07:55', runningSinceThursday),
   overdue: createPnDiary('14:20', runningSinceThursday),
   yesterday: createPnDiary('08:30', { nutritionEntries: [] }),
+  late: createPnDiary('19:12', {
+    nutritionEntries: [
+      {
+        ...buildLipidEntry('2027-01-08'),
+        startAt: '2027-01-08T00:30:00+01:00',
+      },
+    ],
+  }),
   recorded: createPnDiary('19:12', {
     nutritionEntries: [
       buildLipidEntry('2027-01-07'),

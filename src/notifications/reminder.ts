@@ -10,6 +10,7 @@ import type { NutritionEntry } from '../domain/entities/nutritionEntry';
 import type { Prescription } from '../domain/entities/prescription';
 import type { ReminderTarget } from '../domain/entities/reminderTarget';
 import { getExpectedEnd } from '../domain/nutrition/infusion';
+import { omitLateStarts } from '../domain/nutrition/lateStart';
 import { isScheduledOn } from '../domain/prescriptionSchedule';
 import { computeNutritionSummary } from '../domain/summary/nutritionSummary';
 import type { LocalDate } from '../domain/time/localDate';
@@ -81,19 +82,24 @@ function isAwaitingStart(
   records: NutritionRecords,
 ): boolean {
   const { id, type } = prescription;
-  const entries = records.entries.filter(
-    entry => entry.type === type && entry.date === date,
+  const scheduledPrescriptions = records.prescriptions.filter(
+    other => other.type === type && isScheduledOn(other, date),
   );
-  const runningInfusions = records.infusions.filter(
-    infusion =>
-      infusion.type === type && getDatePart(infusion.startAt) === date,
+  const entries = omitLateStarts(
+    records.entries.filter(entry => entry.type === type && entry.date === date),
+    scheduledPrescriptions,
+  );
+  const runningInfusions = omitLateStarts(
+    records.infusions.filter(
+      infusion =>
+        infusion.type === type && getDatePart(infusion.startAt) === date,
+    ),
+    scheduledPrescriptions,
   );
   const { unrecordedPrescriptions } = computeNutritionSummary({
     entries,
     runningInfusions,
-    scheduledPrescriptions: records.prescriptions.filter(
-      other => other.type === type && isScheduledOn(other, date),
-    ),
+    scheduledPrescriptions,
     isPastDay: false,
   });
   const isStarted = [...entries, ...runningInfusions].some(

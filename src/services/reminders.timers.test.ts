@@ -58,6 +58,28 @@ describe('a prescription on Wednesday and Friday at 20:00', () => {
       },
     ],
     [
+      'a bag started after midnight is running',
+      {
+        activeInfusions: [
+          buildActiveInfusion({
+            prescriptionId,
+            startAt: '2027-02-10T00:30:00+01:00',
+          }),
+        ],
+      },
+    ],
+    [
+      'a bag started after midnight is recorded',
+      {
+        nutritionEntries: [
+          buildNutritionEntry({
+            prescriptionId,
+            startAt: '2027-02-10T00:30:00+01:00',
+          }),
+        ],
+      },
+    ],
+    [
       'a feed is recorded',
       { nutritionEntries: [buildNutritionEntry({ type: 'EN' })] },
     ],

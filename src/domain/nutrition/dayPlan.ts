@@ -3,9 +3,7 @@ import type { NutritionType } from '../entities/category';
 import type { Prescription } from '../entities/prescription';
 import { isScheduledOn } from '../prescriptionSchedule';
 import type { DailySummary } from '../summary/dailySummary';
-import { getTimePart } from '../time/wallClock';
 import { hasSeveralDoses } from './doses';
-import { endsOnNextDay } from './entryTimes';
 
 /** Returns the bags and continuous feeds that can be started now, earliest first. */
 export function listStartablePrescriptions(
@@ -53,38 +51,5 @@ export function isCoveredByTimers(
     recordedCount === 0 &&
     listBolusPrescriptions(day, type).length === 0 &&
     listStartablePrescriptions(day, type).length <= timerCount - runningCount
-  );
-}
-
-/** True when an overnight bag of `type` was started after midnight, within the previous night's hours. */
-function hasLateOvernightStart(
-  day: DailySummary,
-  type: NutritionType,
-): boolean {
-  return day.nutritionEntries.some(entry => {
-    const prescription = day.prescriptions.find(
-      ({ id }) => id === entry.prescriptionId,
-    );
-    if (entry.type !== type || !entry.startAt || !prescription?.hoursEnd) {
-      return false;
-    }
-    const { hoursStart, hoursEnd } = prescription;
-    return (
-      endsOnNextDay(hoursStart, hoursEnd) &&
-      getTimePart(entry.startAt) < hoursEnd
-    );
-  });
-}
-
-/**
- * A bag connected after midnight counts on the current day and leaves the previous day unrecorded.
- * Returns true when a bag of `day` can be such a bag, which recording the previous day would count twice.
- */
-export function mayHoldPreviousBag(
-  day: DailySummary,
-  type: NutritionType,
-): boolean {
-  return (
-    day.nutrition[type].runningCount > 0 || hasLateOvernightStart(day, type)
   );
 }

@@ -89,6 +89,39 @@ describe('listNewEntryDrafts', () => {
     expect(listDrafts({}, now)[0]).toMatchObject({ startAt, endAt });
   });
 
+  it('prefills the evening’s bag after one that started at 00:30', () => {
+    const startAt = '2027-02-10T00:30:00+01:00';
+    const [draft] = listDrafts({
+      entries: [buildNutritionEntry({ prescriptionId: 'lipid', startAt })],
+    });
+
+    expect(draft.givenMl).toBe(2000);
+  });
+
+  it('prefills 0 mL prescribed for IV fluids without a prescription', () => {
+    const [draft] = listDrafts({ type: 'IV', prescriptions: [] });
+
+    expect(draft).toMatchObject({ prescribedMl: 0, givenMl: null });
+  });
+
+  it.each([
+    ['bolus', '2027-02-10T21:00:00+01:00'],
+    ['lipid', '2027-02-11T08:00:00+01:00'],
+  ])(
+    'defaults to %s at %s, with a dose due and a bag running',
+    (expectedId, now) => {
+      const runningInfusions = [
+        buildActiveInfusion({ prescriptionId: 'lipid' }),
+      ];
+      const [draft] = listDrafts(
+        { prescriptions: [lipid, bolus], runningInfusions },
+        now,
+      );
+
+      expect(draft.prescriptionId).toBe(expectedId);
+    },
+  );
+
   it('offers a running bag only under the id of its infusion', () => {
     const runningInfusions = [
       buildActiveInfusion({ id: 'timer', prescriptionId: 'lipid' }),
@@ -109,14 +142,30 @@ describe('listExistingEntryDrafts', () => {
   });
 
   it('keeps the values copied from a prescription that has since changed', () => {
-    expect(listExistingEntryDrafts(entry, [lipid])[0].prescribedMl).toBe(2500);
+    const [draft] = listExistingEntryDrafts(entry, buildWednesday());
+
+    expect(draft.prescribedMl).toBe(2500);
   });
 
   it('keeps the given volume for another bag', () => {
-    expect(listExistingEntryDrafts(entry, [mondayBag])[1]).toMatchObject({
+    const day = buildWednesday({ prescriptions: [mondayBag] });
+
+    expect(listExistingEntryDrafts(entry, day)[1]).toMatchObject({
       prescribedMl: 1000,
       givenMl: 800,
       kcal: 400,
+    });
+  });
+
+  it('prefills the volume of another bag when finishing an infusion', () => {
+    const day = buildWednesday({
+      prescriptions: [mondayBag],
+      runningInfusions: [buildActiveInfusion({ id: entry.id })],
+    });
+
+    expect(listExistingEntryDrafts(entry, day)[1]).toMatchObject({
+      givenMl: 1000,
+      kcal: 500,
     });
   });
 });

@@ -3,9 +3,10 @@ import type { NutritionType } from '../entities/category';
 import type { NutritionEntry } from '../entities/nutritionEntry';
 import type { Prescription } from '../entities/prescription';
 import { isScheduledOn } from '../prescriptionSchedule';
-import type { LocalDate } from '../time/localDate';
-import { computeDoseProgress, hasSeveralDoses } from './doses';
+import { type LocalDate, toLocalDate } from '../time/localDate';
+import { computeDoseProgress, type Dose, hasSeveralDoses } from './doses';
 import { createFinishedEntry, createPrescribedEntry } from './entryFactories';
+import { omitLateStarts } from './lateStart';
 import { copyPrescribedValues, scaleEnergy } from './prescribedValues';
 
 /** The values that one bag chip puts in the nutrition form. */
@@ -34,15 +35,30 @@ const NO_PRESCRIPTION = {
 
 const NO_DOSE = { givenMl: null, kcal: null };
 
+function findNextDose(
+  prescription: Prescription,
+  day: NutritionDayRecords,
+): Dose | null {
+  const entries = omitLateStarts(day.entries, day.prescriptions);
+  return computeDoseProgress(prescription, entries).nextDose;
+}
+
+function isDue(prescription: Prescription, day: NutritionDayRecords): boolean {
+  return (
+    isScheduledOn(prescription, day.date) &&
+    findNextDose(prescription, day) !== null
+  );
+}
+
 /** Due prescriptions sort first, then the other scheduled ones. */
 function getSortIndex(
   prescription: Prescription,
   day: NutritionDayRecords,
 ): number {
-  if (!isScheduledOn(prescription, day.date)) {
-    return 2;
+  if (isDue(prescription, day)) {
+    return 0;
   }
-  return computeDoseProgress(prescription, day.entries).nextDose ? 0 : 1;
+  return isScheduledOn(prescription, day.date) ? 1 : 2;
 }
 
 /** Keeps the first draft of each `prescriptionId`. */
@@ -63,21 +79,28 @@ export function listNewEntryDrafts(
   now: Date,
 ): EntryDraft[] {
   const { type, date } = day;
+  const createDraft = (prescription: Prescription): EntryDraft => ({
+    ...createPrescribedEntry(prescription, { id, date, now }),
+    ...(findNextDose(prescription, day) ?? NO_DOSE),
+  });
+  // A dose can be given at any hour of the current day, also while a bag runs.
+  const doseDrafts = day.prescriptions
+    .filter(hasSeveralDoses)
+    .filter(bolus => date === toLocalDate(now) && isDue(bolus, day))
+    .map(createDraft);
   const runningDrafts = day.runningInfusions
     .map(infusion => createFinishedEntry(infusion, now))
     .filter(entry => entry.date === date);
   const prescribedDrafts = [...day.prescriptions]
     .sort((left, right) => getSortIndex(left, day) - getSortIndex(right, day))
-    .map(prescription => ({
-      ...createPrescribedEntry(prescription, { id, date, now }),
-      ...(computeDoseProgress(prescription, day.entries).nextDose ?? NO_DOSE),
-    }));
+    .map(createDraft);
   const emptyDraft = {
     ...NO_PRESCRIPTION,
     id,
     type,
     date,
-    prescribedMl: null,
+    // IV fluids without a prescription are extra, and have no percentage.
+    prescribedMl: type === 'IV' ? 0 : null,
     givenMl: null,
     startAt: null,
     endAt: null,
@@ -85,24 +108,33 @@ export function listNewEntryDrafts(
     notes: null,
   };
   return removeDuplicateDrafts([
+    ...doseDrafts,
     ...runningDrafts,
     ...prescribedDrafts,
     emptyDraft,
   ]);
 }
 
-/** Returns `entry` with its copied values, then `entry` as each of the other bags. */
+/**
+ * Returns `entry` with its copied values, then `entry` as each of the other bags.
+ * A stored given volume is kept. That of a running bag is a prefill, and follows the bag.
+ */
 export function listExistingEntryDrafts(
   entry: NutritionEntry,
-  prescriptions: Prescription[],
+  { prescriptions, runningInfusions }: NutritionDayRecords,
 ): EntryDraft[] {
+  const isRunning = runningInfusions.some(({ id }) => id === entry.id);
   return removeDuplicateDrafts([
     entry,
-    ...prescriptions.map(prescription => ({
-      ...entry,
-      ...copyPrescribedValues(prescription),
-      kcal: scaleEnergy(prescription, entry.givenMl),
-    })),
+    ...prescriptions.map(prescription => {
+      const givenMl = isRunning ? prescription.volumeMl : entry.givenMl;
+      return {
+        ...entry,
+        ...copyPrescribedValues(prescription),
+        givenMl,
+        kcal: scaleEnergy(prescription, givenMl),
+      };
+    }),
     { ...entry, ...NO_PRESCRIPTION },
   ]);
 }

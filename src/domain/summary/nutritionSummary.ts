@@ -6,6 +6,7 @@ import {
 import type { ActiveInfusion } from '../entities/activeInfusion';
 import type { NutritionEntry } from '../entities/nutritionEntry';
 import type { Prescription } from '../entities/prescription';
+import { isLateStart, omitLateStarts } from '../nutrition/lateStart';
 
 export type NutritionState =
   'recorded' | 'skipped' | 'running' | 'due' | 'notRecorded' | 'notPrescribed';
@@ -22,6 +23,8 @@ export type NutritionSummary = {
   /** Distinct prescriptions recorded. An entry without a prescription counts as one. */
   recordedCount: number;
   runningCount: number;
+  /** True when one of the day's bags is the previous evening's, connected after midnight. */
+  hasLateStart: boolean;
   /** Scheduled, but neither recorded, running nor replaced by another bag. */
   unrecordedPrescriptions: Prescription[];
 };
@@ -68,8 +71,11 @@ function sumEnergy(
 }
 
 function listUnrecordedPrescriptions(day: NutritionDay): Prescription[] {
+  const entries = day.isPastDay
+    ? day.entries
+    : omitLateStarts(day.entries, day.scheduledPrescriptions);
   const coveredKeys = new Set(
-    [...day.entries, ...day.runningInfusions].map(getPrescriptionKey),
+    [...entries, ...day.runningInfusions].map(getPrescriptionKey),
   );
   const unrecordedCount = Math.max(
     0,
@@ -119,6 +125,9 @@ export function computeNutritionSummary(day: NutritionDay): NutritionSummary {
     adherencePercent: computeAdherencePercent(givenMl ?? 0, prescribedMl ?? 0),
     recordedCount: distinctEntries.length,
     runningCount: day.runningInfusions.length,
+    hasLateStart: [...entries, ...day.runningInfusions].some(record =>
+      isLateStart(record, day.scheduledPrescriptions),
+    ),
     unrecordedPrescriptions: listUnrecordedPrescriptions(day),
   };
 }

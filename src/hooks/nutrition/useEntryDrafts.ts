@@ -54,7 +54,7 @@ export function useEntryDrafts({
     entries: records.entries.filter(({ id }) => id !== entryId),
   };
   const drafts = entry
-    ? listExistingEntryDrafts(entry, day.prescriptions)
+    ? listExistingEntryDrafts(entry, day)
     : listNewEntryDrafts(day, entryId, openedAt);
 
   return {

@@ -169,6 +169,29 @@ describe('bolus feeds', () => {
   });
 });
 
+describe('a bag started at 00:30 and finished', () => {
+  const records = {
+    prescriptions: [overnightPrescription],
+    nutritionEntries: [
+      buildOvernightEntry({ startAt: '2027-02-10T00:30:00+01:00' }),
+    ],
+  };
+
+  it('leaves that evening’s bag due', async () => {
+    await renderApp(records);
+
+    expect(
+      screen.getByRole('button', { name: 'Start: Lipid bag' }),
+    ).toBeOnTheScreen();
+  });
+
+  it('covers its date once that date has passed', async () => {
+    await renderApp({ ...records, now: '2027-02-11T09:00:00+01:00' });
+
+    expect(screen.queryByText('Not recorded')).toBeNull();
+  });
+});
+
 describe('1000 mL of saline beside PN 2000 of 2000', () => {
   async function recordSaline() {
     const app = await renderApp({

@@ -114,3 +114,10 @@ it('stays once the next evening’s bag is recorded', async () => {
 
   expect(screen.getByRole('button', { name: RECORD_BUTTON })).toBeOnTheScreen();
 });
+
+it('stays while the next evening’s bag is running', async () => {
+  await renderToday({ now: '2027-02-10T20:00:00+01:00' });
+  await pressButton('Start: Lipid bag');
+
+  expect(screen.getByRole('button', { name: RECORD_BUTTON })).toBeOnTheScreen();
+});

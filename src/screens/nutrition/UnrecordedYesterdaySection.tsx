@@ -6,7 +6,6 @@ import { CategoryCard } from '../../components/today/CategoryCard';
 import { CATEGORY_APPEARANCE } from '../../constants/appearance';
 import { NUTRITION_TYPES } from '../../domain/entities/category';
 import type { Prescription } from '../../domain/entities/prescription';
-import { mayHoldPreviousBag } from '../../domain/nutrition/dayPlan';
 import { createPrescribedEntry } from '../../domain/nutrition/entryFactories';
 import { endsOnNextDay } from '../../domain/nutrition/entryTimes';
 import type { DailySummary } from '../../domain/summary/dailySummary';
@@ -94,9 +93,10 @@ export function UnrecordedYesterdaySection({
   today,
 }: Props): ReactNode {
   const { enabledCategories } = useProfile();
+  // A late start counts on `today`, so recording `yesterday` would count that bag twice.
   return NUTRITION_TYPES.filter(
     type =>
-      enabledCategories.includes(type) && !mayHoldPreviousBag(today, type),
+      enabledCategories.includes(type) && !today.nutrition[type].hasLateStart,
   )
     .flatMap(type => yesterday.nutrition[type].unrecordedPrescriptions)
     .map(prescription => (
