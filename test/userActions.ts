@@ -19,7 +19,7 @@ export async function waitForIdle() {
 }
 
 /** `name` matches the control's label, or any one text inside it. */
-export async function pressControl(role, name) {
+async function pressControl(role, name) {
   fireEvent.press(screen.getByRole(role, { name }));
   await waitForIdle();
 }

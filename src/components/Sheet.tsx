@@ -8,7 +8,7 @@ import { createThemedStyles } from '../hooks/useTheme';
 import { SheetPanel } from './SheetPanel';
 
 /** Closes the sheet and runs `followUp` once it is hidden. Until then iOS cannot present a picker or another modal. */
-export type CloseAndRun = (followUp: () => void) => void;
+type CloseAndRun = (followUp: () => void) => void;
 
 type Props = {
   isVisible: boolean;

@@ -39,7 +39,7 @@ import {
 } from './storedFiles.service';
 import type { SummaryService } from './summary.service';
 
-export type RangeOverview = { recordedDayCount: number; photoCount: number };
+type RangeOverview = { recordedDayCount: number; photoCount: number };
 
 export type ReportsService = {
   /** Returns null when there is none, or when a report cannot reach back to it. */

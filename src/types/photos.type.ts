@@ -1,7 +1,7 @@
 import type { ComponentType, Ref } from 'react';
 import type { ImageStyle, StyleProp, ViewStyle } from 'react-native';
 
-export type ImageFile = { path: string; width: number; height: number };
+type ImageFile = { path: string; width: number; height: number };
 
 export type ImageEncodingOptions = {
   /** Upper limit of the longer side. A smaller image is not enlarged. */

@@ -5,7 +5,7 @@ import type {
   ReminderTrigger,
 } from '../../src/types/reminders.type';
 
-export type ScheduledTrigger = ReminderTrigger & { isExact: boolean };
+type ScheduledTrigger = ReminderTrigger & { isExact: boolean };
 
 export type FakeReminders = Reminders & {
   /** Triggers whose alarm is set, ordered by `fireAt`. */

@@ -32,7 +32,7 @@ export function computeStatistics(values: number[]): Statistics | null {
   };
 }
 
-export function computePerKg(
+function computePerKg(
   value: number | null,
   weightKg: number | null,
 ): number | null {

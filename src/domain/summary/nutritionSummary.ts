@@ -8,7 +8,7 @@ import type { NutritionEntry } from '../entities/nutritionEntry';
 import type { Prescription } from '../entities/prescription';
 import { isLateStart, omitLateStarts } from '../nutrition/lateStart';
 
-export type NutritionState =
+type NutritionState =
   'recorded' | 'skipped' | 'running' | 'due' | 'notRecorded' | 'notPrescribed';
 
 /** One day's figures for one nutrition type. Volumes and energy are null without an entry. */

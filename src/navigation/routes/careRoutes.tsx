@@ -1,4 +1,3 @@
-import type { EmergencyCard } from '../../domain/care/emergencyCard';
 import { CollectionFormScreen } from '../../screens/care/CollectionFormScreen';
 import { CollectionScreen } from '../../screens/care/CollectionScreen';
 import { CollectionsScreen } from '../../screens/care/CollectionsScreen';
