@@ -1,7 +1,7 @@
 import type { DiaryRecords } from '../../src/domain/entities/diaryRecords';
 import type { NutritionEntry } from '../../src/domain/entities/nutritionEntry';
 import type { Prescription } from '../../src/domain/entities/prescription';
-import { isScheduledOn } from '../../src/domain/prescriptionSchedule';
+import { isScheduledOn } from '../../src/domain/prescriptions/prescriptionSchedule';
 import { createNutritionEntry, createPrescription } from './recordFactories';
 import { createScenarioDay, type ScenarioDay } from './scenarioDays';
 

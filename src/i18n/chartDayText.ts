@@ -9,7 +9,7 @@ import type { NutritionType } from '../domain/entities/category';
 import type { Parameter, ParameterValue } from '../domain/entities/parameter';
 import { listOutOfRangeValues } from '../domain/parameters/parameterOverview';
 import { groupValuesByDate } from '../domain/parameters/parameterStatistics';
-import { getRangeFlag, type RangeFlag } from '../domain/rangeFlag';
+import { getRangeFlag, type RangeFlag } from '../domain/parameters/rangeFlag';
 import {
   type DailyMetric,
   getMetricValue,

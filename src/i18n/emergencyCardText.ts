@@ -1,6 +1,6 @@
 import type { EmergencyCard } from '../domain/care/emergencyCard';
 import type { Prescription } from '../domain/entities/prescription';
-import { listNutritionTypesInUse } from '../domain/profileForm';
+import { listNutritionTypesInUse } from '../domain/profile/profileForm';
 import { joinDetails } from '../helpers/text.helper';
 import type { Localization } from './localization';
 import {

@@ -1,4 +1,4 @@
-import type { GuideTopic } from '../domain/guideTopics';
+import type { GuideTopic } from '../domain/guide/guideTopics';
 import { normalizeText } from '../helpers/text.helper';
 import type { Translate } from './translation.type';
 

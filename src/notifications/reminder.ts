@@ -11,7 +11,7 @@ import type { Prescription } from '../domain/entities/prescription';
 import type { ReminderTarget } from '../domain/entities/reminderTarget';
 import { getExpectedEnd } from '../domain/nutrition/infusion';
 import { omitLateStarts } from '../domain/nutrition/lateStart';
-import { isScheduledOn } from '../domain/prescriptionSchedule';
+import { isScheduledOn } from '../domain/prescriptions/prescriptionSchedule';
 import { computeNutritionSummary } from '../domain/summary/nutritionSummary';
 import type { LocalDate } from '../domain/time/localDate';
 import {

@@ -1,7 +1,7 @@
 import {
   isWithinGracePeriod,
   type ClockReading,
-} from '../domain/lockGracePeriod';
+} from '../domain/lock/gracePeriod';
 import type { ServiceContext } from './serviceContext';
 
 /** React Native provides this global but does not declare its type. */

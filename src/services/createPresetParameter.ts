@@ -2,7 +2,7 @@ import type {
   Parameter,
   ParameterPresetKey,
 } from '../domain/entities/parameter';
-import { getDefaultPresetUnit } from '../domain/parameterPresets';
+import { getDefaultPresetUnit } from '../domain/parameters/defaultUnits';
 import type { ServiceContext } from './serviceContext';
 
 /** Returns a new record, in the unit of the phone's region, without storing it. */

@@ -3,7 +3,7 @@ import type { NutritionType } from '../domain/entities/category';
 import type { NutritionEntry } from '../domain/entities/nutritionEntry';
 import type { NutritionDayRecords } from '../domain/nutrition/entryDrafts';
 import { createFinishedEntry } from '../domain/nutrition/entryFactories';
-import { listEffectivePrescriptions } from '../domain/prescriptionSchedule';
+import { listEffectivePrescriptions } from '../domain/prescriptions/prescriptionSchedule';
 import type { LocalDate } from '../domain/time/localDate';
 import type { Connection } from '../storage/database';
 import {

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
 import { spacing } from '../../constants/layout';
-import { getMonthRange } from '../../domain/agenda/monthRange';
 import type { Occurrence } from '../../domain/agenda/occurrences';
 import { EVENT_KINDS } from '../../domain/entities/event';
 import {
@@ -10,6 +9,7 @@ import {
   listDates,
   type LocalDate,
 } from '../../domain/time/localDate';
+import { getMonthRange } from '../../domain/time/monthRange';
 import { getDatePart } from '../../domain/time/wallClock';
 import { groupByKey } from '../../helpers/array.helper';
 import { useLocalization } from '../../hooks/useLocalization';

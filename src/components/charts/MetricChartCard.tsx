@@ -6,7 +6,7 @@ import {
   getTargetStatus,
   isEnergyMetric,
 } from '../../domain/charts/dayBar';
-import type { GuideTopic } from '../../domain/guideTopics';
+import type { GuideTopic } from '../../domain/guide/guideTopics';
 import type { DailyMetric } from '../../domain/summary/dailyMetrics';
 import {
   computeMetricStatistics,

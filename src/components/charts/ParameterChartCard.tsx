@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { ParameterSelection } from '../../domain/charts/chartSelection';
-import type { GuideTopic } from '../../domain/guideTopics';
+import type { GuideTopic } from '../../domain/guide/guideTopics';
 import { computeParameterStatistics } from '../../domain/parameters/parameterStatistics';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useTheme } from '../../hooks/useTheme';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { LineChart } from 'react-native-chart-kit/v2';
 import type { ParameterSelection } from '../../domain/charts/chartSelection';
 import { listLinePoints } from '../../domain/charts/linePoints';
-import { getRangeFlag } from '../../domain/rangeFlag';
+import { getRangeFlag } from '../../domain/parameters/rangeFlag';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useTheme } from '../../hooks/useTheme';
 import type { ChartDayText } from '../../i18n/chartDayText';

@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { CATEGORY_APPEARANCE } from '../../constants/appearance';
 import { computeNappyVolume } from '../../domain/diary/intakeOutputForm';
 import { NAPPY_CONTENTS } from '../../domain/entities/intakeOutput';
-import { parseWholeNumber } from '../../domain/numberParsing';
+import { parseWholeNumber } from '../../domain/form/numberParsing';
 import type { IntakeOutputControl } from '../../hooks/diary/useIntakeOutputForm';
 import { useLocalization } from '../../hooks/useLocalization';
 import { AppText } from '../AppText';

@@ -10,7 +10,7 @@ import {
   VOLUME_STEPS_ML,
   type VolumeKind,
 } from '../../domain/diary/volumePresets';
-import { parseWholeNumber } from '../../domain/numberParsing';
+import { parseWholeNumber } from '../../domain/form/numberParsing';
 import type { IntakeOutputControl } from '../../hooks/diary/useIntakeOutputForm';
 import { useLocalization } from '../../hooks/useLocalization';
 import { ChipGroup } from '../ChipGroup';

@@ -5,10 +5,10 @@ import {
   type Appearance,
   CATEGORY_APPEARANCE,
 } from '../../constants/appearance';
+import type { GuideTopic } from '../../domain/guide/guideTopics';
 import { useLocalization } from '../../hooks/useLocalization';
 import { AppText } from '../AppText';
 import { COLLECTION_APPEARANCE } from '../care/collectionAppearance';
-import type { GuideTopic } from '../../domain/guideTopics';
 import { CollapsibleRow } from '../CollapsibleRow';
 import { BRISTOL_TYPES, BristolDrawing } from '../diary/BristolDrawing';
 

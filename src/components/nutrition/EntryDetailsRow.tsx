@@ -4,7 +4,7 @@ import type { ToneName } from '../../constants/theme';
 import {
   parseDecimalNumber,
   parseWholeNumber,
-} from '../../domain/numberParsing';
+} from '../../domain/form/numberParsing';
 import { joinDetails } from '../../helpers/text.helper';
 import type { NutritionAppForm } from '../../hooks/nutrition/useNutritionForm';
 import { useLocalization } from '../../hooks/useLocalization';

@@ -2,7 +2,7 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { CATEGORY_APPEARANCE } from '../../constants/appearance';
-import { parseWholeNumber } from '../../domain/numberParsing';
+import { parseWholeNumber } from '../../domain/form/numberParsing';
 import type { EntryDraft } from '../../domain/nutrition/entryDrafts';
 import { resolveEntryTimes } from '../../domain/nutrition/entryTimes';
 import { isNewlySkipped } from '../../domain/nutrition/nutritionForm';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { CATEGORY_APPEARANCE } from '../../constants/appearance';
 import type { NutritionType } from '../../domain/entities/category';
-import { parseWholeNumber } from '../../domain/numberParsing';
+import { parseWholeNumber } from '../../domain/form/numberParsing';
 import type { NutritionAppForm } from '../../hooks/nutrition/useNutritionForm';
 import { useLocalization } from '../../hooks/useLocalization';
 import { FieldCard } from '../FieldCard';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Parameter } from '../../domain/entities/parameter';
-import { getRangeFlag } from '../../domain/rangeFlag';
+import { getRangeFlag } from '../../domain/parameters/rangeFlag';
 import { useLocalization } from '../../hooks/useLocalization';
 import { formatParameterValue } from '../../i18n/parameterText';
 import { AppText } from '../AppText';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/layout';
 import type { Parameter } from '../../domain/entities/parameter';
-import { getRangeFlag } from '../../domain/rangeFlag';
+import { getRangeFlag } from '../../domain/parameters/rangeFlag';
 import { useLocalization } from '../../hooks/useLocalization';
 import {
   formatBoundsCaption,

@@ -9,7 +9,7 @@ import {
   listOutOfRangeValues,
   type ParameterOverview,
 } from '../../domain/parameters/parameterOverview';
-import { getRangeFlag } from '../../domain/rangeFlag';
+import { getRangeFlag } from '../../domain/parameters/rangeFlag';
 import { getDatePart, getTimePart } from '../../domain/time/wallClock';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useToday } from '../../hooks/useNow';

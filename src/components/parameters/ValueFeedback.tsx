@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/layout';
 import type { Parameter } from '../../domain/entities/parameter';
 import { findMeasurementError } from '../../domain/parameters/measurementRules';
+import { getRangeFlag } from '../../domain/parameters/rangeFlag';
 import { convertFromOtherScale } from '../../domain/parameters/temperature';
-import { getRangeFlag } from '../../domain/rangeFlag';
 import { useLocalization } from '../../hooks/useLocalization';
 import {
   formatBoundsCaption,

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { CATEGORY_APPEARANCE } from '../../constants/appearance';
-import { parseWholeNumber } from '../../domain/numberParsing';
+import { parseWholeNumber } from '../../domain/form/numberParsing';
 import type { PrescriptionAppForm } from '../../hooks/prescriptions/usePrescriptionForm';
 import { useLocalization } from '../../hooks/useLocalization';
 import { FieldCard } from '../FieldCard';

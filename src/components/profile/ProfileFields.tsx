@@ -5,7 +5,7 @@ import {
   HOME_NUTRITION_TYPES,
   type ProfileFormInput,
   type ProfileFormOutput,
-} from '../../domain/profileForm';
+} from '../../domain/profile/profileForm';
 import { toggleSelection } from '../../helpers/selection.helper';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useToday } from '../../hooks/useNow';

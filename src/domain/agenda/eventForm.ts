@@ -3,7 +3,7 @@ import { startOfHour } from 'date-fns/startOfHour';
 import { z } from 'zod';
 import { type AgendaEvent, agendaEventSchema } from '../entities/event';
 import { clockTimeSchema, localDateSchema } from '../entities/valueSchemas';
-import { createTextField, createWholeNumberField } from '../formFields';
+import { createTextField, createWholeNumberField } from '../form/formFields';
 import { getWeekday, type LocalDate, toLocalDate } from '../time/localDate';
 import {
   getDatePart,

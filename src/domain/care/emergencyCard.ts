@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Prescription } from '../entities/prescription';
 import { type Profile, profileSchema } from '../entities/profile';
-import { createTextField } from '../formFields';
+import { createTextField } from '../form/formFields';
 import { parsePhoneNumber } from './phoneNumber';
 
 export type EmergencyCard = {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { profileSchema } from '../entities/profile';
-import { createWholeNumberField } from '../formFields';
+import { createWholeNumberField } from '../form/formFields';
 
 const { minUrineMl, maxStoolMl, maxOtherDrinksMl } = profileSchema.shape;
 

@@ -1,5 +1,5 @@
 import { NUTRITION_TYPES, type NutritionType } from '../entities/category';
-import type { RangeFlag } from '../rangeFlag';
+import type { RangeFlag } from '../parameters/rangeFlag';
 import {
   type DailyMetric,
   getMetricValue,

@@ -13,7 +13,7 @@ import {
   nappyWeightSchema,
   volumeMlSchema,
 } from '../entities/valueSchemas';
-import { createTextField, createWholeNumberField } from '../formFields';
+import { createTextField, createWholeNumberField } from '../form/formFields';
 import {
   exceedsFutureLimit,
   resolveTimestamp,

@@ -5,7 +5,7 @@ import {
   type QolRatings,
 } from '../entities/qolEntry';
 import { localDateSchema, longTextSchema } from '../entities/valueSchemas';
-import { createTextField } from '../formFields';
+import { createTextField } from '../form/formFields';
 import type { LocalDate } from '../time/localDate';
 
 export type QolFormValues = QolRatings & { date: LocalDate; notes: string };

@@ -1,7 +1,7 @@
 import type { ActiveInfusion } from '../entities/activeInfusion';
 import type { NutritionType } from '../entities/category';
 import type { Prescription } from '../entities/prescription';
-import { isScheduledOn } from '../prescriptionSchedule';
+import { isScheduledOn } from '../prescriptions/prescriptionSchedule';
 import type { DailySummary } from '../summary/dailySummary';
 import { hasSeveralDoses } from './doses';
 

@@ -2,7 +2,7 @@ import type { ActiveInfusion } from '../entities/activeInfusion';
 import type { NutritionType } from '../entities/category';
 import type { NutritionEntry } from '../entities/nutritionEntry';
 import type { Prescription } from '../entities/prescription';
-import { isScheduledOn } from '../prescriptionSchedule';
+import { isScheduledOn } from '../prescriptions/prescriptionSchedule';
 import { type LocalDate, toLocalDate } from '../time/localDate';
 import { computeDoseProgress, type Dose, hasSeveralDoses } from './doses';
 import { createFinishedEntry, createPrescribedEntry } from './entryFactories';

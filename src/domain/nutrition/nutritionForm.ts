@@ -7,7 +7,7 @@ import {
   createDecimalField,
   createTextField,
   createWholeNumberField,
-} from '../formFields';
+} from '../form/formFields';
 import { toLocalDate } from '../time/localDate';
 import { compareTimestamps, exceedsFutureLimit } from '../time/timestamp';
 import type { EntryDraft } from './entryDrafts';

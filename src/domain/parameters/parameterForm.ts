@@ -5,7 +5,7 @@ import {
   type ParameterPresetKey,
   parameterSchema,
 } from '../entities/parameter';
-import { createDecimalField, createTextField } from '../formFields';
+import { createDecimalField, createTextField } from '../form/formFields';
 import { findMeasurementError } from './measurementRules';
 import { convertValue, findPresetUnit, findUnitConversion } from './units';
 

@@ -1,5 +1,5 @@
 import type { Parameter, ParameterValue } from '../entities/parameter';
-import { type Bounds, getRangeFlag } from '../rangeFlag';
+import { type Bounds, getRangeFlag } from './rangeFlag';
 
 /** A parameter as of one date. */
 export type ParameterOverview = {

@@ -1,6 +1,6 @@
 import type { Parameter } from '../entities/parameter';
 import type { Profile } from '../entities/profile';
-import { getRangeFlag } from '../rangeFlag';
+import { getRangeFlag } from './rangeFlag';
 import { convertValue, findPresetUnit, findUnitConversion } from './units';
 
 const CELSIUS = {

@@ -4,7 +4,7 @@ import {
   type ParameterValue,
   parameterValueSchema,
 } from '../entities/parameter';
-import { createDecimalField } from '../formFields';
+import { createDecimalField } from '../form/formFields';
 import {
   exceedsFutureLimit,
   resolveTimestamp,

@@ -5,7 +5,7 @@ import {
   localDateSchema,
   longTextSchema,
 } from '../entities/valueSchemas';
-import { createTextField } from '../formFields';
+import { createTextField } from '../form/formFields';
 import {
   exceedsFutureLimit,
   resolveTimestamp,

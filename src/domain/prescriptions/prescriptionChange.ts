@@ -4,8 +4,8 @@ import {
   type PrescribedValues,
   scaleEnergy,
 } from '../nutrition/prescribedValues';
-import { isPrescriptionEnded } from '../prescriptionSchedule';
 import { addDaysToDate, type LocalDate } from '../time/localDate';
+import { isPrescriptionEnded } from './prescriptionSchedule';
 
 export type PrescriptionRevision = {
   before: Prescription;

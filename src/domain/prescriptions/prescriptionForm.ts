@@ -4,7 +4,7 @@ import {
   prescriptionSchema,
 } from '../entities/prescription';
 import { localDateSchema } from '../entities/valueSchemas';
-import { createTextField, createWholeNumberField } from '../formFields';
+import { createTextField, createWholeNumberField } from '../form/formFields';
 
 const { shape } = prescriptionSchema;
 

@@ -1,8 +1,8 @@
 import { sumNumbers } from '../../helpers/array.helper';
 import type { Prescription } from '../entities/prescription';
 import { endsOnNextDay } from '../nutrition/entryTimes';
-import { isPrescriptionEnded } from '../prescriptionSchedule';
 import type { LocalDate } from '../time/localDate';
+import { isPrescriptionEnded } from './prescriptionSchedule';
 
 export type PrescriptionPhase = 'active' | 'upcoming' | 'ended';
 

@@ -3,7 +3,7 @@ import type { NutritionEntry } from '../entities/nutritionEntry';
 import type { Parameter } from '../entities/parameter';
 import type { Prescription } from '../entities/prescription';
 import type { ReportSection } from '../entities/report';
-import { getRangeFlag, type RangeFlag } from '../rangeFlag';
+import { getRangeFlag, type RangeFlag } from '../parameters/rangeFlag';
 import type { DailySummary } from '../summary/dailySummary';
 import type { TargetStatuses } from '../summary/targetStatus';
 import type { LocalDate } from '../time/localDate';

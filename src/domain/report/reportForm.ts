@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { REPORT_SECTIONS, type ReportSection } from '../entities/report';
 import { localDateSchema, longTextSchema } from '../entities/valueSchemas';
-import { createTextField } from '../formFields';
+import { createTextField } from '../form/formFields';
 import {
   createRangeEndingOn,
   type DateRange,

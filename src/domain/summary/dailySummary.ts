@@ -6,7 +6,7 @@ import type { QolEntry } from '../entities/qolEntry';
 import {
   isScheduledOn,
   listEffectivePrescriptions,
-} from '../prescriptionSchedule';
+} from '../prescriptions/prescriptionSchedule';
 import type { LocalDate } from '../time/localDate';
 import { getDatePart } from '../time/wallClock';
 import { computeFluidBalance, type FluidBalance } from './fluidBalance';

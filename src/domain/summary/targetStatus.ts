@@ -1,5 +1,5 @@
 import type { Profile } from '../entities/profile';
-import { getRangeFlag, type RangeFlag } from '../rangeFlag';
+import { getRangeFlag, type RangeFlag } from '../parameters/rangeFlag';
 import {
   type IntakeOutputSubtotal,
   sumVolumeTotals,

@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import type { ActiveInfusion } from '../../domain/entities/activeInfusion';
 import type { NutritionEntry } from '../../domain/entities/nutritionEntry';
-import { parseWholeNumber } from '../../domain/numberParsing';
+import { parseWholeNumber } from '../../domain/form/numberParsing';
 import type { EntryDraft } from '../../domain/nutrition/entryDrafts';
 import { toEntryClockTimes } from '../../domain/nutrition/entryTimes';
 import {

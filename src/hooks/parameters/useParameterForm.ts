@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { Parameter } from '../../domain/entities/parameter';
-import { parseDecimalNumber } from '../../domain/numberParsing';
-import { getDefaultPresetUnit } from '../../domain/parameterPresets';
+import { parseDecimalNumber } from '../../domain/form/numberParsing';
+import { getDefaultPresetUnit } from '../../domain/parameters/defaultUnits';
 import { findMeasurementError } from '../../domain/parameters/measurementRules';
 import {
   BOUND_FIELDS,

@@ -8,7 +8,7 @@ import type {
   Parameter,
   ParameterValue,
 } from '../../domain/entities/parameter';
-import { parseDecimalNumber } from '../../domain/numberParsing';
+import { parseDecimalNumber } from '../../domain/form/numberParsing';
 import { requiresFeverAlert } from '../../domain/parameters/temperature';
 import {
   createValueFormSchema,

@@ -1,6 +1,6 @@
 import { createDayBar, type DayMarker } from '../../domain/charts/dayBar';
 import type { Parameter } from '../../domain/entities/parameter';
-import { getRangeFlag } from '../../domain/rangeFlag';
+import { getRangeFlag } from '../../domain/parameters/rangeFlag';
 import type { ParameterSeries } from '../../domain/report/parameterSeries';
 import {
   type DailyMetric,

@@ -1,7 +1,7 @@
 import type { IntakeOutput } from '../../domain/entities/intakeOutput';
 import type { NutritionEntry } from '../../domain/entities/nutritionEntry';
 import { QOL_DIMENSIONS, type QolEntry } from '../../domain/entities/qolEntry';
-import { getRangeFlag } from '../../domain/rangeFlag';
+import { getRangeFlag } from '../../domain/parameters/rangeFlag';
 import type { ParameterSeries } from '../../domain/report/parameterSeries';
 import type { LocalDate } from '../../domain/time/localDate';
 import type { Timestamp } from '../../domain/time/timestamp';

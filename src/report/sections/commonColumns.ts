@@ -1,4 +1,4 @@
-import type { RangeFlag } from '../../domain/rangeFlag';
+import type { RangeFlag } from '../../domain/parameters/rangeFlag';
 import type { DailySummary } from '../../domain/summary/dailySummary';
 import type { LocalDate } from '../../domain/time/localDate';
 import type { Cell, Column } from '../layout/createTable';

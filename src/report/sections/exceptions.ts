@@ -1,4 +1,4 @@
-import type { RangeFlag } from '../../domain/rangeFlag';
+import type { RangeFlag } from '../../domain/parameters/rangeFlag';
 import {
   listReportExceptions,
   type ReportException,

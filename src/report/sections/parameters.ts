@@ -6,7 +6,7 @@ import {
   computeParameterStatistics,
   groupValuesByDate,
 } from '../../domain/parameters/parameterStatistics';
-import { getRangeFlag } from '../../domain/rangeFlag';
+import { getRangeFlag } from '../../domain/parameters/rangeFlag';
 import type { ParameterSeries } from '../../domain/report/parameterSeries';
 import type { LocalDate } from '../../domain/time/localDate';
 import { getTimePart } from '../../domain/time/wallClock';

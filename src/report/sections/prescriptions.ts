@@ -1,5 +1,5 @@
 import type { Prescription } from '../../domain/entities/prescription';
-import { listEffectivePrescriptions } from '../../domain/prescriptionSchedule';
+import { listEffectivePrescriptions } from '../../domain/prescriptions/prescriptionSchedule';
 import { joinDetails } from '../../helpers/text.helper';
 import {
   describePrescriptionDays,

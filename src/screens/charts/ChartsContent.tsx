@@ -15,7 +15,7 @@ import {
   type ChartData,
   resolveChartSelection,
 } from '../../domain/charts/chartSelection';
-import type { GuideTopic } from '../../domain/guideTopics';
+import type { GuideTopic } from '../../domain/guide/guideTopics';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useSelectedDate } from '../../hooks/useSelectedDate';
 import { type ChartDayText, describeChartDays } from '../../i18n/chartDayText';

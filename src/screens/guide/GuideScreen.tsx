@@ -10,7 +10,7 @@ import { StackScreen } from '../../components/StackScreen';
 import {
   GUIDE_TOPICS_BY_GROUP,
   type GuideGroup,
-} from '../../domain/guideTopics';
+} from '../../domain/guide/guideTopics';
 import { useLocalization } from '../../hooks/useLocalization';
 import { matchesGuideSearch } from '../../i18n/guideSearch';
 import type { RootScreenProps } from '../../types/navigation.type';

@@ -19,7 +19,7 @@ import {
   listNutritionTypesInUse,
   profileFormSchema,
   type ProfileFormInput,
-} from '../../domain/profileForm';
+} from '../../domain/profile/profileForm';
 import { toTimestamp } from '../../domain/time/timestamp';
 import { useAppForm } from '../../hooks/useAppForm';
 import { useDependencies } from '../../hooks/useDependencies';

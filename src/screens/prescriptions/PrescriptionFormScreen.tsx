@@ -12,7 +12,7 @@ import {
 } from '../../domain/entities/category';
 import type { Prescription } from '../../domain/entities/prescription';
 import { getPrescriptionPhase } from '../../domain/prescriptions/prescriptionOverview';
-import { listNutritionTypesInUse } from '../../domain/profileForm';
+import { listNutritionTypesInUse } from '../../domain/profile/profileForm';
 import { usePrescriptionForm } from '../../hooks/prescriptions/usePrescriptionForm';
 import { useAction } from '../../hooks/useAction';
 import { useConfirmation } from '../../hooks/useConfirmation';

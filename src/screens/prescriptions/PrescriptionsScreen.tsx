@@ -8,7 +8,7 @@ import { ReminderBanner } from '../../components/reminders/ReminderBanner';
 import { StackScreen } from '../../components/StackScreen';
 import { NUTRITION_TYPES } from '../../domain/entities/category';
 import type { Prescription } from '../../domain/entities/prescription';
-import { isPrescriptionEnded } from '../../domain/prescriptionSchedule';
+import { isPrescriptionEnded } from '../../domain/prescriptions/prescriptionSchedule';
 import { usePrescriptions } from '../../hooks/prescriptions/usePrescriptions';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useToday } from '../../hooks/useNow';

@@ -12,7 +12,7 @@ import {
   applyNutritionUse,
   listNutritionTypesInUse,
   profileFormSchema,
-} from '../../domain/profileForm';
+} from '../../domain/profile/profileForm';
 import { useAppForm } from '../../hooks/useAppForm';
 import { useLatestWeight } from '../../hooks/useLatestWeight';
 import { useLocalization } from '../../hooks/useLocalization';

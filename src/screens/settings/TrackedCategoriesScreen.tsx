@@ -3,7 +3,7 @@ import { AppText } from '../../components/AppText';
 import { CategorySwitches } from '../../components/profile/CategorySwitches';
 import { StackScreen } from '../../components/StackScreen';
 import { CATEGORIES, type Category } from '../../domain/entities/category';
-import { applyEnabledCategories } from '../../domain/profileForm';
+import { applyEnabledCategories } from '../../domain/profile/profileForm';
 import { useAction } from '../../hooks/useAction';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useProfile } from '../../hooks/useProfile';

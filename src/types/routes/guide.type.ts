@@ -1,4 +1,4 @@
-import type { GuideTopic } from '../../domain/guideTopics';
+import type { GuideTopic } from '../../domain/guide/guideTopics';
 
 export type GuideParamList = {
   Guide: { topic?: GuideTopic };

@@ -1,5 +1,5 @@
-import type { Prescription } from './entities/prescription';
-import { getWeekday, type LocalDate } from './time/localDate';
+import type { Prescription } from '../entities/prescription';
+import { getWeekday, type LocalDate } from '../time/localDate';
 
 export function isPrescriptionEnded(
   prescription: Prescription,

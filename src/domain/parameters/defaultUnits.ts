@@ -1,4 +1,4 @@
-import type { ParameterPresetKey } from './entities/parameter';
+import type { ParameterPresetKey } from '../entities/parameter';
 
 type UnitConventions = {
   countryCode: string;

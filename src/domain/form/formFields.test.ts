@@ -1,9 +1,9 @@
-import { weightKgSchema } from './entities/profile';
+import { weightKgSchema } from '../entities/profile';
 import {
   makeOptional,
   shortTextSchema,
   volumeMlSchema,
-} from './entities/valueSchemas';
+} from '../entities/valueSchemas';
 import {
   createDecimalField,
   createTextField,

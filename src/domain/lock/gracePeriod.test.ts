@@ -1,4 +1,4 @@
-import { isWithinGracePeriod } from './lockGracePeriod';
+import { isWithinGracePeriod } from './gracePeriod';
 
 const START = { wallClockMs: 0, monotonicMs: 0 };
 

@@ -5,7 +5,7 @@ import {
   type LocalDate,
   parseLocalDate,
   toLocalDate,
-} from '../time/localDate';
+} from './localDate';
 
 export function getMonthRange(date: LocalDate): DateRange {
   const day = parseLocalDate(date);

@@ -1,4 +1,4 @@
-import { buildPrescription } from '../../test/builders';
+import { buildPrescription } from '../../../test/builders';
 import {
   isPrescriptionEnded,
   isScheduledOn,

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { CATEGORIES, type Category } from './entities/category';
-import { profileSchema, type Profile } from './entities/profile';
-import { createDecimalField, createTextField } from './formFields';
+import { CATEGORIES, type Category } from '../entities/category';
+import { profileSchema, type Profile } from '../entities/profile';
+import { createDecimalField, createTextField } from '../form/formFields';
 
 export const HOME_NUTRITION_TYPES = ['PN', 'EN'] as const;
 
