@@ -46,9 +46,11 @@ export type DiaryService = {
   deleteQolEntry(id: string): Promise<void>;
 };
 
-export function createDiaryService(context: ServiceContext): DiaryService {
-  const { database, dependencies } = context;
-
+export function createDiaryService({
+  database,
+  dependencies,
+  getToday,
+}: ServiceContext): DiaryService {
   function saveIntakeOutput(
     entry: IntakeOutput,
     defaultDryWeightG: number | null = null,
@@ -67,7 +69,9 @@ export function createDiaryService(context: ServiceContext): DiaryService {
     saveIntakeOutput,
     deleteIntakeOutput: database.bindTransaction(deleteIntakeOutput),
 
-    listUsedTemplates: () => loadUsedTemplates(context, context.getToday()),
+    listUsedTemplates: database.bindQuery(connection =>
+      loadUsedTemplates(connection, getToday()),
+    ),
     async addFromTemplate(template) {
       const entry = intakeOutputSchema.parse({
         ...template,

@@ -16,7 +16,7 @@ import {
   restoreBackup,
 } from '../backup/diaryState';
 
-const TABLES_NOT_BACKED_UP = ['reports', 'snoozes'];
+const TABLES_NOT_BACKED_UP = ['quick_add_snapshots', 'reports', 'snoozes'];
 
 async function runRoundTrip(records) {
   const app = await createDiary(records);

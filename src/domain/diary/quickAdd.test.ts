@@ -1,9 +1,13 @@
-import { entryTemplateSchema, selectQuickAddTemplates } from './quickAdd';
+import { selectQuickAddTemplates } from './quickAdd';
 
 function selectTemplates(kind, usedFields = [], scale = 'standard') {
-  const usedTemplates = usedFields.map(fields =>
-    entryTemplateSchema.parse({ kind, ...fields }),
-  );
+  const usedTemplates = usedFields.map(fields => ({
+    kind,
+    volumeMl: null,
+    drinkType: null,
+    nappyContent: null,
+    ...fields,
+  }));
   return selectQuickAddTemplates(kind, usedTemplates, scale);
 }
 

@@ -1,6 +1,5 @@
-import type { z } from 'zod';
 import type { IntakeOutputKind } from '../entities/category';
-import { type DrinkType, intakeOutputSchema } from '../entities/intakeOutput';
+import type { DrinkType, IntakeOutput } from '../entities/intakeOutput';
 import {
   addDaysToDate,
   createRangeEndingOn,
@@ -12,15 +11,11 @@ import type { VolumeScale } from './bodySize';
 const HISTORY_DAY_COUNT = 14;
 const BUTTON_COUNT = 2;
 
-export const entryTemplateSchema = intakeOutputSchema.pick({
-  kind: true,
-  volumeMl: true,
-  drinkType: true,
-  nappyContent: true,
-});
-
 /** The fields that a quick-add button records. */
-export type EntryTemplate = z.infer<typeof entryTemplateSchema>;
+export type EntryTemplate = Pick<
+  IntakeOutput,
+  'kind' | 'volumeMl' | 'drinkType' | 'nappyContent'
+>;
 
 function createTemplate(
   kind: IntakeOutputKind,

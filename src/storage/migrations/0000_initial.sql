@@ -82,6 +82,12 @@ CREATE TABLE `qol_entries` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `qol_entries_date_unique` ON `qol_entries` (`date`);--> statement-breakpoint
+CREATE TABLE `quick_add_snapshots` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`date` text NOT NULL,
+	`templates` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `active_infusions` (
 	`id` text PRIMARY KEY NOT NULL,
 	`type` text NOT NULL,

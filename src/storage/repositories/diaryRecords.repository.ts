@@ -17,6 +17,7 @@ import {
   collectionPeriods,
   intakeOutputs,
   qolEntries,
+  quickAddSnapshots,
 } from '../schema/diary.schema';
 import {
   activeInfusions,
@@ -45,7 +46,7 @@ export const RECORD_TABLES: [CollectionName, SQLiteTable][] = [
 ];
 
 /** These describe the current records, so they are not backed up and do not outlive them. */
-const DERIVED_TABLES = [reports, snoozes];
+const DERIVED_TABLES = [quickAddSnapshots, reports, snoozes];
 
 const ENTRY_TABLES = [
   intakeOutputs,

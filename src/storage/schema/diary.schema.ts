@@ -1,4 +1,5 @@
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import type { EntryTemplate } from '../../domain/diary/quickAdd';
 import { INTAKE_OUTPUT_KINDS } from '../../domain/entities/category';
 import {
   COLLECTION_DURATIONS_HOURS,
@@ -45,6 +46,15 @@ export const intakeOutputs = sqliteTable(
     checkRange(table.bristol, 1, 7),
   ],
 );
+
+/** Has at most one row: the entry templates that the quick-add buttons of `date` come from. */
+export const quickAddSnapshots = sqliteTable('quick_add_snapshots', {
+  id: integer('id').primaryKey(),
+  date: text('date').notNull(),
+  templates: text('templates', { mode: 'json' })
+    .$type<EntryTemplate[]>()
+    .notNull(),
+});
 
 export const qolEntries = sqliteTable(
   'qol_entries',
