@@ -40,6 +40,21 @@ describe('createReport', () => {
 
     expect(fileSystem.listFilePaths()).toEqual([]);
   });
+
+  it('leaves no file when the diary is erased during the conversion', async () => {
+    const { services, pdfConverter, fileSystem } = await createTestServices();
+    const { convertHtml } = pdfConverter;
+    pdfConverter.convertHtml = async request => {
+      await services.erase.eraseAllData();
+      return convertHtml(request);
+    };
+
+    await expect(services.reports.createReport(REPORT_OPTIONS)).rejects.toThrow(
+      'replaced',
+    );
+
+    expect(fileSystem.listFilePaths()).toEqual([]);
+  });
 });
 
 describe('a stored report', () => {

@@ -154,20 +154,25 @@ export function createReportsService(
     })),
 
     async createReport(options, onProgress) {
+      const replacementCount = storedFiles.getReplacementCount();
       const temporaryPath = await pdf.convertHtml(
         await buildReportHtml(options, onProgress),
       );
       return storedFiles.storeFile(
         temporaryPath,
         'reports',
-        (connection, fileUri) =>
-          insertReport(connection, {
+        (connection, fileUri) => {
+          if (storedFiles.getReplacementCount() !== replacementCount) {
+            throw new Error('The diary was replaced during PDF conversion');
+          }
+          return insertReport(connection, {
             ...options.range,
             id: dependencies.generateId(),
             sections: options.sections,
             createdAt: toTimestamp(dependencies.getCurrentTime()),
             fileUri,
-          }),
+          });
+        },
       );
     },
 

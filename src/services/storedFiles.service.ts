@@ -33,6 +33,8 @@ export type StoredFilesService = {
   replaceFiles(
     operation: (importFile: FileImporter) => Promise<void>,
   ): Promise<void>;
+  /** Increases with each restore or erase, so that a slow task can detect that its file is stale. */
+  getReplacementCount(): number;
   deleteUnreferencedFiles(): Promise<void>;
 };
 
@@ -46,6 +48,7 @@ export function createStoredFilesService({
   const { fileSystem } = dependencies;
   // Prevents the deletion of a file whose record is about to be inserted.
   const mutex = new Mutex();
+  let replacementCount = 0;
 
   function getAbsolutePath(fileUri: string): string {
     return `${fileSystem.dataDirectory}/${fileUri}`;
@@ -81,6 +84,7 @@ export function createStoredFilesService({
 
   return {
     getAbsolutePath,
+    getReplacementCount: () => replacementCount,
 
     storeFile: (temporaryPath, directory, insertRecord) =>
       mutex.runExclusive(async () => {
@@ -105,6 +109,7 @@ export function createStoredFilesService({
       mutex.runExclusive(async () => {
         try {
           await operation(importFile);
+          replacementCount += 1;
         } finally {
           await discardUnreferencedFiles().catch(ignoreCleanupError);
         }
