@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import {
   type ChartData,
   type ChartSelection,
+  getParameterChartKey,
   listMetricGroups,
   type MetricGroup,
 } from '../../domain/charts/chartSelection';
@@ -14,7 +15,7 @@ import { ScrollingChipGroup } from '../ChipGroup';
 type Props = {
   data: ChartData;
   selection: ChartSelection;
-  /** Receives a `DailyMetric` or a parameter id. */
+  /** Receives a `DailyMetric` or a parameter's chart key. */
   onChange(key: string): void;
 };
 
@@ -46,7 +47,7 @@ export function ChartChips({ data, selection, onChange }: Props): ReactElement {
   ].map(parameter => {
     const name = formatParameterName(parameter, localization);
     return {
-      value: parameter.id,
+      value: getParameterChartKey(parameter.id),
       label: parameter.archived
         ? t('charts.archivedParameter', { name })
         : name,
@@ -58,7 +59,9 @@ export function ChartChips({ data, selection, onChange }: Props): ReactElement {
       accessibilityLabel={t('charts.subject')}
       options={[...groupOptions, ...parameterOptions]}
       value={
-        selection.kind === 'metric' ? selection.group : selection.parameter.id
+        selection.kind === 'metric'
+          ? selection.group
+          : getParameterChartKey(selection.parameter.id)
       }
       onChange={onChange}
     />

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { CATEGORY_APPEARANCE } from '../../constants/appearance';
-import type { DayEntry } from '../../domain/today/dayEntries';
+import { type DayEntry, getDayEntryKey } from '../../domain/today/dayEntries';
 import type { OpenEntryForm } from '../../hooks/today/useOpenEntryForm';
 import { useLocalization } from '../../hooks/useLocalization';
 import { ListCard } from '../ListCard';
@@ -41,7 +41,11 @@ export function EntryList({ entries, onOpenForm }: Props): ReactElement | null {
       <View role="group" aria-label={t('today.entries.title')}>
         <ListCard>
           {entries.map(entry => (
-            <EntryRow key={entry.id} entry={entry} onOpenForm={onOpenForm} />
+            <EntryRow
+              key={getDayEntryKey(entry)}
+              entry={entry}
+              onOpenForm={onOpenForm}
+            />
           ))}
         </ListCard>
       </View>

@@ -50,7 +50,7 @@ it('selects the values of one parameter within the range', async () => {
     ],
   });
 
-  expect(resolveChartSelection('weight', data).values).toMatchObject([
+  expect(resolveChartSelection('parameter:weight', data).values).toMatchObject([
     { value: 52 },
   ]);
 });

@@ -56,7 +56,12 @@ function listAvailableMetrics(
   return metrics;
 }
 
-/** `key` is a `DailyMetric` or a parameter id. Any other key selects the balance. */
+/** The prefix keeps an imported id such as `urine` distinct from the `DailyMetric` of that name. */
+export function getParameterChartKey(parameterId: string): string {
+  return `parameter:${parameterId}`;
+}
+
+/** `key` is a `DailyMetric` or a parameter's chart key. Any other key selects the balance. */
 export function resolveChartSelection(
   key: string | undefined,
   { period, parameters, parameterValues }: ChartData,
@@ -64,10 +69,12 @@ export function resolveChartSelection(
   const matchingGroup = METRIC_GROUPS.find(
     group => key === group || (!!key && key === SECONDARY_METRICS[group]),
   );
-  const parameter = parameters.find(({ id }) => id === key);
-  if (parameter && !matchingGroup) {
+  const parameter = parameters.find(
+    ({ id }) => getParameterChartKey(id) === key,
+  );
+  if (parameter) {
     const values = parameterValues.filter(
-      ({ parameterId }) => parameterId === key,
+      ({ parameterId }) => parameterId === parameter.id,
     );
     return { kind: 'parameter', parameter, values };
   }

@@ -5,6 +5,14 @@ import type { DailySummary } from '../summary/dailySummary';
 
 export type DayEntry = IntakeOutput | NutritionEntry | QolEntry;
 
+/** An id is unique only within its own table. */
+export function getDayEntryKey(entry: DayEntry): string {
+  if ('kind' in entry) {
+    return `intakeOutput:${entry.id}`;
+  }
+  return 'givenMl' in entry ? `nutrition:${entry.id}` : `qol:${entry.id}`;
+}
+
 function getEpochMs(entry: DayEntry): number {
   if ('at' in entry) {
     return Date.parse(entry.at);

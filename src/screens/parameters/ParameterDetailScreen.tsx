@@ -13,6 +13,7 @@ import { QueryView } from '../../components/QueryView';
 import { SectionTitle } from '../../components/SectionTitle';
 import { StackScreen } from '../../components/StackScreen';
 import { VirtualizedListCard } from '../../components/VirtualizedListCard';
+import { getParameterChartKey } from '../../domain/charts/chartSelection';
 import type { Parameter } from '../../domain/entities/parameter';
 import { useArchiveToggle } from '../../hooks/parameters/useArchiveToggle';
 import { useLocalization } from '../../hooks/useLocalization';
@@ -90,7 +91,7 @@ function ParameterDetail({ parameter }: Props): ReactElement {
   function openChart(): void {
     navigation.popTo('Tabs', {
       screen: 'Charts',
-      params: { metric: parameterId },
+      params: { metric: getParameterChartKey(parameterId) },
     });
   }
 
