@@ -85,3 +85,14 @@ export function describeBackupError(
       });
   }
 }
+
+/** Also says what to do about an invalid record, which only an import can correct. */
+export function describeRestoreError(
+  error: unknown,
+  localization: Localization,
+): string {
+  const cause = describeBackupError(error, localization);
+  return error instanceof BackupError && 'collection' in error.problem
+    ? `${cause} ${localization.t('backup.restore.recordAdvice')}`
+    : cause;
+}

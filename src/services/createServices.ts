@@ -89,6 +89,7 @@ export async function createServices(
     getToday: () => toLocalDate(dependencies.getCurrentTime()),
   };
 
+  const appLock = createAppLockService(context);
   const pdf = createPdfService(context);
   const profile = createProfileService(context);
   const reminders = createRemindersService(context);
@@ -97,7 +98,7 @@ export async function createServices(
 
   return {
     agenda: createAgendaService(context, reminders),
-    appLock: createAppLockService(context),
+    appLock,
     backup: createBackupService(context),
     charts: createChartsService(context, summaries),
     collections: createCollectionsService(context, reminders),
@@ -114,7 +115,7 @@ export async function createServices(
     profile,
     reminders,
     reports: createReportsService(context, summaries, storedFiles, pdf),
-    restore: createRestoreService(context, storedFiles, reminders),
+    restore: createRestoreService(context, storedFiles, reminders, appLock),
     storedFiles,
     summaries,
     subscribeToChanges: database.subscribeToChanges,

@@ -100,6 +100,7 @@ describe('500 entries and 3 photos over 10 and 2', () => {
     expect(summary).toEqual({
       alias: 'Sam',
       exportedAt: '2027-02-10T09:00:00+01:00',
+      isAppLockEnabled: false,
       contents: {
         entryCount: 500,
         prescriptionCount: 0,
@@ -204,6 +205,15 @@ it('drops the old reports and snoozes', async () => {
   const { tables, files } = await readDeviceState(app);
   expect(Object.keys(tables)).toEqual(['profiles']);
   expect(files).toEqual({});
+});
+
+it('deletes the shared copies of the replaced diary', async () => {
+  const app = await createDiary();
+  await app.fileSystem.writeText('/cache/shared-report.pdf', '%PDF');
+
+  await restoreBackup(app, buildBackupJson());
+
+  expect(app.fileSystem.listFilePaths()).toEqual([]);
 });
 
 it('takes the last backup time from the restored backup', async () => {

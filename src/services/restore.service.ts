@@ -3,21 +3,15 @@ import {
   summarizeRecords,
 } from '../domain/backup/diaryContents';
 import type { DiaryRecords } from '../domain/entities/diaryRecords';
-import type { Photo } from '../domain/entities/photo';
 import type { Timestamp } from '../domain/time/timestamp';
-import {
-  createProgressCounter,
-  ignoreProgress,
-  scaleProgress,
-} from '../helpers/progress.helper';
-import { replaceAllRecords } from '../storage/repositories/diaryRecords.repository';
+import { ignoreProgress } from '../helpers/progress.helper';
 import type { ProgressListener } from '../types/files.type';
-import { assignPresetKeys } from './backup/assignPresetKeys';
+import type { AppLockService } from './appLock.service';
+import { commitBackup } from './backup/commitBackup';
 import { stageBackup, type StagedBackup } from './backup/stageBackup';
 import type { RemindersService } from './reminders.service';
 import type { ServiceContext } from './serviceContext';
 import {
-  type FileImporter,
   ignoreCleanupError,
   type StoredFilesService,
 } from './storedFiles.service';
@@ -25,6 +19,7 @@ import {
 export type BackupSummary = {
   alias: string;
   exportedAt: Timestamp | null;
+  isAppLockEnabled: boolean;
   /** Its `photoCount` excludes the missing photos. */
   contents: DiaryContents;
   missingPhotoCount: number;
@@ -59,70 +54,35 @@ function hasReminders(records: DiaryRecords): boolean {
   );
 }
 
-async function importPhotos(
-  { records, rootDirectory }: StagedBackup,
-  importFile: FileImporter,
-  onProgress: ProgressListener,
-): Promise<Photo[]> {
-  const advanceProgress = createProgressCounter(
-    records.photos.length,
-    onProgress,
-  );
-  const photos: Photo[] = [];
-  for (const photo of records.photos) {
-    const stagedPath = `${rootDirectory}/${photo.fileUri}`;
-    photos.push({ ...photo, fileUri: await importFile(stagedPath, 'photos') });
-    await advanceProgress(1);
-  }
-  return photos;
-}
-
 export function createRestoreService(
-  { database, dependencies, preferences }: ServiceContext,
+  context: ServiceContext,
   storedFiles: StoredFilesService,
   reminders: RemindersService,
+  appLock: AppLockService,
 ): RestoreService {
+  const { dependencies, preferences } = context;
   const { fileSystem, photoRenderer } = dependencies;
 
   function discardPath(path: string): Promise<void> {
     return fileSystem.deletePath(path).catch(ignoreCleanupError);
   }
 
-  function commitBackup(
-    backup: StagedBackup,
-    onProgress: ProgressListener,
-  ): Promise<void> {
-    return storedFiles.replaceFiles(async importFile => {
-      const records = {
-        ...backup.records,
-        parameters: assignPresetKeys(backup.records.parameters),
-        photos: await importPhotos(
-          backup,
-          importFile,
-          scaleProgress(onProgress, 0, 0.2),
-        ),
-      };
-      const recordCount = Object.values(records).flat().length;
-      const advanceProgress = createProgressCounter(
-        recordCount,
-        scaleProgress(onProgress, 0.2, 1),
-      );
-      await database.runTransaction(connection =>
-        replaceAllRecords(connection, records, advanceProgress),
-      );
-    });
-  }
-
   /** The diary is already replaced, so no failure here may be reported as a failed restore. */
   async function updateDeviceState({
     exportedAt,
+    isAppLockEnabled,
     records,
   }: StagedBackup): Promise<void> {
+    // A backup can turn the lock on, but never off.
+    const needsAppLock =
+      isAppLockEnabled && !preferences.getPreferences().isAppLockEnabled;
     await Promise.allSettled([
+      needsAppLock && appLock.setAppLockEnabled(true),
       preferences.updatePreferences({
         lastBackupAt: exportedAt,
         backupPromptDismissedAt: null,
       }),
+      fileSystem.clearTemporaryFiles(),
       photoRenderer.clearCache(),
       reminders.clearReminders(),
     ]);
@@ -136,17 +96,20 @@ export function createRestoreService(
     backup: StagedBackup,
     stagingDirectory: string,
   ): PreparedRestore {
-    const { records, exportedAt, missingPhotoCount } = backup;
+    const { records, exportedAt, isAppLockEnabled, missingPhotoCount } = backup;
     return {
       summary: {
         alias: records.profile.alias,
         exportedAt,
+        isAppLockEnabled,
         contents: summarizeRecords(records),
         missingPhotoCount,
       },
       async replaceDiary(onProgress = ignoreProgress) {
         try {
-          await commitBackup(backup, onProgress);
+          await storedFiles.replaceFiles(importFile =>
+            commitBackup(context, backup, importFile, onProgress),
+          );
         } finally {
           await discardPath(stagingDirectory);
         }

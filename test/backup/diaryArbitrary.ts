@@ -53,6 +53,11 @@ function generateRecords(fields, uniqueField = 'id') {
   });
 }
 
+/** "End" stores the current date, which is 10 February 2027 in tests. */
+function isStorablePrescription({ status, endDate }) {
+  return status === 'active' || endDate === null || endDate <= '2027-02-10';
+}
+
 const copiedPrescriptionFields = {
   type: pickOne(NUTRITION_TYPES),
   prescriptionId: makeNullable(fc.uuid()),
@@ -97,7 +102,7 @@ const independentRecords = fc.record({
     startDate: localDate,
     endDate: makeNullable(localDate),
     status: pickOne(PRESCRIPTION_STATUSES),
-  }),
+  }).map(prescriptions => prescriptions.filter(isStorablePrescription)),
   nutritionEntries: generateRecords({
     ...copiedPrescriptionFields,
     date: localDate,

@@ -22,7 +22,7 @@ export type RecordProblem = {
   /** Zero-based. */
   recordIndex: number;
   /** Null when the record is not an object. */
-  field: BackupFieldName | null;
+  field: Exclude<BackupFieldName, 'fileUri'> | null;
 };
 
 export type BackupProblem =

@@ -18,3 +18,9 @@ export const MAX_EXTRA_BYTES = 64 * BYTES_PER_MEGABYTE;
 export function getBackupPhotoPath(photoId: string): string {
   return `${PHOTO_DIRECTORY_NAME}/${photoId}.jpg`;
 }
+
+/** True when `path` names a file directly inside a `photos` directory, without a `..` segment. */
+export function isPhotoPath(path: string): boolean {
+  const segments = path.split(/[/\\]/);
+  return segments.at(-2) === PHOTO_DIRECTORY_NAME && !segments.includes('..');
+}

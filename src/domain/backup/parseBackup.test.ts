@@ -94,15 +94,37 @@ it('ignores an unknown category', async () => {
   expect(profile.enabledCategories).toEqual(['drink']);
 });
 
+it('reads a category in any case and in the plural', async () => {
+  const enabledCategories = ['pn', 'Drinks', 'stools', 'QoL'];
+
+  const { profile } = await parseRecords({
+    profile: { ...buildProfile(), enabledCategories },
+  });
+
+  expect(profile.enabledCategories).toEqual(['PN', 'drink', 'stool', 'qol']);
+});
+
 it.each([
-  'file:///var/mobile/Containers/Data/IMG_1.jpg',
-  '../steadyline.sqlite',
+  'file:///var/mobile/Containers/Data/photos/IMG_1.jpg',
+  'photos/IMG_1.jpg',
   '',
   undefined,
 ])('locates a photo by its id when its fileUri is "%s"', async fileUri => {
   const { photos } = await parseRecords({ photos: [{ ...PHOTO, fileUri }] });
 
   expect(photos[0].fileUri).toBe('photos/stoma.jpg');
+});
+
+it.each([
+  '../steadyline.sqlite',
+  '../photos/stoma.jpg',
+  'photos/../../stoma.jpg',
+  'reports/report.pdf',
+  'file:///sdcard/DCIM/stoma.jpg',
+])('refuses the photo path %s', async fileUri => {
+  await expect(
+    parseRecords({ photos: [{ ...PHOTO, fileUri }] }),
+  ).rejects.toMatchObject({ problem: { cause: 'unsafePath' } });
 });
 
 it.each(['../stoma', 'a/b', '..\\stoma', 'stoma\0'])(

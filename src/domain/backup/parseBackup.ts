@@ -2,18 +2,19 @@ import { splitIntoChunks, sumNumbers } from '../../helpers/array.helper';
 import { createProgressCounter } from '../../helpers/progress.helper';
 import type { ProgressListener } from '../../types/files.type';
 import type { DiaryRecords } from '../entities/diaryRecords';
-import type { EventOutcome } from '../entities/event';
-import { timestampSchema } from '../entities/valueSchemas';
 import type { Timestamp } from '../time/timestamp';
 import { BackupError } from './backupError';
 import type { BackupDocument } from './parseDocument';
 import { parseRecord } from './parseRecord';
-import { assertRecordsConsistent, getOutcomeKey } from './recordConsistency';
+import { assertRecordsConsistent } from './recordConsistency';
 import type { BackupRecord, CollectionName } from './recordSchemas';
+import { addDoneOutcomes, convertPastOccurrences } from './recordStatuses';
+import { backupTimestampSchema } from './timeSchemas';
 
 export type ParsedBackup = {
   /** Null when the file has no valid `exportedAt`, which no record depends on. */
   exportedAt: Timestamp | null;
+  isAppLockEnabled: boolean;
   records: DiaryRecords;
 };
 
@@ -24,23 +25,6 @@ const OPTIONAL_COLLECTIONS: CollectionName[] = [
   'eventOutcomes',
   'collectionPeriods',
 ];
-
-/** Adds an outcome for each event whose `status` is `done`, unless it already has one. */
-function addDoneOutcomes(
-  outcomes: EventOutcome[],
-  events: BackupRecord['events'][],
-): EventOutcome[] {
-  const existingKeys = new Set(outcomes.map(getOutcomeKey));
-  const doneOutcomes = events
-    .filter(event => event.status === 'done')
-    .map(({ id, at }): EventOutcome => ({
-      eventId: id,
-      occurrenceAt: at,
-      status: 'done',
-    }))
-    .filter(outcome => !existingKeys.has(getOutcomeKey(outcome)));
-  return outcomes.concat(doneOutcomes);
-}
 
 async function parseRecords(
   document: BackupDocument,
@@ -83,7 +67,7 @@ async function parseRecords(
     qolEntries: await parseCollection('qolEntries'),
     parameters: await parseCollection('parameters'),
     parameterValues: await parseCollection('parameterValues'),
-    events: events.map(({ status, ...event }) => event),
+    events: convertPastOccurrences(events),
     eventOutcomes: addDoneOutcomes(
       await parseCollection('eventOutcomes'),
       events,
@@ -101,7 +85,9 @@ export async function parseBackup(
   const records = await parseRecords(document, onProgress);
   assertRecordsConsistent(records);
   return {
-    exportedAt: timestampSchema.safeParse(document.exportedAt).data ?? null,
+    exportedAt:
+      backupTimestampSchema.safeParse(document.exportedAt).data ?? null,
+    isAppLockEnabled: document.isAppLockEnabled === true,
     records,
   };
 }

@@ -17,6 +17,9 @@ export function parseRecord<Name extends CollectionName>(
   }
   // zod types a path as any property key, but its first element is a key of the schema.
   const field = result.error.issues[0]?.path[0] as BackupFieldName | undefined;
+  if (field === 'fileUri') {
+    throw new BackupError({ cause: 'unsafePath' });
+  }
   throw new BackupError({
     cause: 'invalidField',
     collection,

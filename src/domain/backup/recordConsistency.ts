@@ -1,7 +1,7 @@
 import type { DiaryRecords } from '../entities/diaryRecords';
 import type { EventOutcome } from '../entities/event';
-import { BackupError } from './backupError';
-import type { BackupFieldName, CollectionName } from './recordSchemas';
+import { BackupError, type RecordProblem } from './backupError';
+import type { CollectionName } from './recordSchemas';
 
 const COLLECTIONS_WITH_IDS = [
   'prescriptions',
@@ -26,7 +26,7 @@ export function getOutcomeKey({ eventId, occurrenceAt }: EventOutcome): string {
 /** `values` has one element for each record. As in SQL, nulls are all distinct. */
 function assertUnique(
   collection: CollectionName,
-  field: BackupFieldName,
+  field: RecordProblem['field'],
   values: (string | null)[],
 ): void {
   const seenValues = new Set<string | null>();
@@ -41,7 +41,7 @@ function assertUnique(
 
 function assertReferencesExist(
   collection: CollectionName,
-  field: BackupFieldName,
+  field: RecordProblem['field'],
   referencedIds: string[],
   targets: { id: string }[],
 ): void {

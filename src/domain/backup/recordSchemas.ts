@@ -12,62 +12,68 @@ import { prescriptionSchema } from '../entities/prescription';
 import { profileSchema } from '../entities/profile';
 import { qolEntrySchema } from '../entities/qolEntry';
 import { makeOptional } from '../entities/valueSchemas';
+import { getBackupPhotoPath, isPhotoPath } from './backupFormat';
 import {
-  getDatePart,
-  getTimePart,
-  joinDateAndTime,
-  toWallClockTime,
-  type WallClockTime,
-} from '../time/wallClock';
-import { getBackupPhotoPath } from './backupFormat';
+  backupClockTimeSchema,
+  backupEventTimeSchema,
+  backupTimestampSchema,
+} from './timeSchemas';
 
-function isCategory(name: string): name is Category {
-  return CATEGORIES.some(category => category === name);
-}
-
-/** A time with an offset is already the user's wall-clock time. A UTC time is not. */
-function convertEventTime(dateTime: string): WallClockTime {
-  return dateTime.endsWith('Z')
-    ? toWallClockTime(new Date(dateTime))
-    : joinDateAndTime(getDatePart(dateTime), getTimePart(dateTime));
+/** Matches `name` in any case, and in the plural. */
+function findCategory(name: string): Category | undefined {
+  const singularName = name.toLowerCase().replace(/s$/, '');
+  return CATEGORIES.find(category => category.toLowerCase() === singularName);
 }
 
 const backupProfileSchema = profileSchema.extend({
   enabledCategories: z
     .array(z.string())
-    .transform(names => names.filter(isCategory)),
+    .transform(names => names.flatMap(name => findCategory(name) ?? [])),
+  createdAt: backupTimestampSchema,
 });
 
 const backupEventSchema = agendaEventSchema
   .omit({ notificationIds: true })
   .extend({
-    at: z
-      .union([
-        z.iso.datetime({ local: true, offset: true }),
-        z.iso.datetime({ local: true, offset: true, precision: -1 }),
-      ])
-      .transform(convertEventTime),
+    at: backupEventTimeSchema,
     status: makeOptional(z.enum(['planned', 'done', 'missed'])),
   })
   .transform(event => ({ ...event, notificationIds: [] }));
 
-/** The file's `fileUri` is a path on another phone, so it is never read. */
+/** The file's `fileUri` may be a path on another phone, so a photo is located by its id. */
 const backupPhotoSchema = photoSchema
-  .omit({ fileUri: true })
+  .extend({
+    fileUri: makeOptional(z.string().refine(isPhotoPath).or(z.literal(''))),
+    takenAt: backupTimestampSchema,
+  })
   .transform(photo => ({ ...photo, fileUri: getBackupPhotoPath(photo.id) }));
 
 const schemas = {
   profile: backupProfileSchema,
-  prescriptions: prescriptionSchema,
-  nutritionEntries: nutritionEntrySchema,
-  activeInfusions: activeInfusionSchema,
-  intakeOutputs: intakeOutputSchema,
+  prescriptions: prescriptionSchema.extend({
+    hoursStart: makeOptional(backupClockTimeSchema),
+    hoursEnd: makeOptional(backupClockTimeSchema),
+  }),
+  nutritionEntries: nutritionEntrySchema.extend({
+    startAt: makeOptional(backupTimestampSchema),
+    endAt: makeOptional(backupTimestampSchema),
+  }),
+  activeInfusions: activeInfusionSchema.extend({
+    startAt: backupTimestampSchema,
+  }),
+  intakeOutputs: intakeOutputSchema.extend({ at: backupTimestampSchema }),
   qolEntries: qolEntrySchema,
   parameters: parameterSchema,
-  parameterValues: parameterValueSchema,
+  parameterValues: parameterValueSchema.extend({
+    at: backupTimestampSchema,
+    // A unit conversion can take a stored value past the form's limit.
+    value: z.number(),
+  }),
   events: backupEventSchema,
   eventOutcomes: eventOutcomeSchema,
-  collectionPeriods: collectionPeriodSchema,
+  collectionPeriods: collectionPeriodSchema.extend({
+    startAt: backupTimestampSchema,
+  }),
   photos: backupPhotoSchema,
 };
 

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { BackupError } from '../../domain/backup/backupError';
-import { describeBackupError } from '../../i18n/backupText';
+import { describeRestoreError } from '../../i18n/backupText';
 import type { PreparedRestore } from '../../services/restore.service';
 import { useAction } from '../useAction';
 import { useDependencies } from '../useDependencies';
@@ -28,7 +28,7 @@ export function useRestoreFlow(onRestored: () => void): RestoreFlow {
   const localization = useLocalization();
   const { t } = localization;
   const { documentPicker } = useDependencies();
-  const { restore } = useServices();
+  const { restore, preferences } = useServices();
   const [state, setState] = useState<RestoreState>({ status: 'idle' });
   const [percentage, setProgress] = useProgress();
 
@@ -40,7 +40,7 @@ export function useRestoreFlow(onRestored: () => void): RestoreFlow {
           ? 'backup.restore.refused'
           : 'backup.restore.failed',
       ),
-      message: describeBackupError(error, localization),
+      message: describeRestoreError(error, localization),
     });
   }
 
@@ -63,7 +63,12 @@ export function useRestoreFlow(onRestored: () => void): RestoreFlow {
       setProgress(0);
       await preparedRestore.replaceDiary(setProgress);
       onRestored();
-      return { message: t('backup.restore.restored') };
+      const hasLostAppLock =
+        preparedRestore.summary.isAppLockEnabled &&
+        !preferences.getPreferences().isAppLockEnabled;
+      return hasLostAppLock
+        ? { message: t('backup.restore.restoredWithoutLock'), isError: true }
+        : { message: t('backup.restore.restored') };
     },
     { onError: showFailure },
   );

@@ -64,6 +64,8 @@ export const backup = {
     chooseAnotherFile: 'Choose another file',
     refused: 'This file cannot be restored',
     failed: 'The backup was not restored',
+    recordAdvice:
+      'If the file was edited, correct it on a computer. Otherwise, choose another backup.',
     unchanged: 'Nothing on this phone has changed.',
     holds: 'What this backup holds',
     replacedCount: '{{recordCount}} on this phone now',
@@ -78,6 +80,8 @@ export const backup = {
       'This phone has entries up to {{date}} that the backup lacks. They will be lost.',
     confirm: 'Restore',
     restored: 'Backup restored',
+    restoredWithoutLock:
+      'Backup restored, but the app lock is off. You can turn it on in Settings.',
   },
   erase: {
     warning: 'This cannot be undone',

@@ -67,6 +67,8 @@ export const backup: Translation<typeof english> = {
     chooseAnotherFile: 'Choisir un autre fichier',
     refused: 'Ce fichier ne peut pas être restauré',
     failed: 'La sauvegarde n’a pas été restaurée',
+    recordAdvice:
+      'Si le fichier a été modifié, corrigez-le sur un ordinateur. Sinon, choisissez une autre sauvegarde.',
     unchanged: 'Rien n’a changé sur ce téléphone.',
     holds: 'Contenu de la sauvegarde',
     replacedCount: 'Contre {{recordCount}} sur ce téléphone',
@@ -81,6 +83,8 @@ export const backup: Translation<typeof english> = {
       'Ce téléphone contient des saisies plus récentes, jusqu’au {{date}}. Elles seront perdues.',
     confirm: 'Restaurer',
     restored: 'Sauvegarde restaurée',
+    restoredWithoutLock:
+      'Sauvegarde restaurée, mais le verrouillage est désactivé. Vous pouvez l’activer dans les Réglages.',
   },
   erase: {
     warning: 'Cette action est définitive',

@@ -105,6 +105,37 @@ it('explains why a file is refused', async () => {
   expect(screen.queryByRole('button', { name: 'Restore' })).toBeNull();
 });
 
+it('says what to do about an invalid record', async () => {
+  await chooseFile(
+    await openRestoreFromSettings(),
+    buildBackupJson({ photos: [null] }),
+  );
+
+  expect(
+    screen.getByText(/record 1: .* choose another backup\.$/),
+  ).toBeOnTheScreen();
+});
+
+it('says when the app lock of the backup could not be turned on', async () => {
+  const app = await openRestoreFromSettings();
+  app.deviceAuthentication.hasPasscode = false;
+  await chooseFile(app, buildBackupJson({ isAppLockEnabled: true }));
+
+  await pressButton('Restore');
+
+  expect(screen.getByText(/but the app lock is off/)).toBeOnTheScreen();
+});
+
+it('opens Today, not the lock screen, after turning the app lock on', async () => {
+  const app = await renderApp({ profile: null });
+  await pressButton('Restore a backup');
+  await chooseFile(app, buildBackupJson({ isAppLockEnabled: true }));
+
+  await pressButton('Restore');
+
+  expectRestoredToday();
+});
+
 it('restores the first file when choosing another is cancelled', async () => {
   const app = await openRestoreFromSettings();
   await chooseFile(app, BACKUP);

@@ -96,7 +96,7 @@ export async function stageBackup(
     stagingDirectory,
     scaleProgress(onProgress, 0, 0.3),
   );
-  const { exportedAt, records } = await parseBackup(
+  const { records, ...metadata } = await parseBackup(
     await readDocument(
       fileSystem,
       jsonPath,
@@ -113,7 +113,7 @@ export async function stageBackup(
     scaleProgress(onProgress, 0.95, 1),
   );
   return {
-    exportedAt,
+    ...metadata,
     records: { ...records, photos },
     rootDirectory,
     missingPhotoCount: records.photos.length - photos.length,

@@ -52,15 +52,15 @@ async function copyPhotos(
 
 /** Uses a directory beside `archivePath`, which stays behind after a failure. */
 export async function writeBackupArchive(
-  { database, dependencies }: ServiceContext,
+  context: ServiceContext,
   archivePath: string,
   onProgress: ProgressListener,
 ): Promise<WrittenBackup> {
-  const { fileSystem, archiver } = dependencies;
+  const { fileSystem, archiver } = context.dependencies;
   const contentDirectory = `${archivePath}.contents`;
 
   // One operation reads everything, so no write can fall between two tables.
-  const writtenBackup = await database.runQuery(async connection => {
+  const writtenBackup = await context.database.runQuery(async connection => {
     const result = await copyPhotos(
       connection,
       fileSystem,
@@ -69,7 +69,7 @@ export async function writeBackupArchive(
     );
     await writeBackupJson(
       connection,
-      dependencies,
+      context,
       `${contentDirectory}/${BACKUP_JSON_NAME}`,
       scaleProgress(onProgress, 0.2, 0.7),
     );

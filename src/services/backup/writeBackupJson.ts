@@ -10,16 +10,17 @@ import {
   countRecords,
   RECORD_TABLES,
 } from '../../storage/repositories/diaryRecords.repository';
-import type { AppDependencies } from '../../types/dependencies.type';
 import type { ProgressListener } from '../../types/files.type';
+import type { ServiceContext } from '../serviceContext';
 
 /** Writes one record a line, a chunk at a time, so memory use does not grow with the diary. */
 export async function writeBackupJson(
   connection: Connection,
-  { fileSystem, getCurrentTime }: AppDependencies,
+  { dependencies, preferences }: ServiceContext,
   jsonPath: string,
   onProgress: ProgressListener,
 ): Promise<void> {
+  const { fileSystem, getCurrentTime } = dependencies;
   const recordCounts = await countRecords(connection);
   const advanceProgress = createProgressCounter(
     sumNumbers([...recordCounts.values()]),
@@ -32,9 +33,10 @@ export async function writeBackupJson(
   }
 
   const exportedAt = toTimestamp(getCurrentTime());
+  const { isAppLockEnabled } = preferences.getPreferences();
   await fileSystem.writeText(
     jsonPath,
-    `{\n"version": "${BACKUP_VERSION}",\n"exportedAt": "${exportedAt}"`,
+    `{\n"version": "${BACKUP_VERSION}",\n"exportedAt": "${exportedAt}",\n"isAppLockEnabled": ${isAppLockEnabled}`,
   );
   for (const [collection, table] of RECORD_TABLES) {
     const isArray = collection !== 'profile';
