@@ -1,7 +1,7 @@
 import { toLocalDate } from '../domain/time/localDate';
 import { toWallClockTime } from '../domain/time/wallClock';
-import { formatDayAndTime } from '../i18n/agendaText';
 import type { Localization } from '../i18n/localization';
+import { formatDayAndTime } from '../i18n/text/agendaText';
 import type { ReminderButton, ReminderTrigger } from '../types/reminders.type';
 import type { Reminder, ReminderSubject } from './reminder';
 

@@ -1,11 +1,11 @@
 import type { EmergencyCard } from '../domain/care/emergencyCard';
 import type { LocalDate } from '../domain/time/localDate';
 import { sumNumbers } from '../helpers/array.helper';
+import type { Localization } from '../i18n/localization';
 import {
   type EmergencyCardText,
   describeEmergencyCard,
-} from '../i18n/emergencyCardText';
-import type { Localization } from '../i18n/localization';
+} from '../i18n/text/emergencyCardText';
 import { html, renderUserText } from './document/html';
 import { type PageFormat, getContentSize } from './document/pageFormat';
 import { LOGO, PRINT_COLORS, renderDocument } from './document/renderDocument';

@@ -1,7 +1,7 @@
 import type { ReportData } from '../domain/report/reportData';
 import { joinDetails } from '../helpers/text.helper';
 import type { Localization } from '../i18n/localization';
-import { formatDateRange } from '../i18n/reportText';
+import { formatDateRange } from '../i18n/text/reportText';
 import { html, type Html } from './document/html';
 import { getContentSize, type PageFormat } from './document/pageFormat';
 import { renderDocument } from './document/renderDocument';

@@ -1,6 +1,6 @@
 import { assertValidRange, type CsvKind } from '../domain/report/reportOptions';
 import type { DateRange } from '../domain/time/localDate';
-import { formatExportBaseName } from '../i18n/reportText';
+import { formatExportBaseName } from '../i18n/text/reportText';
 import { formatDailyTotalsCsv } from '../report/csv/dailyTotalsCsv';
 import { type CsvRecords, formatEntriesCsv } from '../report/csv/entriesCsv';
 import type { Connection } from '../storage/database';

@@ -16,7 +16,7 @@ import {
 } from '../domain/time/localDate';
 import { toTimestamp } from '../domain/time/timestamp';
 import { getDatePart } from '../domain/time/wallClock';
-import { formatExportBaseName } from '../i18n/reportText';
+import { formatExportBaseName } from '../i18n/text/reportText';
 import { renderReport } from '../report/renderReport';
 import { findLastAppointment } from '../storage/repositories/occurrence.repository';
 import { countPhotosInRange } from '../storage/repositories/photo.repository';

@@ -7,7 +7,7 @@ import { toWallClockTime } from '../../domain/time/wallClock';
 import type { EventForm } from '../../hooks/agenda/useEventForm';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useNow } from '../../hooks/useNow';
-import { formatDayAndTime } from '../../i18n/agendaText';
+import { formatDayAndTime } from '../../i18n/text/agendaText';
 import { Banner } from '../Banner';
 import { FieldCard } from '../FieldCard';
 import { ReminderOffsetField } from '../reminders/ReminderOffsetField';

@@ -4,12 +4,12 @@ import { spacing } from '../../constants/layout';
 import type { Occurrence } from '../../domain/agenda/occurrences';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useToday } from '../../hooks/useNow';
+import { capitalizeText } from '../../i18n/formatters';
 import {
   formatDayAndTime,
   formatReminderOffset,
   formatRepeatRule,
-} from '../../i18n/agendaText';
-import { capitalizeText } from '../../i18n/formatters';
+} from '../../i18n/text/agendaText';
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
 import { Card } from '../Card';

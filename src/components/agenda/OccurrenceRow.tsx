@@ -12,7 +12,7 @@ import { getDatePart, getTimePart } from '../../domain/time/wallClock';
 import { joinDetails } from '../../helpers/text.helper';
 import { useOutcomeAction } from '../../hooks/agenda/useOutcomeAction';
 import { useLocalization } from '../../hooks/useLocalization';
-import { formatDayAndTime, formatRepeatRule } from '../../i18n/agendaText';
+import { formatDayAndTime, formatRepeatRule } from '../../i18n/text/agendaText';
 import { Badge } from '../Badge';
 import { CheckCircle } from '../CheckCircle';
 import { ListRow } from '../ListRow';

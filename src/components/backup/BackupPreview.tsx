@@ -4,7 +4,7 @@ import { spacing } from '../../constants/layout';
 import type { DiaryContents } from '../../domain/backup/diaryContents';
 import type { LocalDate } from '../../domain/time/localDate';
 import { useLocalization } from '../../hooks/useLocalization';
-import { formatBackupTime } from '../../i18n/backupText';
+import { formatBackupTime } from '../../i18n/text/backupText';
 import type { BackupSummary } from '../../services/restore.service';
 import { AppText } from '../AppText';
 import { Avatar } from '../Avatar';

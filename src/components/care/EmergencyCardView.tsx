@@ -7,7 +7,7 @@ import { useLocalization } from '../../hooks/useLocalization';
 import type {
   EmergencyCardText,
   EmergencySectionKey,
-} from '../../i18n/emergencyCardText';
+} from '../../i18n/text/emergencyCardText';
 import { AppText } from '../AppText';
 import { FieldCard } from '../FieldCard';
 import { SummaryCard } from '../SummaryCard';

@@ -8,7 +8,7 @@ import {
 } from '../../domain/charts/chartSelection';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useProfile } from '../../hooks/useProfile';
-import { formatParameterName } from '../../i18n/parameterText';
+import { formatParameterName } from '../../i18n/text/parameterText';
 import type { TranslationKey } from '../../i18n/translation.type';
 import { ScrollingChipGroup } from '../ChipGroup';
 

@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CARD_PADDING, spacing } from '../../constants/layout';
-import type { ChartDayText } from '../../i18n/chartDayText';
+import type { ChartDayText } from '../../i18n/text/chartDayText';
 import {
   type ChartLayout,
   type ChartPadding,

@@ -3,7 +3,7 @@ import { BarChart } from 'react-native-chart-kit/v2';
 import { type DayBar, getBarExtent } from '../../domain/charts/dayBar';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useTheme } from '../../hooks/useTheme';
-import type { ChartDayText } from '../../i18n/chartDayText';
+import type { ChartDayText } from '../../i18n/text/chartDayText';
 import { ChartFrame } from './ChartFrame';
 import { BAR_CHART_PADDING, scaleToPlot } from './chartLayout';
 import { createChartTheme } from './chartTheme';

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import type { LocalDate } from '../../domain/time/localDate';
 import { createThemedStyles } from '../../hooks/useTheme';
-import type { ChartDayText } from '../../i18n/chartDayText';
+import type { ChartDayText } from '../../i18n/text/chartDayText';
 import type { ChartLayout } from './chartLayout';
 import { DayTooltip } from './DayTooltip';
 

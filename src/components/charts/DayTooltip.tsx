@@ -6,7 +6,7 @@ import { MAX_BAR_FONT_SCALE } from '../../constants/typography';
 import { ThemeContext } from '../../context/ThemeContext';
 import { joinDetails } from '../../helpers/text.helper';
 import { useLocalization } from '../../hooks/useLocalization';
-import type { ChartDayText } from '../../i18n/chartDayText';
+import type { ChartDayText } from '../../i18n/text/chartDayText';
 import { AppText } from '../AppText';
 import { type ChartLayout, PLOT_HEIGHT } from './chartLayout';
 

@@ -18,12 +18,12 @@ import {
 } from '../../domain/summary/periodSummary';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useTheme } from '../../hooks/useTheme';
-import type { ChartDayText } from '../../i18n/chartDayText';
+import type { ChartDayText } from '../../i18n/text/chartDayText';
 import {
   formatMetricNumber,
   formatMetricPerKg,
   getMetricUnit,
-} from '../../i18n/metricText';
+} from '../../i18n/text/metricText';
 import { Card } from '../Card';
 import { ChipGroup } from '../ChipGroup';
 import { AdherenceTiles } from './AdherenceTiles';

@@ -4,13 +4,13 @@ import type { GuideTopic } from '../../domain/guide/guideTopics';
 import { computeParameterStatistics } from '../../domain/parameters/parameterStatistics';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useTheme } from '../../hooks/useTheme';
-import type { ChartDayText } from '../../i18n/chartDayText';
+import type { ChartDayText } from '../../i18n/text/chartDayText';
 import {
   formatBoundsCaption,
   formatParameterName,
   getAverageFractionDigits,
   VALUE_FRACTION_DIGITS,
-} from '../../i18n/parameterText';
+} from '../../i18n/text/parameterText';
 import { Card } from '../Card';
 import { ChartHeadline } from './ChartHeadline';
 import { ChartLegend, type LegendItem } from './ChartLegend';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { DRINK_TYPES } from '../../domain/entities/intakeOutput';
 import type { IntakeOutputControl } from '../../hooks/diary/useIntakeOutputForm';
 import { useLocalization } from '../../hooks/useLocalization';
-import { getDrinkName } from '../../i18n/entryNames';
+import { getDrinkName } from '../../i18n/text/intakeOutputText';
 import { FieldCard } from '../FieldCard';
 import { ChipField } from '../form/ChipField';
 

@@ -11,7 +11,7 @@ import {
   describeGivenEnergy,
   describeGivenVolume,
   describePerKg,
-} from '../../i18n/nutritionText';
+} from '../../i18n/text/nutritionText';
 import { AppText } from '../AppText';
 import { CategoryCard } from '../today/CategoryCard';
 import { AdherenceBadge } from './AdherenceBadge';

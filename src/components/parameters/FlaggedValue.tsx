@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Parameter } from '../../domain/entities/parameter';
 import { getRangeFlag } from '../../domain/parameters/rangeFlag';
 import { useLocalization } from '../../hooks/useLocalization';
-import { formatParameterValue } from '../../i18n/parameterText';
+import { formatParameterValue } from '../../i18n/text/parameterText';
 import { AppText } from '../AppText';
 import { RangeFlagBadge } from '../RangeFlagBadge';
 

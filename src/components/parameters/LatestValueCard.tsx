@@ -7,7 +7,7 @@ import { useLocalization } from '../../hooks/useLocalization';
 import {
   formatBoundsCaption,
   VALUE_FRACTION_DIGITS,
-} from '../../i18n/parameterText';
+} from '../../i18n/text/parameterText';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Figure } from '../Figure';

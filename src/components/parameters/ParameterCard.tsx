@@ -18,7 +18,7 @@ import {
   formatBoundsCaption,
   formatParameterName,
   formatParameterValue,
-} from '../../i18n/parameterText';
+} from '../../i18n/text/parameterText';
 import { AppText } from '../AppText';
 import { RangeFlagBadge } from '../RangeFlagBadge';
 import { CardButton } from '../today/CardButton';

@@ -9,7 +9,7 @@ import { useLocalization } from '../../hooks/useLocalization';
 import {
   formatBoundsCaption,
   formatParameterValue,
-} from '../../i18n/parameterText';
+} from '../../i18n/text/parameterText';
 import { AppText } from '../AppText';
 import { Chip } from '../Chip';
 import { ChipRow } from '../ChipRow';

@@ -6,7 +6,7 @@ import { getDatePart } from '../../domain/time/wallClock';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useServices } from '../../hooks/useServices';
 import { createThemedStyles } from '../../hooks/useTheme';
-import { formatPhotoLabel } from '../../i18n/photoText';
+import { formatPhotoLabel } from '../../i18n/text/photoText';
 import { AppText } from '../AppText';
 import { CheckMark } from '../CheckMark';
 import { Touchable } from '../Touchable';

@@ -9,7 +9,7 @@ import {
 } from '../../hooks/photos/usePhotoZoom';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useServices } from '../../hooks/useServices';
-import { formatPhotoLabel } from '../../i18n/photoText';
+import { formatPhotoLabel } from '../../i18n/text/photoText';
 import { PhotoImage } from './PhotoImage';
 
 type Props = { photo: Photo; onSwipe?: SwipeListener };

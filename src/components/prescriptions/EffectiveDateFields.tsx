@@ -8,7 +8,7 @@ import type { PrescriptionAppForm } from '../../hooks/prescriptions/usePrescript
 import { useLocalization } from '../../hooks/useLocalization';
 import { useToday } from '../../hooks/useNow';
 import type { Localization } from '../../i18n/localization';
-import { describePrescriptionDays } from '../../i18n/prescriptionText';
+import { describePrescriptionDays } from '../../i18n/text/prescriptionText';
 import { ChipGroup } from '../ChipGroup';
 import { FieldCard } from '../FieldCard';
 import { DateField } from '../form/DateField';

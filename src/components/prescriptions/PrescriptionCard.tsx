@@ -10,7 +10,7 @@ import { useToday } from '../../hooks/useNow';
 import {
   describePrescriptionDoses,
   describePrescriptionHours,
-} from '../../i18n/prescriptionText';
+} from '../../i18n/text/prescriptionText';
 import { Badge } from '../Badge';
 import { Card } from '../Card';
 import { RowContent } from '../RowContent';

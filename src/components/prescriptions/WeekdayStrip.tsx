@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ToneName } from '../../constants/theme';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useTheme } from '../../hooks/useTheme';
-import { describePrescriptionDays } from '../../i18n/prescriptionText';
+import { describePrescriptionDays } from '../../i18n/text/prescriptionText';
 import { AppText } from '../AppText';
 
 type Props = { weekdays: number[]; tone: ToneName };

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { toWallClockTime } from '../../domain/time/wallClock';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useToday } from '../../hooks/useNow';
-import { formatDayAndTime } from '../../i18n/agendaText';
+import { formatDayAndTime } from '../../i18n/text/agendaText';
 import type { ReminderStatus } from '../../notifications/reconciler';
 import { ListRow } from '../ListRow';
 

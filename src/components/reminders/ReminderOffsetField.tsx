@@ -5,7 +5,7 @@ import { useLocalization } from '../../hooks/useLocalization';
 import {
   formatOffsetDuration,
   formatReminderOffset,
-} from '../../i18n/agendaText';
+} from '../../i18n/text/agendaText';
 import type { FieldBinding } from '../../types/field.type';
 import { ChipGroup } from '../ChipGroup';
 import { FieldFrame, type FieldLabelProps } from '../form/FieldFrame';

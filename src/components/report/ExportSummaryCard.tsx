@@ -5,7 +5,7 @@ import { spacing } from '../../constants/layout';
 import type { DateRange } from '../../domain/time/localDate';
 import { joinDetails } from '../../helpers/text.helper';
 import { useLocalization } from '../../hooks/useLocalization';
-import { formatDateRange, formatRangeLength } from '../../i18n/reportText';
+import { formatDateRange, formatRangeLength } from '../../i18n/text/reportText';
 import { AppText } from '../AppText';
 import { IconBadge } from '../IconBadge';
 import { SummaryCard } from '../SummaryCard';

@@ -1,7 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import type { Report } from '../../domain/entities/report';
 import { useLocalization } from '../../hooks/useLocalization';
-import { formatCreationTime, formatDateRange } from '../../i18n/reportText';
+import {
+  formatCreationTime,
+  formatDateRange,
+} from '../../i18n/text/reportText';
 import { Button } from '../Button';
 import { ListCard } from '../ListCard';
 import { ListRow } from '../ListRow';

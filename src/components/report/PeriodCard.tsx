@@ -12,7 +12,7 @@ import {
 import type { DateRange } from '../../domain/time/localDate';
 import { joinDetails } from '../../helpers/text.helper';
 import { useLocalization } from '../../hooks/useLocalization';
-import { formatDateRange, formatRangeLength } from '../../i18n/reportText';
+import { formatDateRange, formatRangeLength } from '../../i18n/text/reportText';
 import type { Option } from '../../types/option.type';
 import { AppText } from '../AppText';
 import { FieldCard } from '../FieldCard';

@@ -7,6 +7,7 @@ import type { DailySummary } from '../../domain/summary/dailySummary';
 import type { FluidBalance } from '../../domain/summary/fluidBalance';
 import { listBalanceSegments } from '../../domain/today/balanceSegments';
 import { useLocalization } from '../../hooks/useLocalization';
+import { describePartialBalance } from '../../i18n/text/balanceText';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Figure } from '../Figure';
@@ -14,7 +15,6 @@ import { Icon } from '../Icon';
 import { SummaryCard } from '../SummaryCard';
 import { Touchable } from '../Touchable';
 import { BalanceBar } from './BalanceBar';
-import { describePartialBalance } from './describePartialBalance';
 
 type Props = {
   summary: DailySummary;

@@ -4,10 +4,10 @@ import { CATEGORY_APPEARANCE } from '../../constants/appearance';
 import { type DayEntry, getDayEntryKey } from '../../domain/today/dayEntries';
 import type { OpenEntryForm } from '../../hooks/today/useOpenEntryForm';
 import { useLocalization } from '../../hooks/useLocalization';
+import { describeDayEntry } from '../../i18n/text/dayEntryText';
 import { ListCard } from '../ListCard';
 import { ListRow } from '../ListRow';
 import { SectionTitle } from '../SectionTitle';
-import { describeDayEntry } from './describeDayEntry';
 
 type Props = { entries: DayEntry[]; onOpenForm: OpenEntryForm };
 

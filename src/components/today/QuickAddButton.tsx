@@ -5,7 +5,7 @@ import { isKnownDrinkType } from '../../domain/entities/intakeOutput';
 import { useAction } from '../../hooks/useAction';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useServices } from '../../hooks/useServices';
-import { getAddedMessage } from '../../i18n/entryNames';
+import { getAddedMessage } from '../../i18n/text/intakeOutputText';
 import type { Translate } from '../../i18n/translation.type';
 import { CardButton } from './CardButton';
 

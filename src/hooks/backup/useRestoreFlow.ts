@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { BackupError } from '../../domain/backup/backupError';
-import { describeRestoreError } from '../../i18n/backupText';
+import { describeRestoreError } from '../../i18n/text/backupText';
 import type { PreparedRestore } from '../../services/restore.service';
 import { useAction } from '../useAction';
 import { useDependencies } from '../useDependencies';

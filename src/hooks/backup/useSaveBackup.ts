@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { describeBackupError } from '../../i18n/backupText';
+import { describeBackupError } from '../../i18n/text/backupText';
 import { useAction } from '../useAction';
 import { useLocalization } from '../useLocalization';
 import { useServices } from '../useServices';

@@ -13,7 +13,7 @@ import type { IntakeOutput } from '../../domain/entities/intakeOutput';
 import type { LocalDate } from '../../domain/time/localDate';
 import { toTimestamp } from '../../domain/time/timestamp';
 import { getDatePart, toClockTime } from '../../domain/time/wallClock';
-import { getAddedMessage } from '../../i18n/entryNames';
+import { getAddedMessage } from '../../i18n/text/intakeOutputText';
 import { type AppForm, useAppForm } from '../useAppForm';
 import { useDependencies } from '../useDependencies';
 import { useLocalization } from '../useLocalization';

@@ -1,5 +1,5 @@
 import type { Parameter } from '../../domain/entities/parameter';
-import { formatParameterName } from '../../i18n/parameterText';
+import { formatParameterName } from '../../i18n/text/parameterText';
 import { useAction } from '../useAction';
 import { useLocalization } from '../useLocalization';
 import { useServices } from '../useServices';

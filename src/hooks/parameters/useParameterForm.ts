@@ -17,7 +17,10 @@ import {
   findPresetUnit,
   findUnitConversion,
 } from '../../domain/parameters/units';
-import { findPresetKey, formatParameterName } from '../../i18n/parameterText';
+import {
+  findPresetKey,
+  formatParameterName,
+} from '../../i18n/text/parameterText';
 import { type AppForm, useAppForm } from '../useAppForm';
 import { useDependencies } from '../useDependencies';
 import { useLocalization } from '../useLocalization';

@@ -3,7 +3,7 @@ import {
   convertValue,
   findUnitConversion,
 } from '../../domain/parameters/units';
-import { formatParameterValue } from '../../i18n/parameterText';
+import { formatParameterValue } from '../../i18n/text/parameterText';
 import { useConfirmation } from '../useConfirmation';
 import { useLocalization } from '../useLocalization';
 import { useServices } from '../useServices';

@@ -23,7 +23,7 @@ import { getDatePart, getTimePart } from '../../domain/time/wallClock';
 import {
   formatParameterName,
   formatParameterValue,
-} from '../../i18n/parameterText';
+} from '../../i18n/text/parameterText';
 import type { ToastContent } from '../../store/toast.slice';
 import { type AppForm, useAppForm } from '../useAppForm';
 import { useDependencies } from '../useDependencies';

@@ -1,5 +1,5 @@
 import type { LocalDate } from '../../domain/time/localDate';
-import { VALUE_FRACTION_DIGITS } from '../../i18n/parameterText';
+import { VALUE_FRACTION_DIGITS } from '../../i18n/text/parameterText';
 import { html, type Html } from '../document/html';
 import type { Block } from '../layout/block.type';
 import { truncateText } from '../layout/textMetrics';

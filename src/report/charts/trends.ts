@@ -8,7 +8,7 @@ import {
 } from '../../domain/summary/dailyMetrics';
 import type { DailySummary } from '../../domain/summary/dailySummary';
 import { getDatePart } from '../../domain/time/wallClock';
-import { formatParameterName } from '../../i18n/parameterText';
+import { formatParameterName } from '../../i18n/text/parameterText';
 import { PRINT_COLORS } from '../document/renderDocument';
 import type { ReportContext } from '../reportContext';
 import { FLAG_ARROWS } from '../sections/commonColumns';

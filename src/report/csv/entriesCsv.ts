@@ -7,7 +7,7 @@ import type { LocalDate } from '../../domain/time/localDate';
 import type { Timestamp } from '../../domain/time/timestamp';
 import { getDatePart, getTimePart } from '../../domain/time/wallClock';
 import type { Localization } from '../../i18n/localization';
-import { formatParameterName } from '../../i18n/parameterText';
+import { formatParameterName } from '../../i18n/text/parameterText';
 import { type CsvValue, formatCsv } from './formatCsv';
 
 export type CsvRecords = {

@@ -11,7 +11,7 @@ import {
   formatMetricNumber,
   formatMetricPerKg,
   getMetricUnit,
-} from '../../i18n/metricText';
+} from '../../i18n/text/metricText';
 import type { Section } from '../layout/block.type';
 import { type Column, createTable } from '../layout/createTable';
 import { createFootnote } from '../layout/textBlocks';

@@ -3,7 +3,7 @@ import type {
   CollectionResult,
 } from '../../domain/care/collection';
 import { getDatePart, getTimePart } from '../../domain/time/wallClock';
-import { getMeasureName } from '../../i18n/collectionText';
+import { getMeasureName } from '../../i18n/text/collectionText';
 import type { Section } from '../layout/block.type';
 import { type Column, createTable } from '../layout/createTable';
 import type { ReportContext } from '../reportContext';

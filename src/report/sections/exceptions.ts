@@ -10,7 +10,7 @@ import {
   formatParameterBounds,
   formatParameterName,
   formatParameterValue,
-} from '../../i18n/parameterText';
+} from '../../i18n/text/parameterText';
 import type { Section, Table } from '../layout/block.type';
 import { type Cell, createTable } from '../layout/createTable';
 import { createFootnote } from '../layout/textBlocks';

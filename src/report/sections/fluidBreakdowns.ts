@@ -1,6 +1,6 @@
 import { sumVolumeTotals } from '../../domain/summary/intakeOutputTotals';
 import { groupByKey, sumNumbers } from '../../helpers/array.helper';
-import { getDrinkName } from '../../i18n/entryNames';
+import { getDrinkName } from '../../i18n/text/intakeOutputText';
 import type { Section } from '../layout/block.type';
 import { createTable } from '../layout/createTable';
 import type { ReportContext } from '../reportContext';

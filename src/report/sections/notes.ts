@@ -2,7 +2,7 @@ import type { ReportSection } from '../../domain/entities/report';
 import type { LocalDate } from '../../domain/time/localDate';
 import { getDatePart, getTimePart } from '../../domain/time/wallClock';
 import { joinDetails } from '../../helpers/text.helper';
-import { getIntakeOutputName } from '../../i18n/entryNames';
+import { getIntakeOutputName } from '../../i18n/text/intakeOutputText';
 import type { Section } from '../layout/block.type';
 import { createTable } from '../layout/createTable';
 import { createUserTextBlocks } from '../layout/textBlocks';

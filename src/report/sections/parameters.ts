@@ -15,7 +15,7 @@ import {
   formatParameterBounds,
   getAverageFractionDigits,
   VALUE_FRACTION_DIGITS,
-} from '../../i18n/parameterText';
+} from '../../i18n/text/parameterText';
 import { createTrendChart } from '../charts/createTrendChart';
 import { createParameterTrend, formatParameterLabel } from '../charts/trends';
 import type { Section, Table } from '../layout/block.type';

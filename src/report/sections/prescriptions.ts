@@ -5,7 +5,7 @@ import {
   describePrescriptionDays,
   describePrescriptionDoses,
   describePrescriptionHours,
-} from '../../i18n/prescriptionText';
+} from '../../i18n/text/prescriptionText';
 import type { Section, Table } from '../layout/block.type';
 import { createTable } from '../layout/createTable';
 import type { ReportContext } from '../reportContext';

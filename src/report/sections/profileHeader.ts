@@ -5,7 +5,7 @@ import {
   parseLocalDate,
 } from '../../domain/time/localDate';
 import { joinDetails } from '../../helpers/text.helper';
-import { formatDateRange, formatRangeLength } from '../../i18n/reportText';
+import { formatDateRange, formatRangeLength } from '../../i18n/text/reportText';
 import { html } from '../document/html';
 import { LOGO } from '../document/renderDocument';
 import type { Section } from '../layout/block.type';

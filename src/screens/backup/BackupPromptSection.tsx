@@ -11,7 +11,7 @@ import { usePreferences } from '../../hooks/usePreferences';
 import { useProfile } from '../../hooks/useProfile';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { useServices } from '../../hooks/useServices';
-import { formatBackupAge } from '../../i18n/backupText';
+import { formatBackupAge } from '../../i18n/text/backupText';
 
 export function BackupPromptSection(): ReactNode {
   const localization = useLocalization();

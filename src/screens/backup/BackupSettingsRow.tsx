@@ -4,7 +4,7 @@ import { ListRow } from '../../components/ListRow';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useToday } from '../../hooks/useNow';
 import { usePreferences } from '../../hooks/usePreferences';
-import { formatBackupAge } from '../../i18n/backupText';
+import { formatBackupAge } from '../../i18n/text/backupText';
 
 export function BackupSettingsRow(): ReactElement {
   const localization = useLocalization();

@@ -25,7 +25,7 @@ import { useLocalization } from '../../hooks/useLocalization';
 import { useToday } from '../../hooks/useNow';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { useServices } from '../../hooks/useServices';
-import { describeCollectionEnd } from '../../i18n/collectionText';
+import { describeCollectionEnd } from '../../i18n/text/collectionText';
 import type { RootScreenProps } from '../../types/navigation.type';
 
 type Props = { storedPeriod: CollectionPeriod | undefined };

@@ -10,7 +10,7 @@ import { toLocalDate } from '../../domain/time/localDate';
 import { useCollectionPeriods } from '../../hooks/care/useCollectionPeriods';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useNow } from '../../hooks/useNow';
-import { describeCollectionEnd } from '../../i18n/collectionText';
+import { describeCollectionEnd } from '../../i18n/text/collectionText';
 
 export function CurrentCollectionSection(): ReactNode {
   const localization = useLocalization();

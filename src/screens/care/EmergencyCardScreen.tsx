@@ -9,7 +9,7 @@ import { StackScreen } from '../../components/StackScreen';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { useServices } from '../../hooks/useServices';
-import { describeEmergencyCard } from '../../i18n/emergencyCardText';
+import { describeEmergencyCard } from '../../i18n/text/emergencyCardText';
 import type { RootScreenProps } from '../../types/navigation.type';
 
 export function EmergencyCardScreen({

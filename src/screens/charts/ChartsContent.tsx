@@ -18,7 +18,10 @@ import {
 import type { GuideTopic } from '../../domain/guide/guideTopics';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useSelectedDate } from '../../hooks/useSelectedDate';
-import { type ChartDayText, describeChartDays } from '../../i18n/chartDayText';
+import {
+  type ChartDayText,
+  describeChartDays,
+} from '../../i18n/text/chartDayText';
 import { setChartDayCount } from '../../store/chartRange.slice';
 import { useAppSelector } from '../../store/store';
 import type { TabScreenProps } from '../../types/navigation.type';

@@ -12,7 +12,7 @@ import {
   type GuideGroup,
 } from '../../domain/guide/guideTopics';
 import { useLocalization } from '../../hooks/useLocalization';
-import { matchesGuideSearch } from '../../i18n/guideSearch';
+import { matchesGuideSearch } from '../../i18n/text/guideSearch';
 import type { RootScreenProps } from '../../types/navigation.type';
 
 const GROUPS: GuideGroup[] = ['terms', 'figures'];

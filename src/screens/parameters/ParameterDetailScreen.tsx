@@ -19,7 +19,7 @@ import { useArchiveToggle } from '../../hooks/parameters/useArchiveToggle';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useToday } from '../../hooks/useNow';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
-import { formatParameterName } from '../../i18n/parameterText';
+import { formatParameterName } from '../../i18n/text/parameterText';
 import type { RootScreenProps } from '../../types/navigation.type';
 
 const PAGE_SIZE = 50;

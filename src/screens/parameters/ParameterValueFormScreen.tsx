@@ -25,7 +25,7 @@ import { useToday } from '../../hooks/useNow';
 import { useProfile } from '../../hooks/useProfile';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { useServices } from '../../hooks/useServices';
-import { formatParameterName } from '../../i18n/parameterText';
+import { formatParameterName } from '../../i18n/text/parameterText';
 import type { RootScreenProps } from '../../types/navigation.type';
 import { EmergencyCardButton } from './EmergencyCardButton';
 

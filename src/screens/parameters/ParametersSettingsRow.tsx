@@ -4,7 +4,7 @@ import { ListRow } from '../../components/ListRow';
 import { PARAMETER_APPEARANCE } from '../../constants/appearance';
 import { useParameters } from '../../hooks/parameters/useParameterQueries';
 import { useLocalization } from '../../hooks/useLocalization';
-import { formatParameterName } from '../../i18n/parameterText';
+import { formatParameterName } from '../../i18n/text/parameterText';
 
 export function ParametersSettingsRow(): ReactElement {
   const localization = useLocalization();

@@ -12,7 +12,7 @@ import { useAction } from '../../hooks/useAction';
 import { useConfirmation } from '../../hooks/useConfirmation';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useServices } from '../../hooks/useServices';
-import { formatCreationTime } from '../../i18n/reportText';
+import { formatCreationTime } from '../../i18n/text/reportText';
 import type { RootScreenProps } from '../../types/navigation.type';
 
 type Props = RootScreenProps<'ReportDetail'>;

@@ -1,6 +1,6 @@
 import type { Parameter } from '../../domain/entities/parameter';
 import { findPresetUnit } from '../../domain/parameters/units';
-import { findPresetKey } from '../../i18n/parameterText';
+import { findPresetKey } from '../../i18n/text/parameterText';
 
 /**
  * Makes a parameter without `presetKey` the preset that it is named after, so that

@@ -1,10 +1,13 @@
-import { getCollectionEnd, type MeasureKey } from '../domain/care/collection';
-import type { CollectionPeriod } from '../domain/entities/collectionPeriod';
-import type { LocalDate } from '../domain/time/localDate';
-import { toWallClockTime } from '../domain/time/wallClock';
+import {
+  getCollectionEnd,
+  type MeasureKey,
+} from '../../domain/care/collection';
+import type { CollectionPeriod } from '../../domain/entities/collectionPeriod';
+import type { LocalDate } from '../../domain/time/localDate';
+import { toWallClockTime } from '../../domain/time/wallClock';
+import type { Localization } from '../localization';
+import type { Translate } from '../translation.type';
 import { formatDayAndTime } from './agendaText';
-import type { Localization } from './localization';
-import type { Translate } from './translation.type';
 
 /** `End: Tomorrow at 08:00` */
 export function describeCollectionEnd(

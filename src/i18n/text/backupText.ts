@@ -1,16 +1,19 @@
-import { countDaysSince } from '../domain/backup/backupAge';
-import { BackupError, type RecordProblem } from '../domain/backup/backupError';
+import { countDaysSince } from '../../domain/backup/backupAge';
+import {
+  BackupError,
+  type RecordProblem,
+} from '../../domain/backup/backupError';
 import {
   BYTES_PER_MEGABYTE,
   MAX_EXTRA_BYTES,
   MAX_JSON_BYTES,
   MAX_PHOTO_BYTES,
   MAX_PHOTO_COUNT,
-} from '../domain/backup/backupFormat';
-import type { LocalDate } from '../domain/time/localDate';
-import type { Timestamp } from '../domain/time/timestamp';
-import { getDatePart, getTimePart } from '../domain/time/wallClock';
-import type { Localization } from './localization';
+} from '../../domain/backup/backupFormat';
+import type { LocalDate } from '../../domain/time/localDate';
+import type { Timestamp } from '../../domain/time/timestamp';
+import { getDatePart, getTimePart } from '../../domain/time/wallClock';
+import type { Localization } from '../localization';
 
 /** Returns `today`, `yesterday` or `12 days ago`. */
 export function formatBackupAge(

@@ -1,5 +1,5 @@
-import { waist, weight } from '../../test/parameters/parameterFixtures';
-import { createLocalization } from './localization';
+import { waist, weight } from '../../../test/parameters/parameterFixtures';
+import { createLocalization } from '../localization';
 import {
   findPresetKey,
   formatParameterBounds,

@@ -3,14 +3,14 @@ import {
   getIntervalDays,
   getRepeatWeekdays,
   type Recurrence,
-} from '../domain/agenda/recurrence';
-import type { LocalDate } from '../domain/time/localDate';
+} from '../../domain/agenda/recurrence';
+import type { LocalDate } from '../../domain/time/localDate';
 import {
   getDatePart,
   getTimePart,
   type WallClockTime,
-} from '../domain/time/wallClock';
-import type { Localization } from './localization';
+} from '../../domain/time/wallClock';
+import type { Localization } from '../localization';
 
 const MINUTES_PER_DAY = 1440;
 

@@ -1,6 +1,6 @@
-import type { Photo } from '../domain/entities/photo';
-import { getDatePart, getTimePart } from '../domain/time/wallClock';
-import type { Localization } from './localization';
+import type { Photo } from '../../domain/entities/photo';
+import { getDatePart, getTimePart } from '../../domain/time/wallClock';
+import type { Localization } from '../localization';
 
 /** `Photo, 1 Feb 2027, Line site, 10:00`. It contains a tile's visible text, which voice control matches. */
 export function formatPhotoLabel(

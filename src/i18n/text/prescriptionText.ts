@@ -1,5 +1,5 @@
-import type { Prescription } from '../domain/entities/prescription';
-import type { Localization } from './localization';
+import type { Prescription } from '../../domain/entities/prescription';
+import type { Localization } from '../localization';
 
 type TextTools = Pick<Localization, 't' | 'format'>;
 

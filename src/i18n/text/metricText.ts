@@ -1,6 +1,6 @@
-import { isEnergyMetric } from '../domain/charts/dayBar';
-import type { DailyMetric } from '../domain/summary/dailyMetrics';
-import type { Localization } from './localization';
+import { isEnergyMetric } from '../../domain/charts/dayBar';
+import type { DailyMetric } from '../../domain/summary/dailyMetrics';
+import type { Localization } from '../localization';
 
 /** A count has no unit. */
 export function getMetricUnit(metric: DailyMetric): string {

@@ -2,11 +2,11 @@ import {
   type Parameter,
   PARAMETER_PRESET_KEYS,
   type ParameterPresetKey,
-} from '../domain/entities/parameter';
-import { normalizeText } from '../helpers/text.helper';
-import { parameters as english } from './en/parameters';
-import { parameters as french } from './fr/parameters';
-import type { Localization } from './localization';
+} from '../../domain/entities/parameter';
+import { normalizeText } from '../../helpers/text.helper';
+import { parameters as english } from '../en/parameters';
+import { parameters as french } from '../fr/parameters';
+import type { Localization } from '../localization';
 
 /** Enough for laboratory results such as a urine specific gravity of 1.015. */
 export const VALUE_FRACTION_DIGITS = 4;

@@ -1,4 +1,4 @@
-import { createLocalization } from './localization';
+import { createLocalization } from '../localization';
 import {
   describePrescriptionDays,
   describePrescriptionHours,

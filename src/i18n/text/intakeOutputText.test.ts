@@ -1,6 +1,6 @@
-import { buildIntakeOutput } from '../../test/builders';
-import { getIntakeOutputName } from './entryNames';
-import { createLocalization } from './localization';
+import { buildIntakeOutput } from '../../../test/builders';
+import { createLocalization } from '../localization';
+import { getIntakeOutputName } from './intakeOutputText';
 
 const { t } = createLocalization('en', {
   languageTags: [],

@@ -1,8 +1,8 @@
-import type { EmergencyCard } from '../domain/care/emergencyCard';
-import type { Prescription } from '../domain/entities/prescription';
-import { listNutritionTypesInUse } from '../domain/profile/profileForm';
-import { joinDetails } from '../helpers/text.helper';
-import type { Localization } from './localization';
+import type { EmergencyCard } from '../../domain/care/emergencyCard';
+import type { Prescription } from '../../domain/entities/prescription';
+import { listNutritionTypesInUse } from '../../domain/profile/profileForm';
+import { joinDetails } from '../../helpers/text.helper';
+import type { Localization } from '../localization';
 import {
   describePrescriptionDays,
   describePrescriptionDoses,

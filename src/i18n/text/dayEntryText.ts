@@ -4,8 +4,8 @@ import type { NutritionEntry } from '../../domain/entities/nutritionEntry';
 import { getTimePart } from '../../domain/time/wallClock';
 import type { DayEntry } from '../../domain/today/dayEntries';
 import { joinDetails } from '../../helpers/text.helper';
-import { getIntakeOutputName } from '../../i18n/entryNames';
-import type { Localization } from '../../i18n/localization';
+import type { Localization } from '../localization';
+import { getIntakeOutputName } from './intakeOutputText';
 
 type EntryDescription = {
   category: Category;

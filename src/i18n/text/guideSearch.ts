@@ -1,6 +1,6 @@
-import type { GuideTopic } from '../domain/guide/guideTopics';
-import { normalizeText } from '../helpers/text.helper';
-import type { Translate } from './translation.type';
+import type { GuideTopic } from '../../domain/guide/guideTopics';
+import { normalizeText } from '../../helpers/text.helper';
+import type { Translate } from '../translation.type';
 
 /** True when the topic's title or text contains every word of `searchText`. */
 export function matchesGuideSearch(

@@ -1,23 +1,29 @@
+import type { ChartSelection } from '../../domain/charts/chartSelection';
 import {
   createDayBar,
   getNutritionType,
   getTargetStatus,
   isEnergyMetric,
-} from '../domain/charts/dayBar';
-import type { ChartSelection } from '../domain/charts/chartSelection';
-import type { NutritionType } from '../domain/entities/category';
-import type { Parameter, ParameterValue } from '../domain/entities/parameter';
-import { listOutOfRangeValues } from '../domain/parameters/parameterOverview';
-import { groupValuesByDate } from '../domain/parameters/parameterStatistics';
-import { getRangeFlag, type RangeFlag } from '../domain/parameters/rangeFlag';
+} from '../../domain/charts/dayBar';
+import type { NutritionType } from '../../domain/entities/category';
+import type {
+  Parameter,
+  ParameterValue,
+} from '../../domain/entities/parameter';
+import { listOutOfRangeValues } from '../../domain/parameters/parameterOverview';
+import { groupValuesByDate } from '../../domain/parameters/parameterStatistics';
+import {
+  getRangeFlag,
+  type RangeFlag,
+} from '../../domain/parameters/rangeFlag';
 import {
   type DailyMetric,
   getMetricValue,
-} from '../domain/summary/dailyMetrics';
-import type { DailySummary } from '../domain/summary/dailySummary';
-import type { LocalDate } from '../domain/time/localDate';
-import { getTimePart } from '../domain/time/wallClock';
-import type { Localization } from './localization';
+} from '../../domain/summary/dailyMetrics';
+import type { DailySummary } from '../../domain/summary/dailySummary';
+import type { LocalDate } from '../../domain/time/localDate';
+import { getTimePart } from '../../domain/time/wallClock';
+import type { Localization } from '../localization';
 import { formatMetricNumber, formatMetricValue } from './metricText';
 import { formatParameterValue } from './parameterText';
 

@@ -1,5 +1,5 @@
 import type { PartialBalanceReason } from '../../domain/summary/fluidBalance';
-import type { Translate } from '../../i18n/translation.type';
+import type { Translate } from '../translation.type';
 
 type Context = { isPastDay: boolean; usesNappies: boolean };
 

@@ -1,9 +1,9 @@
 import {
   type IntakeOutput,
   isKnownDrinkType,
-} from '../domain/entities/intakeOutput';
-import type { Localization } from './localization';
-import type { Translate } from './translation.type';
+} from '../../domain/entities/intakeOutput';
+import type { Localization } from '../localization';
+import type { Translate } from '../translation.type';
 
 type NamedFields = Pick<
   IntakeOutput,

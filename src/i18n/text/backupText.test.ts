@@ -1,4 +1,4 @@
-import { buildBackupJson } from '../../test/backup/backupFiles';
+import { buildBackupJson } from '../../../test/backup/backupFiles';
 import {
   buildEvent,
   buildIntakeOutput,
@@ -6,12 +6,12 @@ import {
   buildParameterValue,
   buildProfile,
   buildQolEntry,
-} from '../../test/builders';
-import { BackupError } from '../domain/backup/backupError';
-import { parseBackup } from '../domain/backup/parseBackup';
-import { parseDocument } from '../domain/backup/parseDocument';
+} from '../../../test/builders';
+import { BackupError } from '../../domain/backup/backupError';
+import { parseBackup } from '../../domain/backup/parseBackup';
+import { parseDocument } from '../../domain/backup/parseDocument';
+import { createLocalization } from '../localization';
 import { describeBackupError, formatBackupAge } from './backupText';
-import { createLocalization } from './localization';
 
 const LOCALE = { languageTags: [], countryCode: 'GB', uses24HourClock: true };
 const english = createLocalization('en', LOCALE);

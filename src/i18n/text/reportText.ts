@@ -1,8 +1,8 @@
-import type { Report } from '../domain/entities/report';
-import type { CsvKind } from '../domain/report/reportOptions';
-import { countRangeDays, type DateRange } from '../domain/time/localDate';
-import { getDatePart, getTimePart } from '../domain/time/wallClock';
-import type { Localization } from './localization';
+import type { Report } from '../../domain/entities/report';
+import type { CsvKind } from '../../domain/report/reportOptions';
+import { countRangeDays, type DateRange } from '../../domain/time/localDate';
+import { getDatePart, getTimePart } from '../../domain/time/wallClock';
+import type { Localization } from '../localization';
 
 /** `10 December 2026 to 8 January 2027`, or one date for a single day. */
 export function formatDateRange(

@@ -1,6 +1,6 @@
-import type { NutritionSummary } from '../domain/summary/nutritionSummary';
-import { joinDetails } from '../helpers/text.helper';
-import type { Localization } from './localization';
+import type { NutritionSummary } from '../../domain/summary/nutritionSummary';
+import { joinDetails } from '../../helpers/text.helper';
+import type { Localization } from '../localization';
 
 /** `1,800 of 2,000 mL`, or `1,800 mL` with nothing prescribed. Empty without an entry. */
 export function describeGivenVolume(
