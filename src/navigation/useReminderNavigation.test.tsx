@@ -1,10 +1,10 @@
 import { act, render, screen } from '@testing-library/react-native';
+import { deliverTriggersAt } from '../../test/agenda/reminderDriver';
 import {
   buildActiveInfusion,
   buildCollectionPeriod,
   buildEvent,
 } from '../../test/builders';
-import { deliverTriggersAt } from '../../test/reminderHelpers';
 import { renderApp } from '../../test/renderApp';
 import { pressButton, waitForIdle } from '../../test/userActions';
 import { App } from '../App';

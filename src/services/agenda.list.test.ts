@@ -1,6 +1,6 @@
+import { listStatuses } from '../../test/agenda/reminderDriver';
 import { buildEvent } from '../../test/builders';
 import { createTestServices } from '../../test/createTestServices';
-import { listStatuses } from '../../test/reminderHelpers';
 
 const now = '2027-02-10T10:00:00+01:00';
 const series = buildEvent({ at: '2027-02-01T20:00', repeat: 'daily' });

@@ -1,7 +1,7 @@
 import { buildPhoto } from '../../test/builders';
 import { createTestServices } from '../../test/createTestServices';
 import { readFakeImage, writeFakeImage } from '../../test/fakes/fakeImage';
-import { buildPhotoOn, writePhotoFiles } from '../../test/photos';
+import { buildPhotoOn, writePhotoFiles } from '../../test/photos/photoFixtures';
 
 const SOURCE_PATH = '/temporary/source.jpg';
 const DETAILS = {

@@ -1,15 +1,15 @@
 import {
+  deliverTriggersAt,
+  listPendingTimes,
+  listStatuses,
+} from '../../test/agenda/reminderDriver';
+import {
   buildActiveInfusion,
   buildCollectionPeriod,
   buildEvent,
   buildPrescription,
 } from '../../test/builders';
 import { createTestServices } from '../../test/createTestServices';
-import {
-  deliverTriggersAt,
-  listPendingTimes,
-  listStatuses,
-} from '../../test/reminderHelpers';
 
 const series = buildEvent({
   at: '2027-02-01T22:00',

@@ -1,6 +1,9 @@
+import {
+  listPendingTimes,
+  listStatuses,
+} from '../../test/agenda/reminderDriver';
 import { buildEvent } from '../../test/builders';
 import { createTestServices } from '../../test/createTestServices';
-import { listPendingTimes, listStatuses } from '../../test/reminderHelpers';
 
 const now = '2027-02-01T07:00:00+01:00';
 

@@ -1,10 +1,10 @@
-import { buildEvent } from '../../test/builders';
-import { createTestServices } from '../../test/createTestServices';
 import {
   deliverTriggersAt,
   listPendingTimes,
   listStatuses,
-} from '../../test/reminderHelpers';
+} from '../../test/agenda/reminderDriver';
+import { buildEvent } from '../../test/builders';
+import { createTestServices } from '../../test/createTestServices';
 
 const now = '2027-02-10T10:00:00+01:00';
 const series = buildEvent({

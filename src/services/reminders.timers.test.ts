@@ -1,14 +1,14 @@
 import {
+  deliverTriggersAt,
+  listPendingTimes,
+} from '../../test/agenda/reminderDriver';
+import {
   buildActiveInfusion,
   buildCollectionPeriod,
   buildNutritionEntry,
   buildPrescription,
 } from '../../test/builders';
 import { createTestServices } from '../../test/createTestServices';
-import {
-  deliverTriggersAt,
-  listPendingTimes,
-} from '../../test/reminderHelpers';
 
 // A Wednesday.
 const now = '2027-02-10T10:00:00+01:00';

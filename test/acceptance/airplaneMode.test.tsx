@@ -6,7 +6,7 @@ import {
   buildPrescription,
 } from '../builders';
 import { renderApp } from '../renderApp';
-import { selectRatings } from '../todayActions';
+import { selectRatings } from '../today/todayDriver';
 import { openTab, pressButton, pressSwitch, typeText } from '../userActions';
 
 const NETWORK_API_NAMES = ['fetch', 'XMLHttpRequest', 'WebSocket'];

@@ -1,4 +1,4 @@
-import { deliverTriggersAt } from '../reminderHelpers';
+import { deliverTriggersAt } from '../agenda/reminderDriver';
 import { renderApp } from '../renderApp';
 import {
   openTab,

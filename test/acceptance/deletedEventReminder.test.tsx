@@ -1,5 +1,5 @@
+import { deliverTriggersAt, listPendingTimes } from '../agenda/reminderDriver';
 import { buildEvent } from '../builders';
-import { deliverTriggersAt, listPendingTimes } from '../reminderHelpers';
 import { renderApp } from '../renderApp';
 import { openTab, pressButton } from '../userActions';
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { renderApp } from '../renderApp';
-import { getCard } from '../todayActions';
+import { getCard } from '../today/todayDriver';
 import { pressButton, pressCheckbox, typeText } from '../userActions';
 
 describe('acceptance check 1: a fresh install with PN and EN', () => {

@@ -1,6 +1,6 @@
 import { buildIntakeOutput, buildNutritionEntry } from '../builders';
 import { renderApp } from '../renderApp';
-import { getBalanceFigure, openEntry } from '../todayActions';
+import { getBalanceFigure, openEntry } from '../today/todayDriver';
 import { pressButton, typeText } from '../userActions';
 
 async function changeUrineVolume(text) {

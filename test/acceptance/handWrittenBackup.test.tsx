@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildBackupZip } from '../backup/backupFiles';
 import { renderApp } from '../renderApp';
-import { getBalanceFigure, withinEntries } from '../todayActions';
+import { getBalanceFigure, withinEntries } from '../today/todayDriver';
 import { openTab, pressButton, pressRadio } from '../userActions';
 
 const TODAY = '2027-02-10';

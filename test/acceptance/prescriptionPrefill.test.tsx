@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildPrescription } from '../builders';
-import { getNutritionCard } from '../nutritionHelpers';
+import { getNutritionCard } from '../nutrition/nutritionFixtures';
 import { renderApp } from '../renderApp';
 import { pressButton, typeText } from '../userActions';
 

@@ -1,4 +1,4 @@
-import { listPhotoLabels, renderPhotosTab } from '../renderPhotosTab';
+import { listPhotoLabels, renderPhotosTab } from '../photos/photosDriver';
 import { pressButton } from '../userActions';
 
 async function takePhoto() {

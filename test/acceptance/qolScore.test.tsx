@@ -1,5 +1,5 @@
 import { renderApp } from '../renderApp';
-import { getCard, selectRatings } from '../todayActions';
+import { getCard, selectRatings } from '../today/todayDriver';
 import { pressButton } from '../userActions';
 
 describe('acceptance check 5: fatigue 2, pain 1, sleep 4, mood 4 and social 3', () => {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { renderApp } from '../../../test/renderApp';
-import { listStoredEntries } from '../../../test/todayActions';
+import { listStoredIntakeOutputs } from '../../../test/today/todayDriver';
 import { pressButton, pressRadio } from '../../../test/userActions';
 
 let app;
@@ -26,7 +26,7 @@ it('tells a screen reader which type is selected', () => {
 it('saves a type without a volume', async () => {
   await pressButton('Save');
 
-  expect(await listStoredEntries(app)).toMatchObject([
+  expect(await listStoredIntakeOutputs(app)).toMatchObject([
     { bristol: 6, volumeMl: null },
   ]);
 });
@@ -35,5 +35,5 @@ it('clears the type when it is pressed again', async () => {
   await pressRadio(/^Type 6/);
   await pressButton('Save');
 
-  expect(await listStoredEntries(app)).toMatchObject([{ bristol: null }]);
+  expect(await listStoredIntakeOutputs(app)).toMatchObject([{ bristol: null }]);
 });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildIntakeOutput, buildProfile } from '../../../test/builders';
 import { renderApp } from '../../../test/renderApp';
-import { getCard, openEntry } from '../../../test/todayActions';
+import { getCard, openEntry } from '../../../test/today/todayDriver';
 import { pressButton, pressRadio, typeText } from '../../../test/userActions';
 
 const profile = buildProfile({

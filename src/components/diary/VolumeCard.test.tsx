@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildProfile } from '../../../test/builders';
 import { renderApp } from '../../../test/renderApp';
-import { listStoredEntries } from '../../../test/todayActions';
+import { listStoredIntakeOutputs } from '../../../test/today/todayDriver';
 import { pressButton, pressRadio, typeText } from '../../../test/userActions';
 
 it.each([
@@ -16,7 +16,7 @@ it.each([
   await pressButton('Save');
 
   expect(screen.getByText(expectedError)).toBeOnTheScreen();
-  expect(await listStoredEntries(app)).toEqual([]);
+  expect(await listStoredIntakeOutputs(app)).toEqual([]);
 });
 
 it.each([

@@ -10,7 +10,7 @@ import {
   getBalanceFigure,
   openEntry,
   withinEntries,
-} from '../../../test/todayActions';
+} from '../../../test/today/todayDriver';
 import { pressButton } from '../../../test/userActions';
 
 describe.each([

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
+import { listStatuses } from '../../../test/agenda/reminderDriver';
 import { buildEvent } from '../../../test/builders';
-import { listStatuses } from '../../../test/reminderHelpers';
 import { renderApp } from '../../../test/renderApp';
 import {
   advanceTimers,

@@ -1,5 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { listPendingTimes, listStatuses } from '../../../test/reminderHelpers';
+import {
+  listPendingTimes,
+  listStatuses,
+} from '../../../test/agenda/reminderDriver';
 import { renderApp } from '../../../test/renderApp';
 import {
   openTab,

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
+import { deliverTriggersAt } from '../../../test/agenda/reminderDriver';
 import { buildEvent } from '../../../test/builders';
-import { deliverTriggersAt } from '../../../test/reminderHelpers';
 import { renderApp } from '../../../test/renderApp';
 import {
   advanceTimers,

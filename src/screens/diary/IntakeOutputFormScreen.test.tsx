@@ -4,10 +4,10 @@ import { renderApp } from '../../../test/renderApp';
 import {
   delayInserts,
   getCard,
-  listStoredEntries,
+  listStoredIntakeOutputs,
   openEntry,
   openNewEntry,
-} from '../../../test/todayActions';
+} from '../../../test/today/todayDriver';
 import {
   advanceTimers,
   pickDate,
@@ -35,7 +35,7 @@ describe('a new drink of 330 mL', () => {
     await typeText('Notes', 'Sipped slowly');
     await pressButton('Save');
 
-    expect(await listStoredEntries(app)).toMatchObject([
+    expect(await listStoredIntakeOutputs(app)).toMatchObject([
       {
         volumeMl: 330,
         drinkType: 'rehydration',
@@ -49,7 +49,7 @@ describe('a new drink of 330 mL', () => {
     await pressButton('Save');
     await pressButton('Undo');
 
-    expect(await listStoredEntries(app)).toEqual([]);
+    expect(await listStoredIntakeOutputs(app)).toEqual([]);
   });
 
   it('is stored once when Save is tapped twice during a slow write', async () => {
@@ -60,7 +60,7 @@ describe('a new drink of 330 mL', () => {
     await advanceTimers(1000);
     await waitForIdle();
 
-    expect(await listStoredEntries(app)).toHaveLength(1);
+    expect(await listStoredIntakeOutputs(app)).toHaveLength(1);
   });
 
   it('stays in the form after a failed write', async () => {
@@ -92,7 +92,7 @@ describe('a new drink of 330 mL', () => {
     await pressRadio('Urine');
     await pressButton('Save');
 
-    expect(await listStoredEntries(app)).toMatchObject([
+    expect(await listStoredIntakeOutputs(app)).toMatchObject([
       { kind: 'urine', volumeMl: 330, drinkType: null },
     ]);
   });
@@ -120,7 +120,7 @@ describe('a stored entry of 1500 mL', () => {
   it('is the same after saving it unchanged', async () => {
     await pressButton('Save');
 
-    expect(await listStoredEntries(app)).toEqual([entry]);
+    expect(await listStoredIntakeOutputs(app)).toEqual([entry]);
   });
 
   it('is the same after undoing an edit', async () => {
@@ -128,7 +128,7 @@ describe('a stored entry of 1500 mL', () => {
     await pressButton('Save');
     await pressButton('Undo');
 
-    expect(await listStoredEntries(app)).toEqual([entry]);
+    expect(await listStoredIntakeOutputs(app)).toEqual([entry]);
   });
 });
 
@@ -159,7 +159,7 @@ describe('a drink of 1 February 14:30, opened on 5 February', () => {
     await pickDate('Date', '2027-02-02');
     await pressButton('Save');
 
-    expect(await listStoredEntries(app)).toMatchObject([
+    expect(await listStoredIntakeOutputs(app)).toMatchObject([
       { id: 'drink', at: '2027-02-02T14:30:00+01:00' },
     ]);
   });
@@ -192,7 +192,7 @@ describe('urine at 01:45, then at the repeated 01:15 in New York', () => {
   });
 
   it('is stored in that order', async () => {
-    expect(await listStoredEntries(app)).toMatchObject([
+    expect(await listStoredIntakeOutputs(app)).toMatchObject([
       { volumeMl: 100, at: '2026-11-01T01:45:00-04:00' },
       { volumeMl: 200, at: '2026-11-01T01:15:00-05:00' },
     ]);
@@ -203,7 +203,7 @@ describe('urine at 01:45, then at the repeated 01:15 in New York', () => {
     await typeText('Volume', '250');
     await pressButton('Save');
 
-    expect((await listStoredEntries(app))[1]).toMatchObject({
+    expect((await listStoredIntakeOutputs(app))[1]).toMatchObject({
       volumeMl: 250,
       at: '2026-11-01T01:15:00-05:00',
     });

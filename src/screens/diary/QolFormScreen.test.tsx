@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildQolEntry } from '../../../test/builders';
 import { renderApp } from '../../../test/renderApp';
-import { openNewEntry, selectRatings } from '../../../test/todayActions';
+import { openNewEntry, selectRatings } from '../../../test/today/todayDriver';
 import { pickDate, pressButton, typeText } from '../../../test/userActions';
 
 const FOUR_RATINGS = { Fatigue: 2, Pain: 1, Sleep: 4, Mood: 4 };

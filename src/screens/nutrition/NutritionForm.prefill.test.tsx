@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 import { buildPrescription } from '../../../test/builders';
 import {
   buildOvernightEntry,
-  listStoredEntries,
+  listStoredNutritionEntries,
   overnightPrescription,
-} from '../../../test/nutritionHelpers';
+} from '../../../test/nutrition/nutritionFixtures';
 import { renderApp } from '../../../test/renderApp';
 import {
   pickDate,
@@ -42,7 +42,7 @@ describe('the bag', () => {
     await pressRadio('Aqueous bag');
     await pressButton('Save');
 
-    expect(await listStoredEntries(app)).toMatchObject([
+    expect(await listStoredNutritionEntries(app)).toMatchObject([
       {
         prescriptionId: 'aqueous',
         product: 'Aqueous bag',
@@ -62,7 +62,7 @@ describe('the bag', () => {
     await pressRadio('All');
     await pressButton('Save');
 
-    expect(await listStoredEntries(app)).toMatchObject([
+    expect(await listStoredNutritionEntries(app)).toMatchObject([
       {
         prescriptionId: null,
         product: 'Spare bag',
@@ -96,7 +96,9 @@ describe('the volume', () => {
     await pressRadio(portion);
     await pressButton('Save');
 
-    expect(await listStoredEntries(app)).toMatchObject([{ givenMl, kcal }]);
+    expect(await listStoredNutritionEntries(app)).toMatchObject([
+      { givenMl, kcal },
+    ]);
   });
 
   it('does not overwrite a typed energy', async () => {
@@ -136,7 +138,7 @@ describe('the date', () => {
     await pressRadio('Last night');
     await pressButton('Save');
 
-    expect(await listStoredEntries(app, '2027-02-09')).toMatchObject([
+    expect(await listStoredNutritionEntries(app, '2027-02-09')).toMatchObject([
       {
         startAt: '2027-02-09T20:00:00+01:00',
         endAt: '2027-02-10T08:00:00+01:00',

@@ -2,9 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import {
   buildOvernightEntry,
   getNutritionCard,
-  listStoredEntries,
+  listStoredNutritionEntries,
   overnightPrescription,
-} from '../../../test/nutritionHelpers';
+} from '../../../test/nutrition/nutritionFixtures';
 import { renderApp } from '../../../test/renderApp';
 import {
   advanceTimers,
@@ -36,7 +36,7 @@ describe('a new entry', () => {
     await pressButton('Save');
 
     expect(screen.getByText(expectedError)).toBeOnTheScreen();
-    expect(await listStoredEntries(app)).toEqual([]);
+    expect(await listStoredNutritionEntries(app)).toEqual([]);
   });
 
   it('shows an error for a start in the future', async () => {
@@ -71,7 +71,7 @@ describe('a new entry', () => {
     await pressButton('Save');
     await waitForIdle();
 
-    expect(await listStoredEntries(app)).toHaveLength(1);
+    expect(await listStoredNutritionEntries(app)).toHaveLength(1);
   });
 
   it('keeps its values when the write fails', async () => {
@@ -99,7 +99,7 @@ describe('a new entry', () => {
     await pressButton('Save');
     await pressButton('Undo');
 
-    expect(await listStoredEntries(app)).toEqual([]);
+    expect(await listStoredNutritionEntries(app)).toEqual([]);
   });
 });
 
@@ -140,7 +140,7 @@ describe('an existing entry', () => {
       expect(
         screen.getByText('Former name: 1,500 mL recorded'),
       ).toBeOnTheScreen();
-      expect(await listStoredEntries(app)).toEqual([entry]);
+      expect(await listStoredNutritionEntries(app)).toEqual([entry]);
     },
   );
 
@@ -149,7 +149,7 @@ describe('an existing entry', () => {
     await pickDate('Date', '2027-02-08');
     await pressButton('Save');
 
-    expect(await listStoredEntries(app, '2027-02-08')).toMatchObject([
+    expect(await listStoredNutritionEntries(app, '2027-02-08')).toMatchObject([
       {
         id: entry.id,
         prescribedMl: 1750,
@@ -164,14 +164,14 @@ describe('an existing entry', () => {
     await pressButton('Save');
     await pressButton('Undo');
 
-    expect(await listStoredEntries(app)).toEqual([entry]);
+    expect(await listStoredNutritionEntries(app)).toEqual([entry]);
   });
 
   it('is deleted', async () => {
     const app = await openEntry();
     await pressButton('Delete');
 
-    expect(await listStoredEntries(app)).toEqual([]);
+    expect(await listStoredNutritionEntries(app)).toEqual([]);
   });
 
   it('is restored by Undo after Delete', async () => {
@@ -179,6 +179,6 @@ describe('an existing entry', () => {
     await pressButton('Delete');
     await pressButton('Undo');
 
-    expect(await listStoredEntries(app)).toEqual([entry]);
+    expect(await listStoredNutritionEntries(app)).toEqual([entry]);
   });
 });

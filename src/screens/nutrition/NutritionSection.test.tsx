@@ -8,7 +8,7 @@ import {
   buildOvernightEntry,
   getNutritionCard,
   overnightPrescription,
-} from '../../../test/nutritionHelpers';
+} from '../../../test/nutrition/nutritionFixtures';
 import { renderApp } from '../../../test/renderApp';
 import { pickDate, pressButton } from '../../../test/userActions';
 

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { buildPrescription } from '../../../test/builders';
 import {
-  listStoredEntries,
+  listStoredNutritionEntries,
   overnightPrescription,
-} from '../../../test/nutritionHelpers';
+} from '../../../test/nutrition/nutritionFixtures';
 import { renderApp } from '../../../test/renderApp';
 import {
   foregroundApp,
@@ -120,7 +120,7 @@ describe('the running card', () => {
     await pressButton('Discard this timer');
 
     expect(screen.queryByText('Running')).toBeNull();
-    expect(await listStoredEntries(app)).toEqual([]);
+    expect(await listStoredNutritionEntries(app)).toEqual([]);
   });
 });
 
@@ -131,7 +131,7 @@ describe('Finish', () => {
     await typeText('Given', '1800');
     await pressButton('Save');
 
-    expect(await listStoredEntries(app, '2027-02-10')).toMatchObject([
+    expect(await listStoredNutritionEntries(app, '2027-02-10')).toMatchObject([
       { givenMl: 1800, kcal: 1440, endAt: '2027-02-11T08:00:00+01:00' },
     ]);
   });
@@ -152,7 +152,7 @@ describe('Finish', () => {
     await pressButton('Undo');
 
     expect(screen.getByText('Started 20:00')).toBeOnTheScreen();
-    expect(await listStoredEntries(app)).toEqual([]);
+    expect(await listStoredNutritionEntries(app)).toEqual([]);
   });
 });
 
@@ -169,17 +169,17 @@ describe('a new entry while a bag is running', () => {
     await pickDate('Date', '2027-02-10');
     await pressButton('Save');
 
-    expect(await listStoredEntries(app)).toHaveLength(1);
+    expect(await listStoredNutritionEntries(app)).toHaveLength(1);
     expect(await app.services.infusions.listRunningInfusions()).toEqual([]);
   });
 
   it('is saved on another date only once confirmed as another bag', async () => {
     const app = await openNewEntry();
     await pressButton('Save');
-    expect(await listStoredEntries(app, '2027-02-11')).toEqual([]);
+    expect(await listStoredNutritionEntries(app, '2027-02-11')).toEqual([]);
 
     await pressButton('It is another one');
-    expect(await listStoredEntries(app, '2027-02-11')).toHaveLength(1);
+    expect(await listStoredNutritionEntries(app, '2027-02-11')).toHaveLength(1);
   });
 
   it('links to Finish', async () => {

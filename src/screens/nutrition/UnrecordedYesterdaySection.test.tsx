@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 import { buildActiveInfusion, buildProfile } from '../../../test/builders';
 import {
   buildOvernightEntry,
-  listStoredEntries,
+  listStoredNutritionEntries,
   overnightPrescription,
-} from '../../../test/nutritionHelpers';
+} from '../../../test/nutrition/nutritionFixtures';
 import { renderApp } from '../../../test/renderApp';
 import { pressButton, typeText } from '../../../test/userActions';
 
@@ -19,7 +19,7 @@ it('records yesterday as prescribed in one tap', async () => {
   const app = await renderToday();
   await pressButton(RECORD_BUTTON);
 
-  expect(await listStoredEntries(app, YESTERDAY)).toMatchObject([
+  expect(await listStoredNutritionEntries(app, YESTERDAY)).toMatchObject([
     { prescriptionId: 'lipid', givenMl: 2000, kcal: 1600 },
   ]);
 });
@@ -28,7 +28,7 @@ it('stores no end time that is still in the future', async () => {
   const app = await renderToday({ now: '2027-02-10T07:00:00+01:00' });
   await pressButton(RECORD_BUTTON);
 
-  expect(await listStoredEntries(app, YESTERDAY)).toMatchObject([
+  expect(await listStoredNutritionEntries(app, YESTERDAY)).toMatchObject([
     { endAt: null },
   ]);
 });
@@ -47,7 +47,7 @@ it('opens the form on yesterday with Edit', async () => {
   await typeText('Given', '1200');
   await pressButton('Save');
 
-  expect(await listStoredEntries(app, YESTERDAY)).toMatchObject([
+  expect(await listStoredNutritionEntries(app, YESTERDAY)).toMatchObject([
     { givenMl: 1200 },
   ]);
 });

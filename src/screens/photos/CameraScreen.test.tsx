@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { renderApp } from '../../../test/renderApp';
 import {
   listPhotoLabels,
   renderPhotosTab,
-} from '../../../test/renderPhotosTab';
+} from '../../../test/photos/photosDriver';
+import { renderApp } from '../../../test/renderApp';
 import {
   advanceTimers,
   foregroundApp,

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import {
   listPhotoLabels,
   renderPhotosTab,
-} from '../../../test/renderPhotosTab';
+} from '../../../test/photos/photosDriver';
 import {
   pickDate,
   pickTime,

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { buildPhotoOn } from '../../../test/photos';
+import { buildPhotoOn } from '../../../test/photos/photoFixtures';
 import {
   listPhotoLabels,
   renderPhotosTab,
-} from '../../../test/renderPhotosTab';
+} from '../../../test/photos/photosDriver';
 import { pressButton, pressCheckbox } from '../../../test/userActions';
 
 const PHOTOS = [

@@ -1,10 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { buildPhotoOn } from '../../../test/photos';
-import { renderApp } from '../../../test/renderApp';
+import { buildPhotoOn } from '../../../test/photos/photoFixtures';
 import {
   listPhotoLabels,
   renderPhotosTab,
-} from '../../../test/renderPhotosTab';
+} from '../../../test/photos/photosDriver';
+import { renderApp } from '../../../test/renderApp';
 import { openTab, pressButton, waitForIdle } from '../../../test/userActions';
 import { createRangeEndingOn, listDates } from '../../domain/time/localDate';
 

@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 import { buildProfile } from '../../../test/builders';
 import {
   buildOvernightEntry,
-  listStoredEntries,
+  listStoredNutritionEntries,
   overnightPrescription,
-} from '../../../test/nutritionHelpers';
+} from '../../../test/nutrition/nutritionFixtures';
 import { renderApp } from '../../../test/renderApp';
 import {
   pickDate,
@@ -221,7 +221,7 @@ describe('deleting a prescription', () => {
     const app = await deleteLipidBag();
 
     expect(await listPrescriptions(app)).toEqual([]);
-    expect(await listStoredEntries(app)).toEqual([entry]);
+    expect(await listStoredNutritionEntries(app)).toEqual([entry]);
   });
 
   it('is reverted by Undo', async () => {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildPrescription } from '../../../test/builders';
-import { overnightPrescription } from '../../../test/nutritionHelpers';
+import { overnightPrescription } from '../../../test/nutrition/nutritionFixtures';
 import { renderApp } from '../../../test/renderApp';
 import { pressButton } from '../../../test/userActions';
 

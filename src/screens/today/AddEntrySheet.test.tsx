@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildParameter, buildProfile } from '../../../test/builders';
 import { renderApp } from '../../../test/renderApp';
-import { openNewEntry } from '../../../test/todayActions';
+import { openNewEntry } from '../../../test/today/todayDriver';
 import { openTab, pressButton } from '../../../test/userActions';
 
 it('offers only the enabled categories', async () => {

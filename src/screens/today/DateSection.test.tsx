@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildIntakeOutput } from '../../../test/builders';
 import { renderApp } from '../../../test/renderApp';
-import { getCard } from '../../../test/todayActions';
+import { getCard } from '../../../test/today/todayDriver';
 import {
   foregroundApp,
   pickDate,

@@ -5,7 +5,7 @@ import {
   buildQolEntry,
 } from '../../../test/builders';
 import { renderApp } from '../../../test/renderApp';
-import { getCard } from '../../../test/todayActions';
+import { getCard } from '../../../test/today/todayDriver';
 import { pressButton } from '../../../test/userActions';
 import { CATEGORIES } from '../../domain/entities/category';
 

@@ -4,9 +4,9 @@ import { renderApp } from '../../../test/renderApp';
 import {
   delayInserts,
   getCard,
-  listStoredEntries,
+  listStoredIntakeOutputs,
   withinEntries,
-} from '../../../test/todayActions';
+} from '../../../test/today/todayDriver';
 import {
   advanceTimers,
   pressButton,
@@ -19,7 +19,7 @@ it('records the drink of the button at the current time', async () => {
   const app = await renderApp();
   await pressButton(WATER_BUTTON);
 
-  expect(await listStoredEntries(app)).toMatchObject([
+  expect(await listStoredIntakeOutputs(app)).toMatchObject([
     {
       kind: 'drink',
       drinkType: 'water',
@@ -40,7 +40,7 @@ it('records a stool without a volume or a type', async () => {
   const app = await renderApp();
   await pressButton('+1');
 
-  expect(await listStoredEntries(app)).toMatchObject([
+  expect(await listStoredIntakeOutputs(app)).toMatchObject([
     { kind: 'stool', volumeMl: null, bristol: null },
   ]);
 });
@@ -63,7 +63,7 @@ it('undoes only the latest entry', async () => {
   await pressButton(WATER_BUTTON);
   await pressButton('Undo');
 
-  expect(await listStoredEntries(app)).toMatchObject([{ kind: 'urine' }]);
+  expect(await listStoredIntakeOutputs(app)).toMatchObject([{ kind: 'urine' }]);
 });
 
 it('reports a failed write', async () => {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { writePhotoFiles } from './photos';
-import { renderApp } from './renderApp';
-import { openTab } from './userActions';
+import { renderApp } from '../renderApp';
+import { openTab } from '../userActions';
+import { writePhotoFiles } from './photoFixtures';
 
 /** Seeds `photos` with their files, and opens the Photos tab. */
 export async function renderPhotosTab(photos = []) {

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { buildNutritionEntry, buildPrescription } from './builders';
+import { buildNutritionEntry, buildPrescription } from '../builders';
 
 export const overnightPrescription = buildPrescription({
   id: 'lipid',
@@ -17,7 +17,10 @@ export function buildOvernightEntry(overrides = {}) {
   });
 }
 
-export async function listStoredEntries({ services }, date = '2027-02-10') {
+export async function listStoredNutritionEntries(
+  { services },
+  date = '2027-02-10',
+) {
   return (await services.summaries.getDailySummary(date)).nutritionEntries;
 }
 

@@ -1,5 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import { pressButton, pressRadio, waitForIdle } from './userActions';
+import { pressButton, pressRadio, waitForIdle } from '../userActions';
 
 /** Returns the queries of Today's list of entries. */
 export function withinEntries() {
@@ -35,7 +35,7 @@ export async function selectRatings(ratings) {
 }
 
 /** Returns every stored drink and output, oldest first. */
-export function listStoredEntries({ services }) {
+export function listStoredIntakeOutputs({ services }) {
   return services.diary.listIntakeOutputs({
     from: '2000-01-01',
     to: '2100-01-01',

@@ -1,5 +1,5 @@
-import { buildPhoto } from './builders';
-import { writeFakeImage } from './fakes/fakeImage';
+import { buildPhoto } from '../builders';
+import { writeFakeImage } from '../fakes/fakeImage';
 
 /** Builds a photo taken at 10:00 on `date`, with `date` as its id and file name. */
 export function buildPhotoOn(date, overrides = {}) {
