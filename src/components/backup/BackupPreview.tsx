@@ -25,7 +25,7 @@ export function BackupPreview({ summary, currentDiary }: Props): ReactElement {
   const { t, format } = localization;
   const { alias, exportedAt, contents, missingPhotoCount } = summary;
 
-  function describeLoss(lastEntryDate: LocalDate | null): string {
+  function formatReplacementWarning(lastEntryDate: LocalDate | null): string {
     return lastEntryDate && lastEntryDate > (contents.lastEntryDate ?? '')
       ? t('backup.restore.losesEntries', {
           date: format.dateWithYear(lastEntryDate),
@@ -59,7 +59,9 @@ export function BackupPreview({ summary, currentDiary }: Props): ReactElement {
         <Banner
           variant="danger"
           title={t('backup.restore.replaces', { alias: currentDiary.alias })}
-          message={describeLoss(currentDiary.contents.lastEntryDate)}
+          message={formatReplacementWarning(
+            currentDiary.contents.lastEntryDate,
+          )}
         />
       )}
       <SectionTitle title={t('backup.restore.holds')} />

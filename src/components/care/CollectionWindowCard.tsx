@@ -12,7 +12,7 @@ import { toLocalDate } from '../../domain/time/localDate';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useNow } from '../../hooks/useNow';
 import { formatDayAndTime } from '../../i18n/text/agendaText';
-import { describeCollectionEnd } from '../../i18n/text/collectionText';
+import { formatCollectionEnd } from '../../i18n/text/collectionText';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { ProgressBar } from '../ProgressBar';
@@ -67,7 +67,7 @@ export function CollectionWindowCard({
           })}
         </AppText>
         <AppText variant="caption">
-          {describeCollectionEnd(period, today, localization)}
+          {formatCollectionEnd(period, today, localization)}
         </AppText>
       </View>
     </SummaryCard>

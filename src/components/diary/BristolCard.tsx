@@ -25,7 +25,7 @@ export function BristolCard({ control }: Props): ReactElement {
   const { field } = useController({ control, name: 'bristol' });
   const selectedType = BRISTOL_TYPES.find(type => type === field.value);
 
-  function describeType(bristol: BristolType): string {
+  function formatBristolType(bristol: BristolType): string {
     const meaning = t(`diary.bristolMeanings.type${bristol}`);
     return t('diary.bristolChoice', { bristol, meaning });
   }
@@ -37,7 +37,7 @@ export function BristolCard({ control }: Props): ReactElement {
         key={type}
         role="radio"
         aria-checked={isSelected}
-        accessibilityLabel={describeType(type)}
+        accessibilityLabel={formatBristolType(type)}
         onPress={() => field.onChange(isSelected ? null : type)}
         style={styles.target}
       >
@@ -59,7 +59,9 @@ export function BristolCard({ control }: Props): ReactElement {
         {BRISTOL_TYPES.map(renderType)}
       </View>
       <AppText variant="caption" tone="muted">
-        {selectedType ? describeType(selectedType) : t('diary.bristolHint')}
+        {selectedType
+          ? formatBristolType(selectedType)
+          : t('diary.bristolHint')}
       </AppText>
     </FieldCard>
   );

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { DRINK_TYPES } from '../../domain/entities/intakeOutput';
 import type { IntakeOutputControl } from '../../hooks/diary/useIntakeOutputForm';
 import { useLocalization } from '../../hooks/useLocalization';
-import { getDrinkName } from '../../i18n/text/intakeOutputText';
+import { formatDrinkName } from '../../i18n/text/intakeOutputText';
 import { FieldCard } from '../FieldCard';
 import { ChipField } from '../form/ChipField';
 
@@ -27,7 +27,7 @@ export function DrinkTypeCard({ control, storedType }: Props): ReactElement {
         isLabelHidden
         options={Array.from(drinkTypes, value => ({
           value,
-          label: getDrinkName(value, t),
+          label: formatDrinkName(value, t),
         }))}
       />
     </FieldCard>

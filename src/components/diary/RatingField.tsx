@@ -22,7 +22,7 @@ export function RatingField({ control, dimension }: Props): ReactElement {
   const selectedRating = RATINGS.find(rating => rating === field.value);
   const name = t(`diary.qol.dimensions.${dimension}`);
 
-  function getWord(rating: Rating): string {
+  function formatRating(rating: Rating): string {
     return t(`diary.qol.words.${dimension}.rating${rating}`);
   }
 
@@ -36,7 +36,7 @@ export function RatingField({ control, dimension }: Props): ReactElement {
         accessibilityLabel={t('diary.qol.choice', {
           dimension: name,
           rating,
-          word: getWord(rating),
+          word: formatRating(rating),
         })}
         onPress={() => field.onChange(rating)}
         style={[styles.rating, isSelected && styles.selectedRating]}
@@ -58,8 +58,11 @@ export function RatingField({ control, dimension }: Props): ReactElement {
         <AppText variant="caption" tone="muted">
           {/* 5 is the worst rating of some dimensions and the best of others, so both ends are named. */}
           {selectedRating
-            ? getWord(selectedRating)
-            : t('diary.qol.scale', { lowest: getWord(1), highest: getWord(5) })}
+            ? formatRating(selectedRating)
+            : t('diary.qol.scale', {
+                lowest: formatRating(1),
+                highest: formatRating(5),
+              })}
         </AppText>
       </View>
       <View role="radiogroup" aria-label={name} style={styles.ratings}>

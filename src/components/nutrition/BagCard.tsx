@@ -24,7 +24,7 @@ export function BagCard({
   const { type } = selectedDraft;
   const title = t(`nutrition.products.${type}`);
 
-  function getLabel({
+  function formatDraftLabel({
     prescriptionId,
     product,
     prescribedMl,
@@ -62,7 +62,7 @@ export function BagCard({
           accessibilityLabel={title}
           options={drafts.map((draft, index) => ({
             value: index,
-            label: getLabel(draft),
+            label: formatDraftLabel(draft),
           }))}
           value={drafts.indexOf(selectedDraft)}
           onChange={selectIndex}

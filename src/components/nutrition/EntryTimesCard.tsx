@@ -51,7 +51,7 @@ function TimeFields({
   );
   const isOvernight = endAt !== null && getDatePart(endAt) > date;
 
-  function describeTimes(): string | null {
+  function formatTimes(): string | null {
     if (!startAt || !endAt) {
       return isFinishing && !endAt ? t('nutrition.form.unknownEnd') : null;
     }
@@ -61,7 +61,7 @@ function TimeFields({
       isOvernight && t('nutrition.form.countsOn', { weekday }),
     ]);
   }
-  const description = describeTimes();
+  const description = formatTimes();
 
   return (
     <>

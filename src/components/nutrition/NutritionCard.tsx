@@ -38,11 +38,11 @@ export function NutritionCard({
   const dueBags = listStartablePrescriptions(day, type);
   const plannedCount = boluses.length + dueBags.length;
 
-  function describeBag({ product, hoursStart }: Prescription): string {
+  function formatBag({ product, hoursStart }: Prescription): string {
     return joinDetails([hoursStart && format.time(hoursStart), product]);
   }
 
-  function describeDueVolume({ volumeMl }: Prescription): string {
+  function formatDueVolume({ volumeMl }: Prescription): string {
     return t('nutrition.card.due', { volume: format.volume(volumeMl) });
   }
 
@@ -52,10 +52,10 @@ export function NutritionCard({
       <CategoryCard
         {...CATEGORY_APPEARANCE[type]}
         caption={t(`common.categories.${type}`)}
-        value={describeDueVolume(firstDueBag)}
+        value={formatDueVolume(firstDueBag)}
         detail={
           <AppText variant="caption" tone="muted" numberOfLines={1}>
-            {describeBag(firstDueBag)}
+            {formatBag(firstDueBag)}
           </AppText>
         }
         buttons={<StartButton prescription={firstDueBag} onStart={onStart} />}
@@ -77,8 +77,8 @@ export function NutritionCard({
       {dueBags.map(prescription => (
         <PlannedRow
           key={prescription.id}
-          product={describeBag(prescription)}
-          status={describeDueVolume(prescription)}
+          product={formatBag(prescription)}
+          status={formatDueVolume(prescription)}
         >
           <StartButton prescription={prescription} onStart={onStart} />
         </PlannedRow>

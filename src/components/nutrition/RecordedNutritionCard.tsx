@@ -8,9 +8,9 @@ import { joinDetails } from '../../helpers/text.helper';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useProfile } from '../../hooks/useProfile';
 import {
-  describeGivenEnergy,
-  describeGivenVolume,
-  describePerKg,
+  formatGivenEnergy,
+  formatGivenPerKg,
+  formatGivenVolume,
 } from '../../i18n/text/nutritionText';
 import { AppText } from '../AppText';
 import { CategoryCard } from '../today/CategoryCard';
@@ -39,14 +39,14 @@ export function RecordedNutritionCard({
   const { adherencePercent } = summary;
   const isSkipped = summary.state === 'skipped';
   const count = summary.unrecordedPrescriptions.length;
-  const volumeText = describeGivenVolume(summary, localization);
-  const energyText = describeGivenEnergy(summary, localization);
+  const volumeText = formatGivenVolume(summary, localization);
+  const energyText = formatGivenEnergy(summary, localization);
   const hasProgress = !isSkipped && adherencePercent !== null;
   const details = isSkipped
     ? [volumeText]
     : [
         !hasProgress && energyText,
-        weightKg !== null && describePerKg(summary, weightKg, localization),
+        weightKg !== null && formatGivenPerKg(summary, weightKg, localization),
       ];
 
   const badge = (

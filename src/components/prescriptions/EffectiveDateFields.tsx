@@ -8,7 +8,7 @@ import type { PrescriptionAppForm } from '../../hooks/prescriptions/usePrescript
 import { useLocalization } from '../../hooks/useLocalization';
 import { useToday } from '../../hooks/useNow';
 import type { Localization } from '../../i18n/localization';
-import { describePrescriptionDays } from '../../i18n/text/prescriptionText';
+import { formatPrescriptionDays } from '../../i18n/text/prescriptionText';
 import { ChipGroup } from '../ChipGroup';
 import { FieldCard } from '../FieldCard';
 import { DateField } from '../form/DateField';
@@ -29,7 +29,7 @@ function describeRegimen(
     volume: format.volume(volumeMl),
     energy: kcal === null ? t('common.form.notSet') : format.kcal(kcal),
     doses: format.number(dosesPerDay ?? 1),
-    days: describePrescriptionDays(prescription, localization),
+    days: formatPrescriptionDays(prescription, localization),
   };
 }
 

@@ -8,8 +8,8 @@ import { joinDetails } from '../../helpers/text.helper';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useToday } from '../../hooks/useNow';
 import {
-  describePrescriptionDoses,
-  describePrescriptionHours,
+  formatPrescriptionDoses,
+  formatPrescriptionHours,
 } from '../../i18n/text/prescriptionText';
 import { Badge } from '../Badge';
 import { Card } from '../Card';
@@ -48,8 +48,8 @@ export function PrescriptionCard({
   const regimen = joinDetails([
     format.volume(volumeMl),
     weekdays.length === 0 && t('prescriptions.asNeeded'),
-    !isEnded && describePrescriptionDoses(prescription, localization),
-    !isEnded && describePrescriptionHours(prescription, localization),
+    !isEnded && formatPrescriptionDoses(prescription, localization),
+    !isEnded && formatPrescriptionHours(prescription, localization),
   ]);
   const dates = joinDetails([
     phase === 'upcoming' &&

@@ -20,7 +20,7 @@ export function ProductFields({ form: { control } }: Props): ReactElement {
   const { icon, tone } = CATEGORY_APPEARANCE[type];
   const productLabel = t(`nutrition.productNames.${type}`);
 
-  function getDoseHint(): string {
+  function formatDoseHint(): string {
     const volumeMl = parseWholeNumber(volumeText);
     const doseCount = parseWholeNumber(doseCountText);
     if (!volumeMl || !doseCount) {
@@ -70,7 +70,7 @@ export function ProductFields({ form: { control } }: Props): ReactElement {
           name="dosesPerDay"
           label={t('prescriptions.form.doses')}
           placeholder={t('common.optional')}
-          hint={getDoseHint()}
+          hint={formatDoseHint()}
         />
       </FieldCard>
     </>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ToneName } from '../../constants/theme';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useTheme } from '../../hooks/useTheme';
-import { describePrescriptionDays } from '../../i18n/text/prescriptionText';
+import { formatPrescriptionDays } from '../../i18n/text/prescriptionText';
 import { AppText } from '../AppText';
 
 type Props = { weekdays: number[]; tone: ToneName };
@@ -15,7 +15,7 @@ export function WeekdayStrip({ weekdays, tone }: Props): ReactElement {
   return (
     <View
       role="img"
-      aria-label={describePrescriptionDays({ weekdays }, localization)}
+      aria-label={formatPrescriptionDays({ weekdays }, localization)}
       style={styles.strip}
     >
       {format.orderedWeekdays.map(weekday => {

@@ -7,7 +7,7 @@ import type { DailySummary } from '../../domain/summary/dailySummary';
 import type { FluidBalance } from '../../domain/summary/fluidBalance';
 import { listBalanceSegments } from '../../domain/today/balanceSegments';
 import { useLocalization } from '../../hooks/useLocalization';
-import { describePartialBalance } from '../../i18n/text/balanceText';
+import { formatPartialBalance } from '../../i18n/text/balanceText';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Figure } from '../Figure';
@@ -39,7 +39,7 @@ export function BalanceCard({
   const title = t(`today.balance.${isPartial ? 'partialTitle' : 'title'}`);
   const scaleMl = Math.max(inMl ?? 0, outMl ?? 0);
 
-  function describePerKg(weightKg: number): string {
+  function formatPerKgLine(weightKg: number): string {
     const formatPerKg = (volumeMl: number | null): string =>
       volumeMl === null
         ? '—'
@@ -99,11 +99,13 @@ export function BalanceCard({
         scaleMl={scaleMl}
       />
       {perKgWeight !== null && (
-        <AppText variant="captionStrong">{describePerKg(perKgWeight)}</AppText>
+        <AppText variant="captionStrong">
+          {formatPerKgLine(perKgWeight)}
+        </AppText>
       )}
       {isPartial && (
         <AppText variant="caption" tone="neutral">
-          {describePartialBalance(
+          {formatPartialBalance(
             partialReasons,
             { isPastDay: summary.isPastDay, usesNappies },
             t,

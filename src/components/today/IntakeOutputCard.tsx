@@ -30,7 +30,7 @@ type Props = {
   onOpenForm(kind: IntakeOutputKind): void;
 };
 
-function describeTotal(
+function formatTotal(
   { kind, total: { entryCount, volumeMl } }: Props,
   { t, format }: Localization,
 ): string {
@@ -45,7 +45,7 @@ function describeTotal(
     : `${entryCount} · ${format.volume(volumeMl)}`;
 }
 
-function getCaption(
+function formatCaption(
   { kind, total: { volumeMl }, perKgWeight }: Props,
   { t, format }: Localization,
 ): string {
@@ -56,7 +56,7 @@ function getCaption(
 }
 
 /** Returns null when the target applies to the total that the card shows. */
-function describeCountedVolume(
+function formatCountedVolume(
   { kind, total, target }: Props,
   { t, format }: Localization,
 ): string | null {
@@ -77,7 +77,7 @@ export const IntakeOutputCard = memo(function IntakeOutputCard(
   const { kind, target, usedTemplates, volumeScale, onOpenForm } = props;
   const localization = useLocalization();
   const appearance = CATEGORY_APPEARANCE[kind];
-  const countedVolume = describeCountedVolume(props, localization);
+  const countedVolume = formatCountedVolume(props, localization);
   const templates = usedTemplates
     ? selectQuickAddTemplates(kind, usedTemplates, volumeScale)
     : [];
@@ -106,9 +106,9 @@ export const IntakeOutputCard = memo(function IntakeOutputCard(
   return (
     <CategoryCard
       {...appearance}
-      caption={getCaption(props, localization)}
+      caption={formatCaption(props, localization)}
       captionSuffix={target && <TargetChip kind={kind} status={target} />}
-      value={describeTotal(props, localization)}
+      value={formatTotal(props, localization)}
       detail={target && <TargetBar status={target} />}
       buttons={buttons}
       footer={countedVolumeNote ?? props.footer}

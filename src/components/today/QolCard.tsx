@@ -26,7 +26,7 @@ export const QolCard = memo(function QolCard({
   const today = useToday();
   const name = t('common.categories.qol');
 
-  function describeDay(entryDate: LocalDate): string {
+  function formatEntryDate(entryDate: LocalDate): string {
     if (entryDate === today) {
       return t('today.qolToday');
     }
@@ -48,7 +48,7 @@ export const QolCard = memo(function QolCard({
     <CategoryCard
       {...CATEGORY_APPEARANCE.qol}
       caption={
-        latestEntry ? `${name} · ${describeDay(latestEntry.date)}` : name
+        latestEntry ? `${name} · ${formatEntryDate(latestEntry.date)}` : name
       }
       value={
         latestEntry

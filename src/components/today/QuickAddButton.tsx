@@ -5,13 +5,13 @@ import { isKnownDrinkType } from '../../domain/entities/intakeOutput';
 import { useAction } from '../../hooks/useAction';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useServices } from '../../hooks/useServices';
-import { getAddedMessage } from '../../i18n/text/intakeOutputText';
+import { formatAddedMessage } from '../../i18n/text/intakeOutputText';
 import type { Translate } from '../../i18n/translation.type';
 import { CardButton } from './CardButton';
 
 type Props = { template: EntryTemplate };
 
-function getCaption(
+function formatCaption(
   { drinkType, nappyContent }: EntryTemplate,
   t: Translate,
 ): string | undefined {
@@ -31,7 +31,7 @@ export function QuickAddButton({ template }: Props): ReactElement {
     async () => {
       const entry = await diary.addFromTemplate(template);
       return {
-        message: getAddedMessage(entry, localization),
+        message: formatAddedMessage(entry, localization),
         undo: () => diary.deleteIntakeOutput(entry.id),
       };
     },
@@ -41,7 +41,7 @@ export function QuickAddButton({ template }: Props): ReactElement {
   const { t, format } = localization;
   const { kind, volumeMl } = template;
   const amount = format.signedNumber(volumeMl ?? 1);
-  const caption = getCaption(template, t);
+  const caption = formatCaption(template, t);
   // Voice control finds a button by its visible text, so the label repeats it.
   const accessibilityLabel = t(
     volumeMl === null ? 'today.quickAdd' : 'today.quickAddVolume',

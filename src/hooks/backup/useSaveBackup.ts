@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { describeBackupError } from '../../i18n/text/backupText';
+import { formatBackupError } from '../../i18n/text/backupText';
 import { useAction } from '../useAction';
 import { useLocalization } from '../useLocalization';
 import { useServices } from '../useServices';
@@ -27,7 +27,7 @@ export function useSaveBackup(): BackupSaving {
     setNotice({
       variant: 'danger',
       title: t('backup.saveFailed'),
-      message: describeBackupError(error, localization),
+      message: formatBackupError(error, localization),
     });
   }
 

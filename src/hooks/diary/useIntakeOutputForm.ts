@@ -13,7 +13,7 @@ import type { IntakeOutput } from '../../domain/entities/intakeOutput';
 import type { LocalDate } from '../../domain/time/localDate';
 import { toTimestamp } from '../../domain/time/timestamp';
 import { getDatePart, toClockTime } from '../../domain/time/wallClock';
-import { getAddedMessage } from '../../i18n/text/intakeOutputText';
+import { formatAddedMessage } from '../../i18n/text/intakeOutputText';
 import { type AppForm, useAppForm } from '../useAppForm';
 import { useDependencies } from '../useDependencies';
 import { useLocalization } from '../useLocalization';
@@ -52,12 +52,12 @@ export function useIntakeOutputForm({
       );
 
   /** Names the entry's day when it is not the one that Today shows. */
-  function describeSave(entry: IntakeOutput): string {
+  function formatSavedMessage(entry: IntakeOutput): string {
     const { t, format } = localization;
     const entryDate = getDatePart(entry.at);
     const message = storedEntry
       ? t('common.saved')
-      : getAddedMessage(entry, localization);
+      : formatAddedMessage(entry, localization);
     return entryDate === date
       ? message
       : `${message} · ${format.longDate(entryDate)}`;
@@ -79,7 +79,7 @@ export function useIntakeOutputForm({
         hasNewDryWeight ? entry.nappyDryWeightG : null,
       );
       return {
-        message: describeSave(entry),
+        message: formatSavedMessage(entry),
         undo: () =>
           storedEntry
             ? diary.saveIntakeOutput(storedEntry, nappyDryWeightG)

@@ -11,7 +11,7 @@ import { BackupError } from '../../domain/backup/backupError';
 import { parseBackup } from '../../domain/backup/parseBackup';
 import { parseDocument } from '../../domain/backup/parseDocument';
 import { createLocalization } from '../localization';
-import { describeBackupError, formatBackupAge } from './backupText';
+import { formatBackupAge, formatBackupError } from './backupText';
 
 const LOCALE = { languageTags: [], countryCode: 'GB', uses24HourClock: true };
 const english = createLocalization('en', LOCALE);
@@ -29,7 +29,7 @@ async function describeRefusal(overrides, localization = english) {
   try {
     await parseBackup(parseDocument(buildBackupJson(overrides)), () => {});
   } catch (error) {
-    return describeBackupError(error, localization);
+    return formatBackupError(error, localization);
   }
 }
 
@@ -93,7 +93,7 @@ it('names the collection, record and field in French', async () => {
 it('states the limit that was exceeded', () => {
   const error = new BackupError({ cause: 'tooManyPhotos' });
 
-  expect(describeBackupError(error, english)).toBe(
+  expect(formatBackupError(error, english)).toBe(
     'There are more than the 5,000 photos that a backup can hold.',
   );
 });

@@ -38,7 +38,7 @@ export function formatBackupTime(
   });
 }
 
-function describeRecordProblem(
+function formatRecordProblem(
   { cause, collection, recordIndex, field }: RecordProblem,
   { t, format }: Localization,
 ): string {
@@ -59,7 +59,7 @@ function describeRecordProblem(
 }
 
 /** Explains why an export or an import failed. */
-export function describeBackupError(
+export function formatBackupError(
   error: unknown,
   localization: Localization,
 ): string {
@@ -72,7 +72,7 @@ export function describeBackupError(
     case 'invalidField':
     case 'duplicateValue':
     case 'danglingReference':
-      return describeRecordProblem(problem, localization);
+      return formatRecordProblem(problem, localization);
     case 'invalidCollection':
       return t('backup.problems.invalidCollection', {
         collection: t(`backup.collections.${problem.collection}`),
@@ -94,7 +94,7 @@ export function describeRestoreError(
   error: unknown,
   localization: Localization,
 ): string {
-  const cause = describeBackupError(error, localization);
+  const cause = formatBackupError(error, localization);
   return error instanceof BackupError && 'collection' in error.problem
     ? `${cause} ${localization.t('backup.restore.recordAdvice')}`
     : cause;

@@ -14,7 +14,7 @@ function getReasonKey(
 }
 
 /** Several reasons become a list, which keeps to one line and leaves the quick-add buttons in view. */
-export function describePartialBalance(
+export function formatPartialBalance(
   reasons: PartialBalanceReason[],
   context: Context,
   t: Translate,

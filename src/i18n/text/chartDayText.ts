@@ -166,7 +166,7 @@ function describeParameterDay(
     };
   }
 
-  function describeValue({ value, at }: ParameterValue): string {
+  function formatTimedValue({ value, at }: ParameterValue): string {
     const flag = getRangeFlag(value, parameter);
     const text = t('charts.day.valueAt', {
       value: formatParameterValue(value, parameter, localization),
@@ -180,7 +180,7 @@ function describeParameterDay(
     summary: formatParameterValue(mainValue.value, parameter, localization),
     hasValue: true,
     flag: getRangeFlag(mainValue.value, parameter),
-    notes: values.length > 1 ? values.map(describeValue) : [],
+    notes: values.length > 1 ? values.map(formatTimedValue) : [],
   };
 }
 

@@ -10,7 +10,7 @@ import type { Translate } from '../translation.type';
 import { formatDayAndTime } from './agendaText';
 
 /** `End: Tomorrow at 08:00` */
-export function describeCollectionEnd(
+export function formatCollectionEnd(
   period: CollectionPeriod,
   today: LocalDate,
   localization: Localization,

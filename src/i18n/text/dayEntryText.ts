@@ -5,7 +5,7 @@ import { getTimePart } from '../../domain/time/wallClock';
 import type { DayEntry } from '../../domain/today/dayEntries';
 import { joinDetails } from '../../helpers/text.helper';
 import type { Localization } from '../localization';
-import { getIntakeOutputName } from './intakeOutputText';
+import { formatIntakeOutputName } from './intakeOutputText';
 
 type EntryDescription = {
   category: Category;
@@ -20,7 +20,7 @@ function describeIntakeOutput(
 ): EntryDescription {
   return {
     category: entry.kind,
-    title: getIntakeOutputName(entry, t),
+    title: formatIntakeOutputName(entry, t),
     subtitle: joinDetails([format.time(getTimePart(entry.at)), entry.notes]),
     value: entry.volumeMl === null ? undefined : format.volume(entry.volumeMl),
   };

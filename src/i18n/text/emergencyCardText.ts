@@ -4,9 +4,9 @@ import { listNutritionTypesInUse } from '../../domain/profile/profileForm';
 import { joinDetails } from '../../helpers/text.helper';
 import type { Localization } from '../localization';
 import {
-  describePrescriptionDays,
-  describePrescriptionDoses,
-  describePrescriptionHours,
+  formatPrescriptionDays,
+  formatPrescriptionDoses,
+  formatPrescriptionHours,
 } from './prescriptionText';
 
 export type EmergencySectionKey =
@@ -26,7 +26,7 @@ export type EmergencyCardText = {
   sections: { key: EmergencySectionKey; title: string; text: string | null }[];
 };
 
-function describePrescription(
+function formatPrescription(
   prescription: Prescription,
   localization: Localization,
 ): string {
@@ -36,9 +36,9 @@ function describePrescription(
     t('care.emergency.dailyVolume', {
       volume: format.volume(prescription.volumeMl),
     }),
-    describePrescriptionDoses(prescription, localization),
-    describePrescriptionDays(prescription, localization),
-    describePrescriptionHours(prescription, localization),
+    formatPrescriptionDoses(prescription, localization),
+    formatPrescriptionDays(prescription, localization),
+    formatPrescriptionHours(prescription, localization),
   ]);
 }
 
@@ -65,7 +65,7 @@ export function describeEmergencyCard(
 ): EmergencyCardText {
   const { profile, activePrescriptions } = card;
   const prescriptionLines = activePrescriptions.map(prescription =>
-    describePrescription(prescription, localization),
+    formatPrescription(prescription, localization),
   );
   const texts: [EmergencySectionKey, string | null][] = [
     ['teamPhone', profile.teamPhone],

@@ -1,6 +1,6 @@
 import { buildIntakeOutput } from '../../../test/builders';
 import { createLocalization } from '../localization';
-import { getIntakeOutputName } from './intakeOutputText';
+import { formatIntakeOutputName } from './intakeOutputText';
 
 const { t } = createLocalization('en', {
   languageTags: [],
@@ -17,5 +17,7 @@ it.each([
   [{ kind: 'vomit' }, 'Vomit or drain'],
   [{ kind: 'nappy', nappyContent: 'mixed' }, 'Mixed nappy'],
 ])('names %j "%s"', (fields, expectedName) => {
-  expect(getIntakeOutputName(buildIntakeOutput(fields), t)).toBe(expectedName);
+  expect(formatIntakeOutputName(buildIntakeOutput(fields), t)).toBe(
+    expectedName,
+  );
 });

@@ -11,7 +11,10 @@ type NamedFields = Pick<
 >;
 
 /** An unknown `drinkType` is free text from a backup, and is returned unescaped. */
-export function getDrinkName(drinkType: string | null, t: Translate): string {
+export function formatDrinkName(
+  drinkType: string | null,
+  t: Translate,
+): string {
   if (!drinkType) {
     return t('common.categoriesShort.drink');
   }
@@ -21,12 +24,12 @@ export function getDrinkName(drinkType: string | null, t: Translate): string {
 }
 
 /** Returns `Tea`, `Urine`, `Stool · type 6` or `Wet nappy`. */
-export function getIntakeOutputName(
+export function formatIntakeOutputName(
   { kind, drinkType, bristol, nappyContent }: NamedFields,
   t: Translate,
 ): string {
   if (kind === 'drink') {
-    return getDrinkName(drinkType, t);
+    return formatDrinkName(drinkType, t);
   }
   if (kind === 'stool' && bristol !== null) {
     return t('diary.stoolOfType', { bristol });
@@ -38,7 +41,7 @@ export function getIntakeOutputName(
 }
 
 /** Returns `250 mL drink added` or `Stool added`. */
-export function getAddedMessage(
+export function formatAddedMessage(
   { kind, volumeMl }: IntakeOutput,
   { t, format }: Localization,
 ): string {

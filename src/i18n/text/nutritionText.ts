@@ -3,7 +3,7 @@ import { joinDetails } from '../../helpers/text.helper';
 import type { Localization } from '../localization';
 
 /** `1,800 of 2,000 mL`, or `1,800 mL` with nothing prescribed. Empty without an entry. */
-export function describeGivenVolume(
+export function formatGivenVolume(
   { givenMl, prescribedMl }: NutritionSummary,
   { t, format }: Localization,
 ): string {
@@ -19,7 +19,7 @@ export function describeGivenVolume(
 }
 
 /** `1,440 of 1,600 kcal`, or `1,440 kcal` with none prescribed. Empty when the energy is unknown. */
-export function describeGivenEnergy(
+export function formatGivenEnergy(
   { givenKcal, prescribedKcal }: NutritionSummary,
   { t, format }: Localization,
 ): string {
@@ -35,7 +35,7 @@ export function describeGivenEnergy(
 }
 
 /** `78 mL/kg · 58 kcal/kg` */
-export function describePerKg(
+export function formatGivenPerKg(
   { givenMl, givenKcal }: NutritionSummary,
   weightKg: number,
   { format }: Localization,

@@ -1,7 +1,7 @@
 import { createLocalization } from '../localization';
 import {
-  describePrescriptionDays,
-  describePrescriptionHours,
+  formatPrescriptionDays,
+  formatPrescriptionHours,
 } from './prescriptionText';
 
 const localization = createLocalization('en', {
@@ -15,7 +15,7 @@ it.each([
   [[0, 1, 3], 'Mon, Wed, Sun'],
   [[0, 1, 2, 3, 4, 5, 6], 'Every day'],
 ])('describes the weekdays %j as "%s"', (weekdays, expected) => {
-  expect(describePrescriptionDays({ weekdays }, localization)).toBe(expected);
+  expect(formatPrescriptionDays({ weekdays }, localization)).toBe(expected);
 });
 
 it.each([
@@ -24,7 +24,7 @@ it.each([
   [null, '08:00', 'until 08:00'],
   [null, null, null],
 ])('describes the hours %s and %s as %j', (hoursStart, hoursEnd, expected) => {
-  expect(
-    describePrescriptionHours({ hoursStart, hoursEnd }, localization),
-  ).toBe(expected);
+  expect(formatPrescriptionHours({ hoursStart, hoursEnd }, localization)).toBe(
+    expected,
+  );
 });

@@ -4,7 +4,7 @@ import type { Localization } from '../localization';
 type TextTools = Pick<Localization, 't' | 'format'>;
 
 /** `Every day`, `As needed` or `Mon, Wed, Fri`. */
-export function describePrescriptionDays(
+export function formatPrescriptionDays(
   { weekdays }: Pick<Prescription, 'weekdays'>,
   { t, format }: TextTools,
 ): string {
@@ -20,7 +20,7 @@ export function describePrescriptionDays(
 }
 
 /** `20:00 to 08:00`, `from 20:00` or `until 08:00`. Returns null without hours. */
-export function describePrescriptionHours(
+export function formatPrescriptionHours(
   { hoursStart, hoursEnd }: Pick<Prescription, 'hoursStart' | 'hoursEnd'>,
   { t, format }: TextTools,
 ): string | null {
@@ -36,7 +36,7 @@ export function describePrescriptionHours(
 }
 
 /** `4 doses a day`. Returns null for a single bag or feed. */
-export function describePrescriptionDoses(
+export function formatPrescriptionDoses(
   { dosesPerDay }: Pick<Prescription, 'dosesPerDay'>,
   { t }: TextTools,
 ): string | null {

@@ -1,6 +1,6 @@
 import { sumVolumeTotals } from '../../domain/summary/intakeOutputTotals';
 import { groupByKey, sumNumbers } from '../../helpers/array.helper';
-import { getDrinkName } from '../../i18n/text/intakeOutputText';
+import { formatDrinkName } from '../../i18n/text/intakeOutputText';
 import type { Section } from '../layout/block.type';
 import { createTable } from '../layout/createTable';
 import type { ReportContext } from '../reportContext';
@@ -17,7 +17,7 @@ export function createDrinksByTypeSection({
   // A day has one subtotal for each drink type.
   const rows = [...groupByKey(subtotals, subtotal => subtotal.drinkType)]
     .map(([drinkType, dailySubtotals]) => ({
-      name: getDrinkName(drinkType, t),
+      name: formatDrinkName(drinkType, t),
       dayCount: dailySubtotals.length,
       volumeMl: sumVolumeTotals(dailySubtotals).volumeMl ?? 0,
     }))

@@ -2,7 +2,7 @@ import type { ReportSection } from '../../domain/entities/report';
 import type { LocalDate } from '../../domain/time/localDate';
 import { getDatePart, getTimePart } from '../../domain/time/wallClock';
 import { joinDetails } from '../../helpers/text.helper';
-import { getIntakeOutputName } from '../../i18n/text/intakeOutputText';
+import { formatIntakeOutputName } from '../../i18n/text/intakeOutputText';
 import type { Section } from '../layout/block.type';
 import { createTable } from '../layout/createTable';
 import { createUserTextBlocks } from '../layout/textBlocks';
@@ -40,7 +40,7 @@ function listNoteRows({
       date: getDatePart(entry.at),
       section: 'fluids',
       subject: joinDetails([
-        getIntakeOutputName(entry, t),
+        formatIntakeOutputName(entry, t),
         format.time(getTimePart(entry.at)),
       ]),
       notes: entry.notes,

@@ -2,9 +2,9 @@ import type { Prescription } from '../../domain/entities/prescription';
 import { listEffectivePrescriptions } from '../../domain/prescriptions/prescriptionSchedule';
 import { joinDetails } from '../../helpers/text.helper';
 import {
-  describePrescriptionDays,
-  describePrescriptionDoses,
-  describePrescriptionHours,
+  formatPrescriptionDays,
+  formatPrescriptionDoses,
+  formatPrescriptionHours,
 } from '../../i18n/text/prescriptionText';
 import type { Section, Table } from '../layout/block.type';
 import { createTable } from '../layout/createTable';
@@ -26,14 +26,14 @@ function createPrescriptionTable(
       },
       {
         label: t('report.pdf.prescriptions.days'),
-        getCell: row => describePrescriptionDays(row, context),
+        getCell: row => formatPrescriptionDays(row, context),
       },
       {
         label: t('report.pdf.prescriptions.hours'),
         getCell: row =>
           joinDetails([
-            describePrescriptionHours(row, context),
-            describePrescriptionDoses(row, context),
+            formatPrescriptionHours(row, context),
+            formatPrescriptionDoses(row, context),
           ]) || null,
       },
       {

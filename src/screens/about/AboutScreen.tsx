@@ -25,7 +25,7 @@ export function AboutScreen({
 }: RootScreenProps<'About'>): ReactElement {
   const { t } = useLocalization();
 
-  function summarizeComponents(components: { name: string }[]): string {
+  function formatComponentSummary(components: { name: string }[]): string {
     const name = components[0]?.name ?? '';
     const otherCount = components.length - 1;
     return otherCount > 0
@@ -69,7 +69,7 @@ export function AboutScreen({
           <ListRow
             key={id}
             title={name}
-            subtitle={summarizeComponents(components)}
+            subtitle={formatComponentSummary(components)}
             onPress={() => navigation.navigate('License', { licenseId: id })}
           />
         ))}

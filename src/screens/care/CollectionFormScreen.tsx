@@ -25,7 +25,7 @@ import { useLocalization } from '../../hooks/useLocalization';
 import { useToday } from '../../hooks/useNow';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { useServices } from '../../hooks/useServices';
-import { describeCollectionEnd } from '../../i18n/text/collectionText';
+import { formatCollectionEnd } from '../../i18n/text/collectionText';
 import type { RootScreenProps } from '../../types/navigation.type';
 
 type Props = { storedPeriod: CollectionPeriod | undefined };
@@ -98,7 +98,7 @@ function CollectionForm({ storedPeriod }: Props): ReactElement {
           control={form.control}
           name="time"
           label={t('common.time')}
-          hint={describeCollectionEnd(
+          hint={formatCollectionEnd(
             applyCollectionFields(period, fields),
             today,
             localization,

@@ -10,7 +10,7 @@ import { toLocalDate } from '../../domain/time/localDate';
 import { useCollectionPeriods } from '../../hooks/care/useCollectionPeriods';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useNow } from '../../hooks/useNow';
-import { describeCollectionEnd } from '../../i18n/text/collectionText';
+import { formatCollectionEnd } from '../../i18n/text/collectionText';
 
 export function CurrentCollectionSection(): ReactNode {
   const localization = useLocalization();
@@ -22,7 +22,7 @@ export function CurrentCollectionSection(): ReactNode {
     return null;
   }
   const status = isCollectionRunning(period, now)
-    ? describeCollectionEnd(period, toLocalDate(now), localization)
+    ? formatCollectionEnd(period, toLocalDate(now), localization)
     : t('care.collection.resultsReady');
 
   return (
