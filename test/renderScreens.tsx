@@ -23,7 +23,7 @@ export async function renderScreens(screensByName, dependencyOverrides = {}) {
     >
       <AppProviders
         services={fakes.services}
-        initialProfile={await fakes.services.profile.getProfile()}
+        initialProfile={await fakes.services.profile.findProfile()}
       >
         <ConfirmationProvider>
           <NavigationContainer ref={navigation}>

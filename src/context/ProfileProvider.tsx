@@ -13,7 +13,7 @@ export function ProfileProvider({
   const services = useServices();
   const { data: profile } = useQuery({
     queryKey: ['currentProfile'],
-    queryFn: () => services.profile.getProfile(),
+    queryFn: () => services.profile.findProfile(),
     initialData: initialProfile,
     // No screen offers Retry for this query, and navigation depends on it.
     retry: true,

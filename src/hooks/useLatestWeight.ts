@@ -3,6 +3,6 @@ import { useServiceQuery } from './useServiceQuery';
 
 export function useLatestWeight(): UseQueryResult<number | null> {
   return useServiceQuery(['latestWeightKg'], services =>
-    services.profile.getLatestWeightKg(),
+    services.profile.findLatestWeightKg(),
   );
 }

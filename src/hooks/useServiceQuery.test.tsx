@@ -10,7 +10,7 @@ import { QueryView } from '../components/QueryView';
 import { useServiceQuery } from './useServiceQuery';
 
 async function renderAliasQuery(options) {
-  const loadProfile = jest.fn(services => services.profile.getProfile());
+  const loadProfile = jest.fn(services => services.profile.findProfile());
   function AliasScreen() {
     const query = useServiceQuery(['alias'], loadProfile, options);
     return (

@@ -14,7 +14,7 @@ async function startApp(dependencies: AppDependencies): Promise<StartupState> {
     return {
       status: 'ready',
       services,
-      profile: await services.profile.getProfile(),
+      profile: await services.profile.findProfile(),
     };
   } catch {
     return { status: 'failed' };

@@ -16,7 +16,7 @@ async function getUrineMeasure(records) {
     collectionPeriods: [fromMondayMorning],
     ...records,
   });
-  const { measures } = await services.collections.getResult('current');
+  const { measures } = await services.collections.findResult('current');
   return measures.find(({ kind }) => kind === 'urine');
 }
 
@@ -97,7 +97,7 @@ it('totals nappies by content, in place of empty urine and stool measures', asyn
     ],
   });
 
-  const { measures } = await services.collections.getResult('current');
+  const { measures } = await services.collections.findResult('current');
 
   expect(measures).toMatchObject([
     { nappyContent: 'wet', perDayMl: 200 },

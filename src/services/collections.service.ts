@@ -12,7 +12,7 @@ import type { ServiceContext } from './serviceContext';
 
 export type CollectionsService = {
   listPeriods(): Promise<CollectionPeriod[]>;
-  getResult(id: string): Promise<CollectionResult | null>;
+  findResult(id: string): Promise<CollectionResult | null>;
   savePeriod(period: CollectionPeriod): Promise<void>;
   deletePeriod(id: string): Promise<void>;
 };
@@ -24,7 +24,7 @@ export function createCollectionsService(
   const bindWrite = createReconcilingBinder(database, reminders);
   return {
     listPeriods: database.bindQuery(listCollectionPeriods),
-    getResult: id =>
+    findResult: id =>
       database.runQuery(connection =>
         findCollectionResult(connection, id, dependencies.getCurrentTime()),
       ),

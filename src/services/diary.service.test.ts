@@ -25,7 +25,7 @@ describe('saveIntakeOutput', () => {
         25,
       ),
     ).rejects.toThrow('Simulated failure');
-    expect(await services.diary.getIntakeOutput('nappy')).toBeNull();
+    expect(await services.diary.findIntakeOutput('nappy')).toBeNull();
   });
 });
 
@@ -44,7 +44,7 @@ describe('saveQolEntry', () => {
     const { services } = await createTestServices({ qolEntries });
     await services.diary.saveQolEntry(buildQolEntry({ id: 'new' }), 'stored');
 
-    expect(await services.diary.getQolEntry('2027-02-10')).toMatchObject({
+    expect(await services.diary.findQolEntry('2027-02-10')).toMatchObject({
       id: 'new',
     });
   });
@@ -56,7 +56,7 @@ describe('saveQolEntry', () => {
     await expect(
       services.diary.saveQolEntry(buildQolEntry(), 'stored'),
     ).rejects.toThrow('Simulated failure');
-    expect(await services.diary.getQolEntry('2027-02-10')).toMatchObject({
+    expect(await services.diary.findQolEntry('2027-02-10')).toMatchObject({
       id: 'stored',
     });
   });
@@ -69,7 +69,7 @@ it('finds the latest quality-of-life entry on or before a date', async () => {
     ),
   });
 
-  expect(await services.diary.getLatestQolEntry('2027-02-08')).toMatchObject({
+  expect(await services.diary.findLatestQolEntry('2027-02-08')).toMatchObject({
     date: '2027-02-04',
   });
 });

@@ -25,7 +25,7 @@ import type { ServiceContext } from './serviceContext';
 export type DiaryService = {
   /** Returns the entries oldest first. */
   listIntakeOutputs(range: DateRange): Promise<IntakeOutput[]>;
-  getIntakeOutput(id: string): Promise<IntakeOutput | null>;
+  findIntakeOutput(id: string): Promise<IntakeOutput | null>;
   /** `defaultDryWeightG` becomes the profile's dry nappy weight, in the same transaction. */
   saveIntakeOutput(
     entry: IntakeOutput,
@@ -38,9 +38,9 @@ export type DiaryService = {
   /** Records a new entry at the current time. */
   addFromTemplate(template: EntryTemplate): Promise<IntakeOutput>;
 
-  getQolEntry(date: LocalDate): Promise<QolEntry | null>;
+  findQolEntry(date: LocalDate): Promise<QolEntry | null>;
   /** Returns the latest entry on or before `date`. */
-  getLatestQolEntry(date: LocalDate): Promise<QolEntry | null>;
+  findLatestQolEntry(date: LocalDate): Promise<QolEntry | null>;
   /** Rejects when another entry has the same date, unless `replacedId` is its id. */
   saveQolEntry(entry: QolEntry, replacedId?: string): Promise<void>;
   deleteQolEntry(id: string): Promise<void>;
@@ -65,7 +65,7 @@ export function createDiaryService({
 
   return {
     listIntakeOutputs: database.bindQuery(listIntakeOutputs),
-    getIntakeOutput: database.bindQuery(findIntakeOutput),
+    findIntakeOutput: database.bindQuery(findIntakeOutput),
     saveIntakeOutput,
     deleteIntakeOutput: database.bindTransaction(deleteIntakeOutput),
 
@@ -82,8 +82,8 @@ export function createDiaryService({
       return entry;
     },
 
-    getQolEntry: database.bindQuery(findQolEntry),
-    getLatestQolEntry: database.bindQuery(findLatestQolEntry),
+    findQolEntry: database.bindQuery(findQolEntry),
+    findLatestQolEntry: database.bindQuery(findLatestQolEntry),
     saveQolEntry: (entry, replacedId) =>
       database.runTransaction(async connection => {
         if (replacedId !== undefined) {

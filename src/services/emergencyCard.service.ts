@@ -8,7 +8,7 @@ import type { ProfileService } from './profile.service';
 import type { ServiceContext } from './serviceContext';
 
 export type EmergencyCardService = {
-  getCard(): Promise<EmergencyCard | null>;
+  findCard(): Promise<EmergencyCard | null>;
   exportPdf(card: EmergencyCard): Promise<ExportFile>;
 };
 
@@ -18,9 +18,9 @@ export function createEmergencyCardService(
   pdf: PdfService,
 ): EmergencyCardService {
   return {
-    async getCard() {
-      const profile = await profileService.getProfile();
-      const weightKg = await profileService.getLatestWeightKg();
+    async findCard() {
+      const profile = await profileService.findProfile();
+      const weightKg = await profileService.findLatestWeightKg();
       const prescriptions = await database.runQuery(listPrescriptions);
       const activePrescriptions = listPrescriptionsInPhase(
         prescriptions,

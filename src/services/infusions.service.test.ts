@@ -25,7 +25,7 @@ async function finishInfusion(
 ) {
   clock.setTime(time);
   await services.nutrition.saveEntry(
-    await services.nutrition.getEditableEntry(infusion.id),
+    await services.nutrition.findEditableEntry(infusion.id),
   );
 }
 

@@ -17,7 +17,7 @@ import type { ServiceContext } from './serviceContext';
 /** An id is either running or recorded, never both. `NutritionService.saveEntry` finishes an infusion. */
 export type InfusionsService = {
   listRunningInfusions(): Promise<ActiveInfusion[]>;
-  getInfusion(id: string): Promise<ActiveInfusion | null>;
+  findInfusion(id: string): Promise<ActiveInfusion | null>;
   /** Returns the infusion that already started today for `prescription`, if there is one. */
   startInfusion(prescription: Prescription): Promise<ActiveInfusion>;
   /** Also removes the entry that has the infusion's id, which undoes Finish. */
@@ -62,7 +62,7 @@ export function createInfusionsService(
 
   return {
     listRunningInfusions: database.bindQuery(listActiveInfusions),
-    getInfusion: database.bindQuery(findActiveInfusion),
+    findInfusion: database.bindQuery(findActiveInfusion),
     startInfusion: bindWrite(startInfusion),
     saveInfusion: bindWrite(saveInfusion),
     discardInfusion: bindWrite(deleteActiveInfusion),

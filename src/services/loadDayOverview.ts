@@ -22,7 +22,7 @@ export async function loadDayOverview(
     await Promise.all([
       summaries.getPeriodSummary(createRangeEndingOn(date, 2)),
       diary.listIntakeOutputs({ from: date, to: date }),
-      diary.getLatestQolEntry(date),
+      diary.findLatestQolEntry(date),
       diary.listUsedTemplates(),
     ]);
   return {

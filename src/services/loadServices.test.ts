@@ -20,5 +20,5 @@ it('starts again after a failure', async () => {
 
   const services = await loadServices(dependencies);
 
-  expect(await services.profile.getProfile()).toBeNull();
+  expect(await services.profile.findProfile()).toBeNull();
 });

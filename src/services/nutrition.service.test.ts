@@ -26,7 +26,7 @@ it('deletes an entry', async () => {
   });
   await services.nutrition.deleteEntry('entry');
 
-  expect(await services.nutrition.getEditableEntry('entry')).toBeNull();
+  expect(await services.nutrition.findEditableEntry('entry')).toBeNull();
 });
 
 it('returns the day records of one type only', async () => {

@@ -28,7 +28,7 @@ export type NutritionService = {
     date: LocalDate,
   ): Promise<NutritionDayRecords>;
   /** For the id of a running infusion, returns the unsaved entry that would finish it now. */
-  getEditableEntry(id: string): Promise<NutritionEntry | null>;
+  findEditableEntry(id: string): Promise<NutritionEntry | null>;
   /** Also removes the running infusion that has the entry's id, and returns that infusion. */
   saveEntry(entry: NutritionEntry): Promise<ActiveInfusion | null>;
   deleteEntry(id: string): Promise<void>;
@@ -88,7 +88,7 @@ export function createNutritionService(
 
   return {
     getDayRecords: database.bindQuery(loadDayRecords),
-    getEditableEntry: database.bindQuery(findEditableEntry),
+    findEditableEntry: database.bindQuery(findEditableEntry),
     saveEntry: bindWrite(saveEntry),
     deleteEntry: bindWrite(deleteNutritionEntry),
   };

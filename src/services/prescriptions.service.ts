@@ -31,7 +31,7 @@ import type { ServiceContext } from './serviceContext';
 export type PrescriptionsService = {
   /** Returns every prescription, newest first. */
   listPrescriptions(): Promise<Prescription[]>;
-  getPrescription(id: string): Promise<Prescription | null>;
+  findPrescription(id: string): Promise<Prescription | null>;
   getDefaultEffectiveDate(prescription: Prescription): Promise<LocalDate>;
   savePrescription(prescription: Prescription): Promise<void>;
   /**
@@ -118,7 +118,7 @@ export function createPrescriptionsService(
 
   return {
     listPrescriptions: database.bindQuery(listPrescriptions),
-    getPrescription: database.bindQuery(findPrescription),
+    findPrescription: database.bindQuery(findPrescription),
     getDefaultEffectiveDate: database.bindQuery(findDefaultEffectiveDate),
     savePrescription: bindWrite(upsertPrescription),
     changePrescription: bindWrite(changePrescription),

@@ -69,7 +69,7 @@ describe('updateProfile', () => {
 
     await services.profile.updateProfile({ weightKg: 9 });
 
-    expect(await services.profile.getProfile()).toMatchObject({ weightKg: 9 });
+    expect(await services.profile.findProfile()).toMatchObject({ weightKg: 9 });
   });
 
   it('records nothing when the weight equals the latest value', async () => {

@@ -23,9 +23,9 @@ import { createPresetParameter } from './createPresetParameter';
 import type { ServiceContext } from './serviceContext';
 
 export type ProfileService = {
-  getProfile(): Promise<Profile | null>;
+  findProfile(): Promise<Profile | null>;
   /** Returns the latest weight value, else the profile's weight. */
-  getLatestWeightKg(): Promise<number | null>;
+  findLatestWeightKg(): Promise<number | null>;
   /** Stores no weight value, so that a new diary has no data. */
   completeSetup(
     profile: Profile,
@@ -97,8 +97,8 @@ export function createProfileService({
   }
 
   return {
-    getProfile: database.bindQuery(findProfile),
-    getLatestWeightKg: database.bindQuery(findLatestWeightKg),
+    findProfile: database.bindQuery(findProfile),
+    findLatestWeightKg: database.bindQuery(findLatestWeightKg),
 
     completeSetup: (profile, presetKeys) =>
       database.runTransaction(async connection => {

@@ -85,7 +85,7 @@ describe('acceptance check 12: in airplane mode, the app', () => {
     await typeText('Value', '52');
     await pressButton('Save');
 
-    expect(await app.services.profile.getLatestWeightKg()).toBe(52);
+    expect(await app.services.profile.findLatestWeightKg()).toBe(52);
   });
 
   it('schedules a reminder', async () => {

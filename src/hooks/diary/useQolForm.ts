@@ -65,7 +65,7 @@ export function useQolForm({
       notes: storedEntry?.notes ?? '',
     },
     async onSave(values) {
-      const entryOnDate = await diary.getQolEntry(values.date);
+      const entryOnDate = await diary.findQolEntry(values.date);
       const replacedEntry = entryOnDate?.id === id ? null : entryOnDate;
       if (replacedEntry && !(await confirmReplacement(replacedEntry))) {
         return false;

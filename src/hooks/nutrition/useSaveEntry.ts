@@ -35,7 +35,7 @@ export function useSaveEntry(): (
     if (!(await confirmVolume(entry))) {
       return false;
     }
-    const previousEntry = await nutrition.getEditableEntry(entry.id);
+    const previousEntry = await nutrition.findEditableEntry(entry.id);
     const finishedInfusion = await nutrition.saveEntry(entry);
 
     async function undoSave(): Promise<void> {

@@ -68,7 +68,7 @@ export function CollectionResultSection({ collectionId }: Props): ReactElement {
   const { t } = useLocalization();
   const resultQuery = useServiceQuery(
     ['collectionResult', collectionId],
-    services => services.collections.getResult(collectionId),
+    services => services.collections.findResult(collectionId),
   );
   return (
     <QueryView query={resultQuery}>

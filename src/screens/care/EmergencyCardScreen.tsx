@@ -19,7 +19,7 @@ export function EmergencyCardScreen({
   const { t } = localization;
   const { emergencyCard } = useServices();
   const cardQuery = useServiceQuery(['emergencyCard'], () =>
-    emergencyCard.getCard(),
+    emergencyCard.findCard(),
   );
   const loadedCard = cardQuery.data;
   const openForm = (): void => navigation.navigate('EmergencyCardForm');

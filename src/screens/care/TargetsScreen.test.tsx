@@ -10,7 +10,7 @@ async function saveUrineTarget(profileFields, text) {
   await pressButton('Targets');
   await typeText('Minimum urine a day', text);
   await pressButton('Save');
-  return services.profile.getProfile();
+  return services.profile.findProfile();
 }
 
 it('stores only the target that was typed', async () => {

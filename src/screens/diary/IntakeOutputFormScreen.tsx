@@ -115,8 +115,8 @@ export function IntakeOutputFormScreen({
   const query = useServiceQuery(
     ['intakeOutputForm', route.key],
     async ({ diary, profile }) => ({
-      storedEntry: entryId ? await diary.getIntakeOutput(entryId) : null,
-      weightKg: await profile.getLatestWeightKg(),
+      storedEntry: entryId ? await diary.findIntakeOutput(entryId) : null,
+      weightKg: await profile.findLatestWeightKg(),
     }),
     { isSnapshot: true },
   );

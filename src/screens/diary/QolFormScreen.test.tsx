@@ -74,7 +74,7 @@ describe('a new entry', () => {
     await typeText('Notes', 'Walked to the park');
     await pressButton('Save');
 
-    expect(await services.diary.getQolEntry('2027-02-08')).toMatchObject({
+    expect(await services.diary.findQolEntry('2027-02-08')).toMatchObject({
       score: 75,
       notes: 'Walked to the park',
     });

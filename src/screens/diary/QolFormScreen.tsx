@@ -58,7 +58,7 @@ export function QolFormScreen({
   const { t } = useLocalization();
   const query = useServiceQuery(
     ['qolForm', route.key],
-    ({ diary }) => diary.getQolEntry(date),
+    ({ diary }) => diary.findQolEntry(date),
     { isSnapshot: true },
   );
   return (

@@ -118,7 +118,7 @@ export function InfusionFormScreen({
   const title = t('nutrition.timer.title');
   const infusionQuery = useServiceQuery(
     ['infusionFormSource', infusionId],
-    services => services.infusions.getInfusion(infusionId),
+    services => services.infusions.findInfusion(infusionId),
     { isSnapshot: true },
   );
   return (

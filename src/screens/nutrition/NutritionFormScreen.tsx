@@ -14,7 +14,7 @@ export function NutritionFormScreen({
   const sourceQuery = useServiceQuery(
     ['nutritionFormSource', route.key, route.params],
     async ({ nutrition }) => {
-      const entry = entryId ? await nutrition.getEditableEntry(entryId) : null;
+      const entry = entryId ? await nutrition.findEditableEntry(entryId) : null;
       const initialDay = await nutrition.getDayRecords(
         type,
         entry?.date ?? date,

@@ -95,7 +95,7 @@ it('stores every optional detail', async () => {
   await typeText('Doctor’s notes', 'Review in March');
   await finishFromDetailsStep();
 
-  expect(await services.profile.getProfile()).toMatchObject({
+  expect(await services.profile.findProfile()).toMatchObject({
     birthDate: '2026-06-01',
     weightKg: 6.45,
     heightCm: 64.5,
@@ -109,7 +109,7 @@ it('leaves IV fluids, vomit and nappies off by default', async () => {
   const { services } = await openDetailsStep();
   await finishFromDetailsStep();
 
-  const profile = await services.profile.getProfile();
+  const profile = await services.profile.findProfile();
   expect(profile.enabledCategories).toEqual([
     'PN',
     'drink',
@@ -127,7 +127,7 @@ it('stores the chosen categories', async () => {
   await pressButton('Continue');
   await pressButton('Start my diary');
 
-  const profile = await services.profile.getProfile();
+  const profile = await services.profile.findProfile();
   expect(profile.enabledCategories).toEqual([
     'PN',
     'drink',

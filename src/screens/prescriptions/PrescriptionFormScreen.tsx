@@ -134,7 +134,7 @@ export function PrescriptionFormScreen({
   const prescriptionQuery = useServiceQuery(
     ['prescriptionFormSource', route.key],
     async ({ prescriptions }) =>
-      prescriptionId ? prescriptions.getPrescription(prescriptionId) : null,
+      prescriptionId ? prescriptions.findPrescription(prescriptionId) : null,
     { isSnapshot: true },
   );
   return (

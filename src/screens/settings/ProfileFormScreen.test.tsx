@@ -52,7 +52,7 @@ describe('saving', () => {
     await pressButton('Clear Date of birth');
     await pressButton('Save');
 
-    expect((await services.profile.getProfile()).birthDate).toBeNull();
+    expect((await services.profile.findProfile()).birthDate).toBeNull();
   });
 
   it('enables the category of a nutrition type that was added', async () => {
@@ -60,7 +60,7 @@ describe('saving', () => {
     await pressCheckbox('Enteral nutrition');
     await pressButton('Save');
 
-    expect((await services.profile.getProfile()).enabledCategories).toEqual([
+    expect((await services.profile.findProfile()).enabledCategories).toEqual([
       'PN',
       'EN',
     ]);
@@ -100,7 +100,7 @@ describe('saving', () => {
     database.setStatementListener(null);
     await pressButton('Save');
 
-    expect((await services.profile.getProfile()).alias).toBe('Alex');
+    expect((await services.profile.findProfile()).alias).toBe('Alex');
   });
 });
 

@@ -42,7 +42,7 @@ it('stores each toggled category', async () => {
   await pressSwitch('Quality of life');
   await pressSwitch('IV fluids');
 
-  const profile = await services.profile.getProfile();
+  const profile = await services.profile.findProfile();
   expect(profile.enabledCategories).toEqual([
     'PN',
     'IV',

@@ -55,5 +55,5 @@ it('makes a restored "weight" parameter the source of the latest weight', async 
 
   await restoreBackup(app, backup);
 
-  expect(await app.services.profile.getLatestWeightKg()).toBe(48);
+  expect(await app.services.profile.findLatestWeightKg()).toBe(48);
 });
