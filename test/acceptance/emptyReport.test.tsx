@@ -2,7 +2,7 @@ import { renderApp } from '../renderApp';
 import { parseReport } from '../report/buildReport';
 import { pressButton, pressRadio } from '../userActions';
 
-it('11. a report for 30 days with no data says "No data recorded"', async () => {
+it('acceptance check 11: a report for 30 days with no data says "No data recorded"', async () => {
   const { sharing } = await renderApp();
 
   await pressButton('Report');

@@ -18,7 +18,7 @@ async function getGivenMl({ services }) {
   return nutrition.PN.givenMl;
 }
 
-describe('Acceptance check 4: 2500 mL given against 2000 mL prescribed', () => {
+describe('acceptance check 4: 2500 mL given against 2000 mL prescribed', () => {
   it('asks for confirmation before saving', async () => {
     const app = await submitExcessVolume();
 

@@ -4,7 +4,7 @@ import { renderApp } from '../renderApp';
 import { parseReport } from '../report/buildReport';
 import { pressButton, typeText } from '../userActions';
 
-describe('10. a weight of 48 kg with bounds of 50–70 kg', () => {
+describe('acceptance check 10: a weight of 48 kg with bounds of 50–70 kg', () => {
   async function logLowWeight() {
     const app = await renderApp({
       parameters: [buildParameter({ low: 50, high: 70 })],

@@ -4,7 +4,7 @@ import { getNutritionCard } from '../nutrition/nutritionFixtures';
 import { renderApp } from '../renderApp';
 import { pressButton, typeText } from '../userActions';
 
-describe('Acceptance check 2: an active PN prescription of 2000 mL', () => {
+describe('acceptance check 2: an active PN prescription of 2000 mL', () => {
   beforeEach(async () => {
     await renderApp({ prescriptions: [buildPrescription({ volumeMl: 2000 })] });
     await pressButton('Parenteral nutrition');

@@ -9,7 +9,7 @@ async function takePhoto() {
   return app;
 }
 
-describe('check 8: a photo taken in the Photos tab', () => {
+describe('acceptance check 8: a photo taken in the Photos tab', () => {
   it('appears in the grid', async () => {
     await takePhoto();
 

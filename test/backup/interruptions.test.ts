@@ -1,15 +1,15 @@
-import { buildBackupZip } from '../backup/backupFiles';
-import { COMPLETE_DIARY } from '../backup/completeDiary';
+import { buildEvent } from '../builders';
+import { writeFakeImage } from '../fakes/fakeImage';
+import { buildBackupZip } from './backupFiles';
+import { COMPLETE_DIARY } from './completeDiary';
 import {
   addReportAndSnooze,
   buildEntries,
   buildPhotos,
   createDiary,
   restoreBackup,
-} from '../backup/diaryState';
-import { listFaultOutcomes } from '../backup/faultInjection';
-import { buildEvent } from '../builders';
-import { writeFakeImage } from '../fakes/fakeImage';
+} from './diaryState';
+import { listFaultOutcomes } from './faultInjection';
 
 const BACKUP = buildBackupZip({
   intakeOutputs: buildEntries(3),

@@ -1,10 +1,11 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import fc from 'fast-check';
-import { getPhotoContents } from '../backup/backupFiles';
-import { COMPLETE_DIARY } from '../backup/completeDiary';
-import { openDatabaseFile } from '../backup/databaseFile';
-import { diaryArbitrary } from '../backup/diaryArbitrary';
+import { buildParameter, buildParameterValue } from '../builders';
+import { getPhotoContents } from './backupFiles';
+import { COMPLETE_DIARY } from './completeDiary';
+import { openDatabaseFile } from './databaseFile';
+import { diaryArbitrary } from './diaryArbitrary';
 import {
   buildEntries,
   createDiary,
@@ -14,8 +15,7 @@ import {
   readPhotoContents,
   readRecords,
   restoreBackup,
-} from '../backup/diaryState';
-import { buildParameter, buildParameterValue } from '../builders';
+} from './diaryState';
 
 const TABLES_NOT_BACKED_UP = ['quick_add_snapshots', 'reports', 'snoozes'];
 
