@@ -33,8 +33,11 @@ async function chooseBackup(
   });
 }
 
-async function restoreBackup(app: AppDriver): Promise<void> {
-  await chooseBackup(app, BACKUP);
+async function restoreBackup(
+  app: AppDriver,
+  contents: string | Uint8Array = BACKUP,
+): Promise<void> {
+  await chooseBackup(app, contents);
   await app.pressControl(new RegExp(`^${app.t('backup.restore.confirm')}$`));
 }
 
@@ -111,6 +114,12 @@ defineScreenshots([
     name: 'restore-running',
     options: { hang: 'write:insert into "events"' },
     runSteps: restoreBackup,
+  },
+  {
+    name: 'restore-without-lock',
+    options: { passcode: 'none' },
+    runSteps: app =>
+      restoreBackup(app, buildBackupJson({ isAppLockEnabled: true })),
   },
   {
     name: 'restore-failed',
