@@ -13,6 +13,7 @@ import {
 } from '../domain/time/localDate';
 import type { Connection } from '../storage/database';
 import { listActiveInfusions } from '../storage/repositories/activeInfusion.repository';
+import { findLastEntryDate } from '../storage/repositories/diaryRecords.repository';
 import {
   findFirstEntryDate,
   listNutritionEntries,
@@ -31,6 +32,7 @@ import type { ServiceContext } from './serviceContext';
 export type SummaryService = {
   getPeriodSummary(range: DateRange): Promise<PeriodSummary>;
   getDailySummary(date: LocalDate): Promise<DailySummary>;
+  findLastEntryDate(): Promise<LocalDate | null>;
 };
 
 const NO_TARGETS: CareTargets = {
@@ -99,5 +101,9 @@ export function createSummaryService({
     return days[0]!;
   }
 
-  return { getPeriodSummary, getDailySummary };
+  return {
+    getPeriodSummary,
+    getDailySummary,
+    findLastEntryDate: database.bindQuery(findLastEntryDate),
+  };
 }

@@ -5,16 +5,21 @@ import {
   type FieldPath,
   type FieldValues,
 } from 'react-hook-form';
+import { resolveTimestamp, type Timestamp } from '../../domain/time/timestamp';
+import { joinDateAndTime } from '../../domain/time/wallClock';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useToday } from '../../hooks/useNow';
 import { CollapsibleRow } from '../CollapsibleRow';
 import { DateField } from './DateField';
+import { OtherZoneNote } from './OtherZoneNote';
 import { TimeField } from './TimeField';
 
 type Props<Input extends FieldValues, Output> = {
   control: Control<Input, unknown, Output>;
   dateName: FieldPath<Input>;
   timeName: FieldPath<Input>;
+  /** The timestamp of the record being edited. */
+  storedAt: Timestamp | null;
   isInitiallyExpanded?: boolean;
 };
 
@@ -23,12 +28,14 @@ export function DateTimeRow<Input extends FieldValues, Output>({
   control,
   dateName,
   timeName,
+  storedAt,
   isInitiallyExpanded,
 }: Props<Input, Output>): ReactElement {
   const { t, format } = useLocalization();
   const today = useToday();
   const date = useController({ control, name: dateName });
   const time = useController({ control, name: timeName });
+  const dateTime = joinDateAndTime(date.field.value, time.field.value);
 
   return (
     <CollapsibleRow
@@ -44,6 +51,7 @@ export function DateTimeRow<Input extends FieldValues, Output>({
         maximumDate={today}
       />
       <TimeField control={control} name={timeName} label={t('common.time')} />
+      <OtherZoneNote timestamp={resolveTimestamp(dateTime, storedAt)} />
     </CollapsibleRow>
   );
 }

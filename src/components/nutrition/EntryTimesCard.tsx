@@ -22,6 +22,7 @@ import { ChipGroup } from '../ChipGroup';
 import { FieldCard } from '../FieldCard';
 import { DateField } from '../form/DateField';
 import { FieldRow } from '../form/FieldRow';
+import { OtherZoneNote } from '../form/OtherZoneNote';
 import { TimeField } from '../form/TimeField';
 
 type TimeFieldsProps = {
@@ -85,6 +86,7 @@ function TimeFields({
           {description}
         </AppText>
       )}
+      <OtherZoneNote timestamp={startAt} />
     </>
   );
 }

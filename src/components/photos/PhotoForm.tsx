@@ -86,7 +86,12 @@ export function PhotoForm({
         )}
       </FieldCard>
       <ListCard>
-        <DateTimeRow control={control} dateName="date" timeName="time" />
+        <DateTimeRow
+          control={control}
+          dateName="date"
+          timeName="time"
+          storedAt={takenAt}
+        />
       </ListCard>
       {children}
     </FormScreen>

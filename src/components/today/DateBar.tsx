@@ -13,6 +13,7 @@ import { Touchable } from '../Touchable';
 type Props = {
   selectedDate: LocalDate;
   today: LocalDate;
+  maximumDate: LocalDate;
   onSelect(date: LocalDate): void;
 };
 
@@ -20,6 +21,7 @@ type Props = {
 export function DateBar({
   selectedDate,
   today,
+  maximumDate,
   onSelect,
 }: Props): ReactElement {
   const { t, format } = useLocalization();
@@ -57,7 +59,7 @@ export function DateBar({
         variant="plain"
         tone="muted"
         accessibilityLabel={t('today.nextDay')}
-        isDisabled={selectedDate >= today}
+        isDisabled={selectedDate >= maximumDate}
         onPress={() => onSelect(addDaysToDate(selectedDate, 1))}
       />
       <DateTimePicker
@@ -65,7 +67,7 @@ export function DateBar({
         mode="date"
         label={label}
         value={selectedDate}
-        maximumDate={today}
+        maximumDate={maximumDate}
         onChange={onSelect}
         onClose={() => setIsPickerVisible(false)}
       />

@@ -20,13 +20,13 @@ const MAX_SHORT_NAME_FONT_SCALE = 1.15;
 
 type Props = {
   selectedDate: LocalDate;
-  today: LocalDate;
+  maximumDate: LocalDate;
   onSelect(date: LocalDate): void;
 };
 
 export function WeekStrip({
   selectedDate,
-  today,
+  maximumDate,
   onSelect,
 }: Props): ReactElement {
   const { t, format } = useLocalization();
@@ -48,7 +48,7 @@ export function WeekStrip({
         role="radio"
         aria-checked={isSelected}
         accessibilityLabel={format.longDate(date)}
-        isDisabled={date > today}
+        isDisabled={date > maximumDate}
         onPress={() => onSelect(date)}
         style={styles.target}
       >

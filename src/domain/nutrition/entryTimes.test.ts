@@ -71,3 +71,28 @@ it('moves both times with the date', () => {
     endAt: '2027-02-04T08:00:00+01:00',
   });
 });
+
+it('keeps a corrected end on the start date after a flight west', () => {
+  setTimeZone('America/Montreal');
+  const original = {
+    date: '2027-02-01',
+    startAt: '2027-02-01T20:00:00+01:00',
+    endAt: '2027-02-01T18:00:00-05:00',
+  };
+
+  expect(resolveTimes('2027-02-01', '20:00', '17:50', original).endAt).toBe(
+    '2027-02-01T17:50:00-05:00',
+  );
+});
+
+it('keeps a corrected end on the next day after a flight east', () => {
+  const original = {
+    date: '2027-02-01',
+    startAt: '2027-02-01T12:00:00-05:00',
+    endAt: '2027-02-02T14:00:00+01:00',
+  };
+
+  expect(resolveTimes('2027-02-01', '12:00', '13:50', original).endAt).toBe(
+    '2027-02-02T13:50:00+01:00',
+  );
+});

@@ -4,7 +4,12 @@ import {
   countDaysBetween,
   type LocalDate,
 } from '../time/localDate';
-import { resolveTimestamp, type Timestamp } from '../time/timestamp';
+import {
+  compareTimestamps,
+  matchesCurrentZone,
+  resolveTimestamp,
+  type Timestamp,
+} from '../time/timestamp';
 import {
   type ClockTime,
   getDatePart,
@@ -36,9 +41,27 @@ export function endsOnNextDay(
   return !!startTime && !!endTime && endTime <= startTime;
 }
 
+/** Across zones, the order of two clock times does not tell their days, so this compares instants. */
+function computeTravelDayOffset(
+  startAt: Timestamp,
+  endTime: ClockTime,
+  originalEndAt: Timestamp | null,
+): number {
+  const endsAfterStart = (dayOffset: number): boolean => {
+    const endDate = addDaysToDate(getDatePart(startAt), dayOffset);
+    const endAt = resolveTimestamp(
+      joinDateAndTime(endDate, endTime),
+      originalEndAt,
+    );
+    return compareTimestamps(endAt, startAt) > 0;
+  };
+  return [-1, 0].find(endsAfterStart) ?? 1;
+}
+
 /** Unchanged times keep their day offset, because a timer can run for more than 24 hours. */
 function computeEndDayOffset(
   { startTime, endTime }: EntryClockTimes,
+  startAt: Timestamp | null,
   original: EntryTimes | null,
 ): number {
   if (original?.endAt) {
@@ -49,6 +72,13 @@ function computeEndDayOffset(
     ) {
       return countDaysBetween(original.date, getDatePart(original.endAt));
     }
+  }
+  const originalEndAt = original?.endAt ?? null;
+  const hasOtherZone = [startAt, originalEndAt].some(
+    timestamp => timestamp !== null && !matchesCurrentZone(timestamp),
+  );
+  if (startAt && endTime && hasOtherZone) {
+    return computeTravelDayOffset(startAt, endTime, originalEndAt);
   }
   return endsOnNextDay(startTime, endTime) ? 1 : 0;
 }
@@ -67,13 +97,14 @@ export function resolveEntryTimes(
   original: EntryTimes | null,
 ): EntryTimes {
   const { date, startTime, endTime } = clockTimes;
+  const startAt = resolveOptionalTime(date, startTime, original?.startAt);
   const endDate = addDaysToDate(
     date,
-    computeEndDayOffset(clockTimes, original),
+    computeEndDayOffset(clockTimes, startAt, original),
   );
   return {
     date,
-    startAt: resolveOptionalTime(date, startTime, original?.startAt),
+    startAt,
     endAt: resolveOptionalTime(endDate, endTime, original?.endAt),
   };
 }

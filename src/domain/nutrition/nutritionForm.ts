@@ -105,7 +105,8 @@ export function createNutritionFormSchema({
         message: string,
       ): void => context.addIssue({ code: 'custom', path: [name], message });
 
-      if (date > toLocalDate(now)) {
+      // After travel west, a past `startAt` can have tomorrow's date.
+      if (!startAt && date > toLocalDate(now)) {
         addError('date', 'validation.futureDate');
       }
       if (startAt && exceedsFutureLimit(startAt, now)) {

@@ -25,7 +25,7 @@ export function exceedsFutureLimit(timestamp: Timestamp, now: Date): boolean {
   return new Date(timestamp) > addMinutes(now, FUTURE_TOLERANCE_MINUTES);
 }
 
-function matchesCurrentZone(timestamp: Timestamp): boolean {
+export function matchesCurrentZone(timestamp: Timestamp): boolean {
   return timestamp.startsWith(toWallClockTime(new Date(timestamp)));
 }
 

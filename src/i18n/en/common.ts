@@ -45,6 +45,8 @@ export const common = {
     addNote: 'Add a note',
     notSet: 'Not set',
     clear: 'Clear {{label}}',
+    otherZone:
+      'Recorded in another time zone: {{recordedTime}} there is {{localTime}} here.',
     discardTitle: 'Discard your changes?',
     discardMessage: 'What you entered here has not been saved.',
     discard: 'Discard',

@@ -48,6 +48,8 @@ export const common: Translation<typeof english> = {
     addNote: 'Ajouter une note',
     notSet: 'Non précisé',
     clear: 'Effacer : {{label}}',
+    otherZone:
+      'Heure d’un autre fuseau\u00a0: {{recordedTime}} là-bas, soit {{localTime}} ici.',
     discardTitle: 'Abandonner vos modifications ?',
     discardMessage: 'Ce que vous avez saisi n’a pas été enregistré.',
     discard: 'Abandonner',

@@ -98,6 +98,7 @@ function IntakeOutputForm({ weightKg, ...options }: Props): ReactElement {
           control={control}
           dateName="date"
           timeName="time"
+          storedAt={storedEntry?.at ?? null}
           // The current time of day is only a guess for an earlier date.
           isInitiallyExpanded={!storedEntry && date !== today}
         />

@@ -3,6 +3,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { FieldCard } from '../../components/FieldCard';
 import { DateField } from '../../components/form/DateField';
 import { FormScreen } from '../../components/form/FormScreen';
+import { OtherZoneNote } from '../../components/form/OtherZoneNote';
 import { TimeField } from '../../components/form/TimeField';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
@@ -60,7 +61,8 @@ function InfusionForm({ infusion }: Props): ReactElement {
   });
 
   const start = form.watch();
-  const expectedEnd = getExpectedEnd(changeInfusionStart(infusion, start));
+  const draftInfusion = changeInfusionStart(infusion, start);
+  const expectedEnd = getExpectedEnd(draftInfusion);
   const weekday = format.weekday(getWeekday(start.date), 'long');
   const endHint = expectedEnd
     ? t('nutrition.timer.running.end', {
@@ -94,6 +96,7 @@ function InfusionForm({ infusion }: Props): ReactElement {
           label={t('common.time')}
           hint={endHint}
         />
+        <OtherZoneNote timestamp={draftInfusion.startAt} />
       </FieldCard>
       <ListCard>
         <ListRow

@@ -140,6 +140,7 @@ function ValueForm({ savedParameterKey, ...options }: Props): ReactElement {
           control={control}
           dateName="date"
           timeName="time"
+          storedAt={editedValue?.at ?? null}
           isInitiallyExpanded={date !== today}
         />
       </ListCard>

@@ -7,15 +7,23 @@ import { spacing } from '../../constants/layout';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useToday } from '../../hooks/useNow';
 import { useSelectedDate } from '../../hooks/useSelectedDate';
+import { useServiceQuery } from '../../hooks/useServiceQuery';
 
 export function DateSection(): ReactElement {
   const { t } = useLocalization();
   const today = useToday();
   const { selectedDate, selectDate } = useSelectedDate();
-  const selection = { selectedDate, today, onSelect: selectDate };
+  const { data: lastEntryDate } = useServiceQuery(
+    ['lastEntryDate'],
+    ({ summaries }) => summaries.findLastEntryDate(),
+  );
+  // After travel west, entries can have tomorrow's date.
+  const maximumDate =
+    lastEntryDate && lastEntryDate > today ? lastEntryDate : today;
+  const selection = { selectedDate, maximumDate, onSelect: selectDate };
   return (
     <>
-      <DateBar {...selection} />
+      <DateBar {...selection} today={today} />
       <WeekStrip {...selection} />
       {selectedDate !== today && (
         <Button
