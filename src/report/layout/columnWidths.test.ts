@@ -14,7 +14,7 @@ describe('distributeWidth', () => {
     expect(distributeWidth(limits, 300)).toEqual([60, 240]);
   });
 
-  it('shrinks every column when their longest words do not fit', () => {
-    expect(distributeWidth(limits, 50)).toEqual([20, 30]);
+  it('shrinks only the widest column when the longest words do not fit', () => {
+    expect(distributeWidth(limits, 90)).toEqual([40, 50]);
   });
 });

@@ -36,7 +36,11 @@ export function distributeWidth(
     );
   }
   if (minTotalPx >= totalPx) {
-    return limits.map(({ minPx }) => (minPx * totalPx) / minTotalPx);
+    // Only the widest columns shrink, because a narrow one would break inside a number.
+    return distributeWidth(
+      limits.map(({ minPx }) => ({ minPx: 0, maxPx: minPx })),
+      totalPx,
+    );
   }
   const growthLimitPx = computeGrowthLimit(limits, totalPx - minTotalPx);
   return limits.map(({ minPx, maxPx }) =>
