@@ -82,8 +82,9 @@ test('the PDF has the independently calculated figures', async ({
 
   const text = await extractPdfText(await createAndSavePdf(app));
 
+  // 1,800 + 2,000 + 0 + 1,900 mL, and no Wednesday is recorded.
+  expect(text).toContain('PN given in one week At least 5.7 L 1 Jan to 7 Jan');
   // 7,700 mL over five recorded days and a weekend, at 50 kg.
-  expect(text).toContain('PN given per week 7.7 L average of 7 days');
   expect(text).toContain('Parenteral given 1,100 mL 22 mL/kg 0–2,000 7');
   // 7,700 of 5 × 2,000 mL.
   expect(text).toContain('PN adherence 77%');

@@ -65,7 +65,10 @@ function listFullReportSections(context: ReportContext): SectionList {
     createProfileHeader(context),
     createKeyFigures(context),
     includesSection('outOfRange') && exceptions.recent,
-    includesSection('nutrition') && prescriptions.current,
+    includesSection('nutrition') && [
+      prescriptions.current,
+      prescriptions.upcoming,
+    ],
     createAveragesSection(context),
     createQuestionsSection(context),
     { ...createTrendOverview(context), endsFirstPage: true },

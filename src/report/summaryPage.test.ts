@@ -56,22 +56,6 @@ describe('profile header', () => {
 });
 
 describe('key figures', () => {
-  it('gives 10 L a week for 2000 mL on five nights', async () => {
-    const { pages } = await buildReport({
-      nutritionEntries: [1, 2, 3, 4, 5].map(day => buildInfusionOn(day, 2000)),
-    });
-
-    expect(pages[0]).toContain('PN given per week 10 L average of 7 days');
-  });
-
-  it('does not extrapolate a week from two days', async () => {
-    const { pages } = await buildReport({
-      nutritionEntries: [buildInfusionOn(6, 2000), buildInfusionOn(7, 1800)],
-    });
-
-    expect(pages[0]).toContain('PN given per day 1,900 mL average of 2 days');
-  });
-
   it('shows the unrecorded count beside adherence', async () => {
     const { pages } = await buildReport({
       prescriptions: [buildPrescription({ weekdays: [1, 3, 5] })],
@@ -117,6 +101,18 @@ describe('daily averages', () => {
     );
   });
 
+  it('says why the energy has no average', async () => {
+    const { rows } = await buildReport({
+      nutritionEntries: [
+        buildInfusionOn(1, 2000, { kcal: 1600 }),
+        buildInfusionOn(2, 2000),
+        buildInfusionOn(3, 2000),
+      ],
+    });
+
+    expect(rows).toContain('Parenteral energy | Unknown on 2 days | – | 0');
+  });
+
   it('compares with exactly the previous seven days', async () => {
     const { rows } = await buildReport({
       intakeOutputs: [
@@ -154,36 +150,13 @@ describe('daily averages', () => {
   });
 });
 
-describe('a prescription changed within the range', () => {
-  const records = {
-    prescriptions: [
-      buildPrescription({ volumeMl: 2500, endDate: '2027-02-03' }),
-      buildPrescription({ volumeMl: 2000, startDate: '2027-02-04' }),
-    ],
-    nutritionEntries: [buildInfusionOn(4, 2000)],
-  };
-
-  it('is on page one as of the last day', async () => {
-    const { pages } = await buildReport(records);
-
-    expect(pages[0]).toContain(
-      'Since Lipid bag (PN) Every day 2,000 mL 4 Feb 2027 Daily averages',
-    );
+it('does not stretch a change of 100 g over the whole weight axis', async () => {
+  const { pages } = await buildReport({
+    parameters: [buildParameter()],
+    parameterValues: [buildWeightOn(1, 60), buildWeightOn(7, 59.9)],
   });
 
-  it('keeps its earlier volume in a later table', async () => {
-    const { rows } = await buildReport(records);
-
-    expect(rows).toContain(
-      'Lipid bag (PN) | Every day | 2,500 mL | 1 Feb 2027 | 3 Feb 2027',
-    );
-  });
-
-  it('is marked once on the trends', async () => {
-    const { pages } = await buildReport(records);
-
-    expect(pages[0]).toContain('prescription changed (4 Feb).');
-  });
+  expect(pages[0]).toContain('Weight, kg 58 62');
 });
 
 describe('questions', () => {

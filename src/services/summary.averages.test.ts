@@ -139,11 +139,34 @@ describe('PN averages', () => {
 
     expect(computeMetricStatistics(period, 'PN').dayCount).toBe(2);
   });
+});
 
-  it('have no energy figure when no bag has one', async () => {
-    const period = await loadPeriod(PAST_WEEK, { nutritionEntries });
+describe('the PN energy average', () => {
+  it.each([
+    ['no bag', null],
+    ['only one bag', 1600],
+  ])(
+    'is absent when %s of five nights has a known energy',
+    async (_, firstKcal) => {
+      const period = await loadPeriod(PAST_WEEK, {
+        nutritionEntries: FIVE_NIGHTS.map((date, index) =>
+          buildNutritionEntry({ date, kcal: index === 0 ? firstKcal : null }),
+        ),
+      });
 
-    expect(computeMetricStatistics(period, 'pnEnergy')).toBeNull();
+      expect(computeMetricStatistics(period, 'pnEnergy')).toBeNull();
+    },
+  );
+
+  it('leaves out a bag of unknown energy when there is no night off', async () => {
+    const period = await loadPeriod(PAST_WEEK, {
+      nutritionEntries: [
+        buildNutritionEntry({ date: '2027-02-06', kcal: 1600 }),
+        buildNutritionEntry({ date: '2027-02-07' }),
+      ],
+    });
+
+    expect(computeMetricStatistics(period, 'pnEnergy').average).toBe(1600);
   });
 });
 
@@ -165,6 +188,31 @@ describe('period adherence', () => {
     });
 
     expect(computePeriodAdherence(period, 'PN').adherencePercent).toBe(75);
+  });
+
+  it.each([
+    ['leaves out today while doses are still due', 40, 50],
+    ['includes today once its doses are given', 160, 75],
+  ])('%s', async (_, todayMl, expectedPercent) => {
+    const feed = { type: 'EN', prescriptionId: 'bolus', prescribedMl: 160 };
+    const period = await loadPeriod(WEEK_TO_TODAY, {
+      prescriptions: [
+        buildPrescription({
+          id: 'bolus',
+          type: 'EN',
+          volumeMl: 160,
+          dosesPerDay: 4,
+        }),
+      ],
+      nutritionEntries: [
+        buildNutritionEntry({ ...feed, date: '2027-02-09', givenMl: 80 }),
+        buildNutritionEntry({ ...feed, date: '2027-02-10', givenMl: todayMl }),
+      ],
+    });
+
+    expect(computePeriodAdherence(period, 'EN').adherencePercent).toBe(
+      expectedPercent,
+    );
   });
 
   it("does not count today's due bag as unrecorded", async () => {

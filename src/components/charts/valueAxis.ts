@@ -1,13 +1,11 @@
 import { scaleLinear } from 'd3-scale';
+import { getLineAxisBounds } from '../../domain/charts/linePoints';
 
 /** chart-kit's line chart always asks for 4 ticks, and it picks them as d3 does. */
 export const TICK_COUNT = 4;
 
 /** Keeps the ticks whole for counts and for a series of zeros. */
 const MIN_BAR_AXIS_SPAN = 4;
-
-/** As a fraction of the value, so that a small change does not fill the chart. */
-const MIN_LINE_AXIS_SPAN_RATIO = 0.04;
 
 const LINE_AXIS_MARGIN_RATIO = 0.1;
 
@@ -30,11 +28,9 @@ export function createBarAxis(values: number[]): ValueAxis {
 
 /** Frames `values`, which must not be empty. It goes below zero only if a value does. */
 function createLineAxis(values: number[]): ValueAxis {
-  const min = Math.min(...values);
-  const max = Math.max(...values);
+  const [min, max] = getLineAxisBounds(values);
   const middle = (min + max) / 2;
-  const span =
-    Math.max(max - min, Math.abs(middle) * MIN_LINE_AXIS_SPAN_RATIO) || 1;
+  const span = max - min || 1;
   const halfSpan = (span * (1 + LINE_AXIS_MARGIN_RATIO)) / 2;
   const floor = min < 0 ? -Infinity : 0;
   return createRoundedAxis(

@@ -2,6 +2,9 @@ import type { ParameterValue } from '../entities/parameter';
 import { groupValuesByDate } from '../parameters/parameterStatistics';
 import type { LocalDate } from '../time/localDate';
 
+/** As a fraction of the middle value. */
+const MIN_AXIS_SPAN_RATIO = 0.04;
+
 export type LinePoint = {
   /** Day `index` of the range spans `index` to `index + 1`. */
   position: number;
@@ -27,4 +30,13 @@ export function listLinePoints(
     ...points,
     { position: dates.length, value: null },
   ];
+}
+
+/** Returns the narrowest axis for `values`, on which a small change does not fill the chart. */
+export function getLineAxisBounds(values: number[]): [number, number] {
+  const min = Math.min(...values);
+  const max = Math.max(...values);
+  const minSpan = Math.abs((min + max) / 2) * MIN_AXIS_SPAN_RATIO;
+  const padding = Math.max(0, minSpan - (max - min)) / 2;
+  return [min - padding, max + padding];
 }

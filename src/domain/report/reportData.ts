@@ -14,6 +14,7 @@ export type BristolCount = { bristol: number; stoolCount: number };
 /** The records of a report's range that its period summary does not hold. */
 export type ReportRecords = {
   profile: Profile;
+  /** Includes those that start after the range. */
   prescriptions: Prescription[];
   parameterSeries: ParameterSeries[];
   intakeOutputsWithNotes: IntakeOutput[];

@@ -2,22 +2,33 @@ import { NUTRITION_TYPES, type NutritionType } from '../entities/category';
 import type { NutritionEntry } from '../entities/nutritionEntry';
 import type { Parameter } from '../entities/parameter';
 import type { Prescription } from '../entities/prescription';
-import type { ReportSection } from '../entities/report';
+import type { Profile } from '../entities/profile';
+import { requiresFeverAlert } from '../parameters/temperature';
 import { getRangeFlag, type RangeFlag } from '../parameters/rangeFlag';
 import type { DailySummary } from '../summary/dailySummary';
+import type { NutritionSummary } from '../summary/nutritionSummary';
 import type { TargetStatuses } from '../summary/targetStatus';
 import type { LocalDate } from '../time/localDate';
 import { getDatePart } from '../time/wallClock';
 import type { ParameterSeries } from './parameterSeries';
+import type { ReportData } from './reportData';
 
 export type ReportException = { date: LocalDate } & (
   | { kind: 'parameter'; flag: RangeFlag; parameter: Parameter; value: number }
+  | { kind: 'fever'; parameter: Parameter; value: number }
   | {
       kind: 'target';
       flag: RangeFlag;
       target: keyof TargetStatuses;
       countedMl: number;
       targetMl: number;
+      includesNappies: boolean;
+    }
+  | {
+      kind: 'deviation';
+      type: NutritionType;
+      summary: NutritionSummary;
+      entries: NutritionEntry[];
     }
   | { kind: 'skipped'; entry: NutritionEntry }
   | { kind: 'notRecorded'; prescription: Prescription }
@@ -25,29 +36,68 @@ export type ReportException = { date: LocalDate } & (
 
 const TARGETS = ['urine', 'stool', 'drink'] as const;
 
-function listParameterExceptions({
-  parameter,
-  values,
-}: ParameterSeries): ReportException[] {
-  return [...values].reverse().flatMap(({ at, value }) => {
+/** The upper bound is the one above which saving asks for confirmation. */
+const USUAL_ADHERENCE_PERCENT = { low: 80, high: 120 };
+
+/** Bounds are optional, so a fever that the app warned about is listed without one too. */
+function listParameterExceptions(
+  { parameter, values }: ParameterSeries,
+  profile: Profile,
+): ReportException[] {
+  return [...values].reverse().flatMap<ReportException>(({ at, value }) => {
+    const measurement = { date: getDatePart(at), parameter, value };
     const flag = getRangeFlag(value, parameter);
-    return flag
-      ? { kind: 'parameter', date: getDatePart(at), flag, parameter, value }
+    if (flag) {
+      return { ...measurement, kind: 'parameter', flag };
+    }
+    return requiresFeverAlert(value, parameter, profile)
+      ? { ...measurement, kind: 'fever' }
       : [];
   });
 }
 
-function listTargetExceptions({
-  date,
-  targets,
-}: DailySummary): ReportException[] {
+/** True when nappies add to the volume that `target` is compared with. */
+export function includesNappyVolume(
+  { targets, totals }: DailySummary,
+  target: 'urine' | 'stool',
+): boolean {
+  const status = targets[target];
+  return status !== null && status.countedMl !== totals[target].volumeMl;
+}
+
+function listTargetExceptions(day: DailySummary): ReportException[] {
   return TARGETS.flatMap(target => {
-    const status = targets[target];
+    const status = day.targets[target];
     if (!status?.flag || status.countedMl === null) {
       return [];
     }
     const { flag, countedMl, targetMl } = status;
-    return { kind: 'target', date, flag, target, countedMl, targetMl };
+    return {
+      kind: 'target',
+      date: day.date,
+      flag,
+      target,
+      countedMl,
+      targetMl,
+      includesNappies: target !== 'drink' && includesNappyVolume(day, target),
+    };
+  });
+}
+
+/** Lists a past day far from its prescribed volume, unless a skipped entry already explains it. */
+function listDeviations(day: DailySummary): ReportException[] {
+  return (['PN', 'EN'] as const).flatMap(type => {
+    const summary = day.nutrition[type];
+    const entries = day.nutritionEntries.filter(entry => entry.type === type);
+    const isDeviation =
+      day.isPastDay &&
+      summary.adherencePercent !== null &&
+      getRangeFlag(summary.adherencePercent, USUAL_ADHERENCE_PERCENT) !==
+        null &&
+      entries.every(entry => entry.givenMl > 0);
+    return isDeviation
+      ? { kind: 'deviation', date: day.date, type, summary, entries }
+      : [];
   });
 }
 
@@ -69,6 +119,7 @@ function listNutritionExceptions(day: DailySummary): ReportException[] {
   );
   return [
     ...skippedEntries.map(entry => ({ kind: 'skipped' as const, date, entry })),
+    ...listDeviations(day),
     ...missingPrescriptions.map(prescription => ({
       kind: 'notRecorded' as const,
       date,
@@ -78,14 +129,17 @@ function listNutritionExceptions(day: DailySummary): ReportException[] {
 }
 
 /** Returns the exceptions that belong to `sections`, most recent first. */
-export function listReportExceptions(
-  days: DailySummary[],
-  parameterSeries: ParameterSeries[],
-  sections: ReportSection[],
-): ReportException[] {
+export function listReportExceptions({
+  period: { days },
+  parameterSeries,
+  profile,
+  sections,
+}: ReportData): ReportException[] {
   return [
     sections.includes('parameters')
-      ? parameterSeries.flatMap(listParameterExceptions)
+      ? parameterSeries.flatMap(series =>
+          listParameterExceptions(series, profile),
+        )
       : [],
     sections.includes('fluids') ? days.flatMap(listTargetExceptions) : [],
     sections.includes('nutrition') ? days.flatMap(listNutritionExceptions) : [],

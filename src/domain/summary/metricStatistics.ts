@@ -56,19 +56,19 @@ export function listZeroFilledDays(
   );
 }
 
-/** True when volumes were given but none has a known energy, so that only zeros would be averaged. */
-function hasOnlyUnknownValues(
+/** Counts the past days on which a volume was given whose energy is unknown. It is 0 for other metrics. */
+export function countUnknownEnergyDays(
   period: PeriodSummary,
   metric: DailyMetric,
-): boolean {
+): number {
   const type = getZeroFillType(metric);
-  const givenDays = period.days.filter(
-    day => type && day.nutrition[type].state === 'recorded',
-  );
-  return (
-    givenDays.length > 0 &&
-    givenDays.every(day => getMetricValue(day, metric) === null)
-  );
+  return period.days.filter(
+    day =>
+      type &&
+      day.isPastDay &&
+      day.nutrition[type].state === 'recorded' &&
+      getMetricValue(day, metric) === null,
+  ).length;
 }
 
 function listRecordedDays(
@@ -83,17 +83,20 @@ function listRecordedDays(
   });
 }
 
-function listCountedDays(
+/** Returns the days that the average of `metric` counts. */
+export function listCountedDays(
   period: PeriodSummary,
   metric: DailyMetric,
 ): CountedDay[] {
-  if (hasOnlyUnknownValues(period, metric)) {
-    return [];
-  }
   const daysWithValue = [
     ...listRecordedDays(period, metric),
     ...listZeroFilledDays(period, metric).map(day => ({ day, value: 0 })),
   ];
+  // Counting every day off but only some of the bags would understate the energy.
+  const hasZeroValue = daysWithValue.some(({ value }) => value === 0);
+  if (hasZeroValue && countUnknownEnergyDays(period, metric) > 0) {
+    return [];
+  }
   const pastDays = daysWithValue.filter(({ day }) => day.isPastDay);
   // A score is final once saved, whereas today's totals are still growing.
   const includesToday = metric === 'qol' || pastDays.length === 0;

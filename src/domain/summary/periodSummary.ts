@@ -3,6 +3,7 @@ import type { NutritionType } from '../entities/category';
 import type { NutritionEntry } from '../entities/nutritionEntry';
 import type { ParameterValue } from '../entities/parameter';
 import type { QolEntry } from '../entities/qolEntry';
+import { computeDoseProgress, hasSeveralDoses } from '../nutrition/doses';
 import { type DateRange, listDates, type LocalDate } from '../time/localDate';
 import { getDatePart } from '../time/wallClock';
 import {
@@ -79,18 +80,38 @@ export function computePeriodSummary(
   return { range, days, firstEntryDates: records.firstEntryDates };
 }
 
+/** True for today between the first and the last dose of a prescription. */
+function hasDosesInProgress(day: DailySummary, type: NutritionType): boolean {
+  return (
+    !day.isPastDay &&
+    day.prescriptions
+      .filter(
+        prescription =>
+          prescription.type === type && hasSeveralDoses(prescription),
+      )
+      .map(prescription =>
+        computeDoseProgress(prescription, day.nutritionEntries),
+      )
+      .some(({ givenCount, nextDose }) => givenCount > 0 && nextDose !== null)
+  );
+}
+
+/** Doses that are still due are not missed, so their day is left out of the percentage. */
 export function computePeriodAdherence(
   { days }: PeriodSummary,
   type: NutritionType,
 ): PeriodAdherence {
   const summaries = days.map(day => day.nutrition[type]);
+  const completedSummaries = days
+    .filter(day => !hasDosesInProgress(day, type))
+    .map(day => day.nutrition[type]);
   const pastSummaries = days
     .filter(day => day.isPastDay)
     .map(day => day.nutrition[type]);
   return {
     adherencePercent: computeAdherencePercent(
-      sumNumbers(summaries.map(summary => summary.givenMl ?? 0)),
-      sumNumbers(summaries.map(summary => summary.prescribedMl ?? 0)),
+      sumNumbers(completedSummaries.map(summary => summary.givenMl ?? 0)),
+      sumNumbers(completedSummaries.map(summary => summary.prescribedMl ?? 0)),
     ),
     recordedCount: sumNumbers(summaries.map(summary => summary.recordedCount)),
     unrecordedCount: sumNumbers(

@@ -75,6 +75,7 @@ export const report = {
     page: 'Page {{page}} of {{total}}',
     continued: '{{title}} (continued)',
     quotation: '“{{text}}”',
+    shortened: '{{text}} (the full text is in the app)',
     noData: 'No data recorded',
     noDataInPeriod: 'There are no entries in this period.',
     noDataInSections:
@@ -91,16 +92,17 @@ export const report = {
       pnEnergy: 'Parenteral energy',
       EN: 'Enteral given',
       enEnergy: 'Enteral energy',
-      IV: 'IV fluids, days given',
+      IV: 'IV fluids, on days given',
       drink: 'Drinks',
       urine: 'Urine',
       stool: 'Stool volume',
       stoolCount: 'Stool count',
-      vomit: 'Vomit or drain, days with any',
+      vomit: 'Vomit or drain, on days with any',
       nappy: 'Nappies',
       balance: 'Fluid balance',
       qol: 'Quality of life',
     },
+    withNappies: '{{name}} with nappies',
     profile: {
       age: '{{age}} (born {{date}})',
       months: '{{age}} months',
@@ -110,7 +112,9 @@ export const report = {
       diagnosis: 'Diagnosis',
     },
     tiles: {
-      perWeek: '{{type}} given per week',
+      perWeek: 'PN given per week',
+      inOneWeek: 'PN given in one week',
+      atLeast: 'At least {{volume}}',
       perDay: '{{type}} given per day',
       averageOver_one: 'on {{count}} day',
       averageOver_other: 'average of {{count}} days',
@@ -151,6 +155,9 @@ export const report = {
         IV: 'IV fluids not recorded',
       },
       scheduled: '{{volume}} scheduled',
+      deviation: '{{type}} given: {{percent}}',
+      deviations: '{{type}} outside 80–120% of prescribed',
+      fever: 'Fever',
       none: 'None, against the bounds and targets set in the app.',
       summary:
         'The {{shown}} most recent of {{total}}; the full list follows. In all: {{counts}}.',
@@ -160,6 +167,7 @@ export const report = {
     prescriptions: {
       currentTitle: 'Current prescriptions',
       datedTitle: 'Prescriptions on {{date}}',
+      upcomingTitle: 'Upcoming prescriptions',
       endedTitle: 'Prescriptions that ended in this period',
       product: 'Product',
       days: 'Days',
@@ -167,6 +175,7 @@ export const report = {
       volume: 'Volume',
       energy: 'Energy',
       since: 'Since',
+      starts: 'Starts',
       until: 'Until',
     },
     averages: {
@@ -174,10 +183,13 @@ export const report = {
       thisPeriod: 'This period',
       perKg: 'Per kg',
       extremes: 'Lowest–highest',
+      unknownEnergy_one: 'Unknown on {{count}} day',
+      unknownEnergy_other: 'Unknown on {{count}} days',
       signedRange: '{{lowest}} to {{highest}}',
       dayCount: 'Days counted',
       previousPeriod_one: 'Previous day',
       previousPeriod_other: 'Previous {{count}} days',
+      weeklyMethod: 'PN per week adds up the Monday to Sunday averages.',
       method:
         'An infusion counts on its start date. Days with no record, partial balances and the unfinished day (unless it is the only one) are left out; a day with no nutrition scheduled counts as 0. Balance is recorded intake minus recorded output.',
     },
@@ -215,6 +227,9 @@ export const report = {
       },
       totalIn: 'All intake\nmL',
       balance: 'Balance\nmL',
+      targetLegend:
+        '[600]: the volume compared with the target, which counts wet and mixed nappies as urine, counts stool-only nappies as stools, and leaves out rehydration solution.',
+      unfinished: 'Day in progress',
       partial: 'Partial: {{reasons}}',
       partialReasons: {
         runningInfusion: 'infusion running',

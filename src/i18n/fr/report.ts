@@ -79,6 +79,7 @@ export const report: Translation<typeof english> = {
     page: 'Page {{page}} sur {{total}}',
     continued: '{{title}} (suite)',
     quotation: '«\u00a0{{text}}\u00a0»',
+    shortened: '{{text}} (texte complet dans l’application)',
     noData: 'Aucune donnée enregistrée',
     noDataInPeriod: 'Il n’y a aucune saisie sur cette période.',
     noDataInSections:
@@ -95,16 +96,17 @@ export const report: Translation<typeof english> = {
       pnEnergy: 'Énergie parentérale',
       EN: 'Entérale reçue',
       enEnergy: 'Énergie entérale',
-      IV: 'Hydratation IV, jours avec',
+      IV: 'Hydratation IV (jours concernés)',
       drink: 'Boissons',
       urine: 'Urines',
       stool: 'Volume des selles',
       stoolCount: 'Nombre de selles',
-      vomit: 'Vomi ou drain, jours avec',
+      vomit: 'Vomi ou drain (jours concernés)',
       nappy: 'Couches',
       balance: 'Bilan hydrique',
       qol: 'Qualité de vie',
     },
+    withNappies: '{{name}} avec couches',
     profile: {
       age: '{{age}} (naissance le {{date}})',
       months: '{{age}} mois',
@@ -114,7 +116,9 @@ export const report: Translation<typeof english> = {
       diagnosis: 'Diagnostic',
     },
     tiles: {
-      perWeek: '{{type}} reçue par semaine',
+      perWeek: 'NP reçue par semaine',
+      inOneWeek: 'NP reçue en une semaine',
+      atLeast: 'Au moins {{volume}}',
       perDay: '{{type}} reçue par jour',
       averageOver_one: 'sur {{count}} jour',
       averageOver_other: 'moyenne sur {{count}} jours',
@@ -155,6 +159,9 @@ export const report: Translation<typeof english> = {
         IV: 'Hydratation IV non notée',
       },
       scheduled: '{{volume}} prévus',
+      deviation: '{{type}} reçue\u00a0: {{percent}}',
+      deviations: '{{type}} hors de 80–120\u00a0% du prescrit',
+      fever: 'Fièvre',
       none: 'Aucun, d’après les limites et objectifs réglés dans l’application.',
       summary:
         'Les {{shown}} plus récents sur {{total}}\u00a0; la liste complète suit. Au total\u00a0: {{counts}}.',
@@ -164,6 +171,7 @@ export const report: Translation<typeof english> = {
     prescriptions: {
       currentTitle: 'Prescriptions en cours',
       datedTitle: 'Prescriptions au {{date}}',
+      upcomingTitle: 'Prescriptions à venir',
       endedTitle: 'Prescriptions terminées sur la période',
       product: 'Produit',
       days: 'Jours',
@@ -171,6 +179,7 @@ export const report: Translation<typeof english> = {
       volume: 'Volume',
       energy: 'Énergie',
       since: 'Début',
+      starts: 'À partir du',
       until: 'Fin',
     },
     averages: {
@@ -178,10 +187,14 @@ export const report: Translation<typeof english> = {
       thisPeriod: 'Cette période',
       perKg: 'Par kg',
       extremes: 'Min.–max.',
+      unknownEnergy_one: 'Inconnue sur {{count}} jour',
+      unknownEnergy_other: 'Inconnue sur {{count}} jours',
       signedRange: '{{lowest}} à {{highest}}',
       dayCount: 'Jours',
       previousPeriod_one: 'La veille',
       previousPeriod_other: '{{count}} jours précédents',
+      weeklyMethod:
+        'NP par semaine\u00a0: somme des moyennes du lundi au dimanche.',
       method:
         'Une perfusion compte à sa date de début. Les jours sans saisie, les bilans partiels et le jour en cours (sauf s’il est le seul) sont exclus\u00a0; un jour sans nutrition prévue compte pour 0. Bilan\u00a0: apports notés moins pertes notées.',
     },
@@ -219,6 +232,9 @@ export const report: Translation<typeof english> = {
       },
       totalIn: 'Total apports\nmL',
       balance: 'Bilan\nmL',
+      targetLegend:
+        '[600]\u00a0: volume comparé à l’objectif, qui compte les couches mouillées ou mixtes en urines, les couches de selles en selles, et exclut le soluté de réhydratation.',
+      unfinished: 'Journée en cours',
       partial: 'Partiel\u00a0: {{reasons}}',
       partialReasons: {
         runningInfusion: 'perfusion en cours',

@@ -1,7 +1,9 @@
 import { createDayBar, type DayMarker } from '../../domain/charts/dayBar';
+import { getLineAxisBounds } from '../../domain/charts/linePoints';
 import type { Parameter } from '../../domain/entities/parameter';
 import { getRangeFlag } from '../../domain/parameters/rangeFlag';
 import type { ParameterSeries } from '../../domain/report/parameterSeries';
+import { includesNappyVolume } from '../../domain/report/reportExceptions';
 import {
   type DailyMetric,
   getMetricValue,
@@ -31,12 +33,20 @@ export const DAY_MARKERS: Record<DayMarker, string> = {
   notRecorded: '?',
 };
 
+/** These bars are read against a target line, so they include the nappies that the target counts. */
+function isOutputTarget(metric: VolumeMetric): metric is 'urine' | 'stool' {
+  return metric === 'urine' || metric === 'stool';
+}
+
 function createVolumePoint(
   day: DailySummary,
   dayIndex: number,
   metric: VolumeMetric,
 ): TrendPoint | null {
-  const value = getMetricValue(day, metric);
+  const countedMl = isOutputTarget(metric)
+    ? day.targets[metric]?.countedMl
+    : null;
+  const value = countedMl ?? getMetricValue(day, metric);
   const { flag, marker, isPartial } = createDayBar(day, metric);
   if (value === null && marker === null) {
     return null;
@@ -53,24 +63,24 @@ function createVolumePoint(
 /** Has no points unless a volume of `metric` was recorded. */
 export function createVolumeTrend(
   metric: VolumeMetric,
-  { t, period: { days }, profile }: ReportContext,
+  { t, period: { days } }: ReportContext,
 ): Trend {
   const points = days.flatMap(
     (day, dayIndex) => createVolumePoint(day, dayIndex, metric) ?? [],
   );
-  const targetMlByMetric: Partial<Record<VolumeMetric, number | null>> = {
-    urine: profile.minUrineMl,
-    stool: profile.maxStoolMl,
-  };
-  const targetMl = targetMlByMetric[metric] ?? null;
+  const target = isOutputTarget(metric) ? days[0]!.targets[metric] : null;
+  const includesNappies =
+    isOutputTarget(metric) &&
+    days.some(day => includesNappyVolume(day, metric));
+  const hasVolume =
+    includesNappies || days.some(day => getMetricValue(day, metric) !== null);
+  const name = t(`report.pdf.metrics.${metric}`);
   return {
-    label: `${t(`report.pdf.metrics.${metric}`)}, mL`,
+    label: `${includesNappies ? t('report.pdf.withNappies', { name }) : name}, mL`,
     shape: 'bar',
     color: COLOR_BY_METRIC[metric],
-    points: days.some(day => getMetricValue(day, metric) !== null)
-      ? points
-      : [],
-    referenceValues: targetMl === null ? [] : [targetMl],
+    points: hasVolume ? points : [],
+    referenceValues: target ? [target.targetMl] : [],
   };
 }
 
@@ -117,5 +127,6 @@ export function createParameterTrend(
     color: PRINT_COLORS.teal,
     points,
     referenceValues: crossedBounds,
+    axisValues: getLineAxisBounds(values.map(({ value }) => value)),
   };
 }

@@ -1,10 +1,12 @@
 import type { ReportSection } from '../../domain/entities/report';
+import { computeAverageWeeklyVolume } from '../../domain/report/weeklyVolume';
 import {
   type DailyMetric,
   getMetricValue,
 } from '../../domain/summary/dailyMetrics';
 import {
   computeMetricStatistics,
+  countUnknownEnergyDays,
   type MetricStatistics,
 } from '../../domain/summary/metricStatistics';
 import {
@@ -13,7 +15,7 @@ import {
   getMetricUnit,
 } from '../../i18n/text/metricText';
 import type { Section } from '../layout/block.type';
-import { type Column, createTable } from '../layout/createTable';
+import { type Cell, type Column, createTable } from '../layout/createTable';
 import { createFootnote } from '../layout/textBlocks';
 import type { ReportContext } from '../reportContext';
 
@@ -25,6 +27,7 @@ type AverageDefinition = {
 type AverageRow = AverageDefinition & {
   current: MetricStatistics | null;
   previous: MetricStatistics | null;
+  unknownEnergyDayCount: number;
 };
 
 const DEFINITIONS: AverageDefinition[] = [
@@ -58,8 +61,11 @@ function listAverageRows({
       ...definition,
       current: computeMetricStatistics(period, definition.metric),
       previous: computeMetricStatistics(previousPeriod, definition.metric),
+      unknownEnergyDayCount: countUnknownEnergyDays(period, definition.metric),
     }))
-    .filter(({ current, previous }) => current !== null || previous !== null);
+    .filter(
+      row => row.current || row.previous || row.unknownEnergyDayCount > 0,
+    );
 }
 
 function formatAverage(
@@ -70,6 +76,22 @@ function formatAverage(
   return [formatMetricNumber(average, metric, context), getMetricUnit(metric)]
     .filter(Boolean)
     .join('\u00a0');
+}
+
+function getCurrentAverageCell(row: AverageRow, context: ReportContext): Cell {
+  const { current, unknownEnergyDayCount: count } = row;
+  if (current) {
+    return {
+      text: formatAverage(row, current.average, context),
+      style: 'strong',
+    };
+  }
+  return count === 0
+    ? null
+    : {
+        text: context.t('report.pdf.averages.unknownEnergy', { count }),
+        style: 'incomplete',
+      };
 }
 
 function formatExtremes(
@@ -100,11 +122,7 @@ function listColumns(context: ReportContext): Column<AverageRow>[] {
     },
     {
       label: t('report.pdf.averages.thisPeriod'),
-      getCell: row =>
-        row.current && {
-          text: formatAverage(row, row.current.average, context),
-          style: 'strong',
-        },
+      getCell: row => getCurrentAverageCell(row, context),
     },
     {
       label: t('report.pdf.averages.perKg'),
@@ -134,12 +152,16 @@ function listColumns(context: ReportContext): Column<AverageRow>[] {
 }
 
 export function createAveragesSection(context: ReportContext): Section {
-  const { t, widthPx } = context;
+  const { t, period, includesSection, widthPx } = context;
+  const methods: string[] = [t('report.pdf.averages.method')];
+  if (includesSection('nutrition') && computeAverageWeeklyVolume(period)) {
+    methods.push(t('report.pdf.averages.weeklyMethod'));
+  }
   return {
     title: t('report.pdf.averages.title'),
     contents: [
       createTable(listAverageRows(context), listColumns(context), widthPx),
     ],
-    footnote: createFootnote(t('report.pdf.averages.method'), widthPx),
+    footnote: createFootnote(methods.join(' '), widthPx),
   };
 }

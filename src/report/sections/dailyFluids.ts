@@ -29,6 +29,22 @@ function formatEntryCount({
     : `${entryCount}`;
 }
 
+/** `850 [600]` when the day's total is 850 mL and the target is compared with 600 mL. */
+function getVolumeCell(
+  day: DailySummary,
+  kind: IntakeOutputKind,
+  context: ReportContext,
+): Cell {
+  const target = getTargetStatus(day, kind);
+  const total = formatWholeNumber(day.totals[kind].volumeMl, context);
+  const counted = formatWholeNumber(target?.countedMl ?? null, context);
+  const text =
+    counted === null || counted === total
+      ? total
+      : `${total ?? ''} [${counted}]`.trim();
+  return createFlaggedCell(text, target?.flag);
+}
+
 function getBalanceCell(
   { balance }: DailySummary,
   { format }: ReportContext,
@@ -41,12 +57,17 @@ function getBalanceCell(
   );
 }
 
-function getPartialReasonCell(
-  { balance }: DailySummary,
+function getRemarkCell(
+  { balance, isPastDay }: DailySummary,
   { t }: ReportContext,
 ): Cell {
-  if (!balance?.partialReasons.length) {
+  if (balance === null) {
     return null;
+  }
+  if (balance.partialReasons.length === 0) {
+    return isPastDay
+      ? null
+      : { text: t('report.pdf.fluids.unfinished'), style: 'incomplete' };
   }
   const reasons = balance.partialReasons.map(reason =>
     t(`report.pdf.fluids.partialReasons.${reason}`),
@@ -63,11 +84,7 @@ function listColumns(context: ReportContext): Column<DailySummary>[] {
   function createVolumeColumn(kind: IntakeOutputKind): Column<DailySummary> {
     return {
       label: t(`report.pdf.fluids.volumes.${kind}`),
-      getCell: day =>
-        createFlaggedCell(
-          formatWholeNumber(day.totals[kind].volumeMl, context),
-          getTargetStatus(day, kind)?.flag,
-        ),
+      getCell: day => getVolumeCell(day, kind, context),
     };
   }
 
@@ -102,7 +119,7 @@ function listColumns(context: ReportContext): Column<DailySummary>[] {
     {
       label: '',
       isText: true,
-      getCell: day => getPartialReasonCell(day, context),
+      getCell: day => getRemarkCell(day, context),
     },
   ];
 }
@@ -132,12 +149,16 @@ export function createDailyFluidsSection(context: ReportContext): Section {
     period.days,
     day => hasFluidEntries(day) || day.balance !== null,
   );
+  const legends: string[] = [t('report.pdf.fluids.legend')];
+  if (days.some(day => Object.values(day.targets).some(Boolean))) {
+    legends.push(t('report.pdf.fluids.targetLegend'));
+  }
   return {
     title: t('report.pdf.fluids.title'),
     contents: [
       days.some(hasFluidEntries) &&
         createTable(days, listColumns(context), widthPx),
     ],
-    footnote: createFootnote(t('report.pdf.fluids.legend'), widthPx),
+    footnote: createFootnote(legends.join(' '), widthPx),
   };
 }

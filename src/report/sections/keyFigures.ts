@@ -1,7 +1,12 @@
 import { isWeightSeries } from '../../domain/report/parameterSeries';
+import {
+  computeAverageWeeklyVolume,
+  computeLastWeekTotal,
+} from '../../domain/report/weeklyVolume';
 import { computeMetricStatistics } from '../../domain/summary/metricStatistics';
 import { computePeriodAdherence } from '../../domain/summary/periodSummary';
 import { getDatePart } from '../../domain/time/wallClock';
+import { formatDateRange } from '../../i18n/text/reportText';
 import { html } from '../document/html';
 import type { Block, Section } from '../layout/block.type';
 import type { ReportContext } from '../reportContext';
@@ -10,31 +15,61 @@ type Tile = { label: string; value: string; caption: string };
 
 const TILE_ROW_HEIGHT_PX = 66;
 const MAX_TILES_PER_ROW = 4;
-const DAYS_PER_WEEK = 7;
 
-/** A weekly figure from less than a week would be an extrapolation, so the daily one replaces it. */
+/** Returns null when a weekly figure would be an extrapolation. */
+function createWeeklyVolumeTile(
+  averageCaption: string,
+  context: ReportContext,
+): Tile | null {
+  const { t, format, period, previousPeriod } = context;
+  const formatLitres = (volumeMl: number): string =>
+    format.quantity(volumeMl / 1000, 'L', 1);
+
+  const averageMl = computeAverageWeeklyVolume(period);
+  if (averageMl !== null) {
+    return {
+      label: t('report.pdf.tiles.perWeek'),
+      value: formatLitres(averageMl),
+      caption: averageCaption,
+    };
+  }
+  const lastWeek = computeLastWeekTotal(period, previousPeriod);
+  if (lastWeek === null) {
+    return null;
+  }
+  const volume = formatLitres(lastWeek.volumeMl);
+  return {
+    label: t('report.pdf.tiles.inOneWeek'),
+    value: lastWeek.isPartial
+      ? t('report.pdf.tiles.atLeast', { volume })
+      : volume,
+    caption: formatDateRange(lastWeek.range, context, format.shortDate),
+  };
+}
+
 function createVolumeTile(
   type: 'PN' | 'EN',
-  { t, format, period }: ReportContext,
+  context: ReportContext,
 ): Tile | null {
+  const { t, format, period } = context;
   const statistics = computeMetricStatistics(period, type);
   if (statistics === null) {
     return null;
   }
-  const { average, dayCount } = statistics;
-  const abbreviation = t(`report.pdf.abbreviations.${type}`);
-  const caption = t('report.pdf.tiles.averageOver', { count: dayCount });
-  return type === 'PN' && dayCount >= DAYS_PER_WEEK
-    ? {
-        label: t('report.pdf.tiles.perWeek', { type: abbreviation }),
-        value: format.quantity((average * DAYS_PER_WEEK) / 1000, 'L', 1),
-        caption,
-      }
-    : {
-        label: t('report.pdf.tiles.perDay', { type: abbreviation }),
-        value: format.volume(average),
-        caption,
-      };
+  const caption = t('report.pdf.tiles.averageOver', {
+    count: statistics.dayCount,
+  });
+  const weeklyTile =
+    type === 'PN' ? createWeeklyVolumeTile(caption, context) : null;
+  return (
+    weeklyTile ?? {
+      label: t('report.pdf.tiles.perDay', {
+        type: t(`report.pdf.abbreviations.${type}`),
+      }),
+      value: format.volume(statistics.average),
+      caption,
+    }
+  );
 }
 
 function listNutritionTiles(

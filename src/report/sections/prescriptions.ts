@@ -1,5 +1,7 @@
 import type { Prescription } from '../../domain/entities/prescription';
+import { hasSeveralDoses } from '../../domain/nutrition/doses';
 import { listEffectivePrescriptions } from '../../domain/prescriptions/prescriptionSchedule';
+import { getPrescriptionPhase } from '../../domain/prescriptions/prescriptionOverview';
 import { joinDetails } from '../../helpers/text.helper';
 import {
   formatPrescriptionDays,
@@ -10,9 +12,21 @@ import type { Section, Table } from '../layout/block.type';
 import { createTable } from '../layout/createTable';
 import type { ReportContext } from '../reportContext';
 
+/** Beside "4 doses a day", a bare volume would read as the volume of one dose. */
+function formatPrescribedVolume(
+  prescription: Prescription,
+  { t, format }: ReportContext,
+): string {
+  const volume = format.volume(prescription.volumeMl);
+  return hasSeveralDoses(prescription)
+    ? t('care.emergency.dailyVolume', { volume })
+    : volume;
+}
+
 function createPrescriptionTable(
   prescriptions: Prescription[],
   context: ReportContext,
+  startLabelKey: 'since' | 'starts' = 'since',
 ): Table | null {
   const { t, format, widthPx } = context;
   return createTable(
@@ -38,14 +52,14 @@ function createPrescriptionTable(
       },
       {
         label: t('report.pdf.prescriptions.volume'),
-        getCell: ({ volumeMl }) => format.volume(volumeMl),
+        getCell: row => formatPrescribedVolume(row, context),
       },
       {
         label: t('report.pdf.prescriptions.energy'),
         getCell: ({ kcal }) => (kcal === null ? null : format.kcal(kcal)),
       },
       {
-        label: t('report.pdf.prescriptions.since'),
+        label: t(`report.pdf.prescriptions.${startLabelKey}`),
         getCell: ({ startDate }) => format.shortDateWithYear(startDate),
       },
       {
@@ -57,15 +71,25 @@ function createPrescriptionTable(
   );
 }
 
-/** `current` holds those effective on the range's last day, and `ended` the others of the range. */
+/**
+ * `current` holds those effective on the range's last day, and `ended` the others of the range.
+ * Without `upcoming`, a prescription that changes tomorrow would read as one that stops today.
+ */
 export function createPrescriptionSections(context: ReportContext): {
   current: Section;
+  upcoming: Section;
   ended: Section;
 } {
   const { t, format, prescriptions, range, today } = context;
   const current = listEffectivePrescriptions(prescriptions, range.to, today);
   const ended = prescriptions.filter(
-    prescription => !current.includes(prescription),
+    prescription =>
+      prescription.startDate <= range.to && !current.includes(prescription),
+  );
+  const upcoming = prescriptions.filter(
+    prescription =>
+      range.to === today &&
+      getPrescriptionPhase(prescription, today) === 'upcoming',
   );
   return {
     current: {
@@ -76,6 +100,10 @@ export function createPrescriptionSections(context: ReportContext): {
               date: format.dateWithYear(range.to),
             }),
       contents: [createPrescriptionTable(current, context)],
+    },
+    upcoming: {
+      title: t('report.pdf.prescriptions.upcomingTitle'),
+      contents: [createPrescriptionTable(upcoming, context, 'starts')],
     },
     ended: {
       title: t('report.pdf.prescriptions.endedTitle'),

@@ -14,11 +14,16 @@ import type { ReportContext } from '../reportContext';
 const NUTRITION_METRICS = ['PN', 'EN'] as const;
 const OUTPUT_METRICS = ['urine', 'stool', 'nappy'] as const;
 
-/** Returns the dates whose prescriptions differ from those of the day before. */
+/** Returns the dates whose prescriptions differ from those of the day before. Entering the first one is no change. */
 function listPrescriptionChangeDates({
   prescriptions,
   range,
+  period,
+  previousPeriod,
 }: ReportContext): LocalDate[] {
+  const firstPrescribedDate = [...previousPeriod.days, ...period.days].find(
+    day => day.prescriptions.length > 0,
+  )?.date;
   const dates = prescriptions.flatMap(({ startDate, endDate, status }) => {
     if (endDate === null) {
       return [startDate];
@@ -31,6 +36,7 @@ function listPrescriptionChangeDates({
   });
   return [...new Set(dates)]
     .filter(date => date > range.from && date <= range.to)
+    .filter(date => date !== firstPrescribedDate)
     .sort();
 }
 

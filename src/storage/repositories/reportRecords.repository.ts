@@ -16,7 +16,7 @@ import type {
   BristolCount,
   ReportRecords,
 } from '../../domain/report/reportData';
-import type { DateRange } from '../../domain/time/localDate';
+import { createRangeFrom, type DateRange } from '../../domain/time/localDate';
 import type { Connection } from '../database';
 import { isInRange, toEpochSeconds } from '../queryHelpers';
 import { intakeOutputs, qolEntries } from '../schema/diary.schema';
@@ -104,7 +104,10 @@ export async function loadReportRecords(
   }
   return {
     profile,
-    prescriptions: await listPrescriptionsInRange(connection, range),
+    prescriptions: await listPrescriptionsInRange(
+      connection,
+      createRangeFrom(range.from),
+    ),
     parameterSeries: await listParameterSeries(connection, range),
     intakeOutputsWithNotes: await listIntakeOutputsWithNotes(connection, range),
     bristolCounts: await countStoolsByBristolType(connection, range),
