@@ -9,10 +9,11 @@ import {
 import { html, renderUserText } from './document/html';
 import { type PageFormat, getContentSize } from './document/pageFormat';
 import { LOGO, PRINT_COLORS, renderDocument } from './document/renderDocument';
-import { type Font, wrapText } from './layout/textMetrics';
+import { type Font, truncateText, wrapText } from './layout/textMetrics';
 
 const FONT_SIZES_PX = [22, 20, 18, 16, 14, 12, 10];
-const MIN_FONT_SIZE_PX = 8;
+const MIN_FONT_SIZE_PX = 9;
+const MAX_CONDENSED_DIAGNOSIS_LENGTH = 400;
 const LINE_HEIGHT = 1.35;
 /** The banner, the footer and the margins around the patient's lines. */
 const FRAME_HEIGHT_PX = 150;
@@ -44,17 +45,40 @@ function estimateCardHeight(
   );
 }
 
-/** Returns the largest size at which the card fits on one page. Text is never truncated. */
-function selectFontSize(
+/** Returns the largest size at which the card fits on one page. */
+function findFontSize(
   text: EmergencyCardText,
   pageFormat: PageFormat,
-): number {
+): number | undefined {
   const { widthPx, heightPx } = getContentSize(pageFormat);
-  return (
-    FONT_SIZES_PX.find(
-      sizePx => estimateCardHeight(text, sizePx, widthPx) <= heightPx,
-    ) ?? MIN_FONT_SIZE_PX
+  return FONT_SIZES_PX.find(
+    sizePx => estimateCardHeight(text, sizePx, widthPx) <= heightPx,
   );
+}
+
+/** Joins the lines of each typed field, and shortens the diagnosis, the only text without a card limit. */
+function condenseCardText(
+  text: EmergencyCardText,
+  { t }: Localization,
+): EmergencyCardText {
+  const sections = text.sections.map(section => {
+    if (section.text === null || section.key === 'prescriptions') {
+      return section;
+    }
+    const paragraph = section.text.replace(/\s*\n\s*/g, ' • ');
+    const isTooLong =
+      section.key === 'diagnosis' &&
+      paragraph.length > MAX_CONDENSED_DIAGNOSIS_LENGTH;
+    return {
+      ...section,
+      text: isTooLong
+        ? t('report.pdf.shortened', {
+            text: truncateText(paragraph, MAX_CONDENSED_DIAGNOSIS_LENGTH),
+          })
+        : paragraph,
+    };
+  });
+  return { ...text, sections };
 }
 
 function createStylesheet(fontSizePx: number): string {
@@ -80,7 +104,11 @@ export function renderEmergencyCard(
   today: LocalDate,
 ): string {
   const { t, format, language } = localization;
-  const text = describeEmergencyCard(card, localization);
+  const fullText = describeEmergencyCard(card, localization);
+  const text = findFontSize(fullText, pageFormat)
+    ? fullText
+    : condenseCardText(fullText, localization);
+  const fontSizePx = findFontSize(text, pageFormat) ?? MIN_FONT_SIZE_PX;
   const title = t('settings.emergencyCard');
   const missingText = html`<span class="missing"
     >${t('care.emergency.notRecorded')}</span
@@ -99,7 +127,7 @@ export function renderEmergencyCard(
     title,
     language,
     pageFormat,
-    stylesheet: createStylesheet(selectFontSize(text, pageFormat)),
+    stylesheet: createStylesheet(fontSizePx),
     body: html`<header>
         <h1>${title}</h1>
         ${LOGO}
