@@ -2,7 +2,7 @@ import { sumNumbers } from '../../helpers/array.helper';
 import type { NutritionEntry } from '../entities/nutritionEntry';
 import type { Prescription } from '../entities/prescription';
 
-type Dose = Pick<NutritionEntry, 'givenMl' | 'kcal'>;
+export type Dose = Pick<NutritionEntry, 'givenMl' | 'kcal'>;
 
 export type DoseProgress = {
   givenCount: number;
