@@ -1,15 +1,22 @@
 import type { ReactElement } from 'react';
-import { type ExportFileLoader, useFileExport } from '../hooks/useFileExport';
 import { useLocalization } from '../hooks/useLocalization';
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
 
-type Props = { loadFile: ExportFileLoader };
+type Props = {
+  onSave(): void;
+  onShare(): void;
+  isSaving?: boolean;
+  isSharing?: boolean;
+};
 
-/** Save and Share, for a screen's footer. Inside a sheet, use `useFileExport` with `closeAndRun`. */
-export function ExportButtons({ loadFile }: Props): ReactElement {
+export function ExportButtons({
+  onSave,
+  onShare,
+  isSaving,
+  isSharing,
+}: Props): ReactElement {
   const { t } = useLocalization();
-  const { saveFile, shareFile, isSaving, isSharing } = useFileExport();
 
   return (
     <ButtonRow>
@@ -19,14 +26,14 @@ export function ExportButtons({ loadFile }: Props): ReactElement {
         variant="secondary"
         isBusy={isSaving}
         isDisabled={isSharing}
-        onPress={() => saveFile(loadFile)}
+        onPress={onSave}
       />
       <Button
         label={t('common.share')}
         icon="share-variant-outline"
         isBusy={isSharing}
         isDisabled={isSaving}
-        onPress={() => shareFile(loadFile)}
+        onPress={onShare}
       />
     </ButtonRow>
   );

@@ -1,10 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { spacing } from '../constants/layout';
-import { MAX_BAR_FONT_SCALE } from '../constants/typography';
 import { createThemedStyles } from '../hooks/useTheme';
-import { AppText } from './AppText';
 import { BackButton } from './BackButton';
+import { HeaderTitle } from './HeaderTitle';
 import { screenStyles } from './Screen';
 
 type Props = { title: string; action?: ReactNode };
@@ -14,14 +13,7 @@ export function StackHeader({ title, action }: Props): ReactElement {
   return (
     <View style={[screenStyles.header, styles.header]}>
       <BackButton />
-      <AppText
-        role="heading"
-        variant="heading"
-        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        style={screenStyles.headerTitle}
-      >
-        {title}
-      </AppText>
+      <HeaderTitle title={title} variant="heading" />
       {action}
     </View>
   );

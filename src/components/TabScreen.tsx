@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { MAX_BAR_FONT_SCALE } from '../constants/typography';
-import { AppText } from './AppText';
+import { HeaderTitle } from './HeaderTitle';
 import { Screen, screenStyles, type ScreenBodyProps } from './Screen';
 
 type Props = ScreenBodyProps & { title: string; headerAction?: ReactNode };
@@ -13,14 +12,7 @@ export function TabScreen({
 }: Props): ReactElement {
   const header = (
     <View style={screenStyles.header}>
-      <AppText
-        role="heading"
-        variant="title"
-        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        style={screenStyles.headerTitle}
-      >
-        {title}
-      </AppText>
+      <HeaderTitle title={title} variant="title" />
       {headerAction}
     </View>
   );

@@ -8,7 +8,7 @@ import { useAction } from '../../hooks/useAction';
 import { useConfirmation } from '../../hooks/useConfirmation';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useServices } from '../../hooks/useServices';
-import { IconButton } from '../IconButton';
+import { DeleteButton } from '../DeleteButton';
 
 type Props = { occurrence: Occurrence };
 
@@ -42,10 +42,7 @@ export function DeleteEventButton({ occurrence }: Props): ReactElement {
   });
 
   return (
-    <IconButton
-      icon="trash-can-outline"
-      tone="danger"
-      accessibilityLabel={t('common.delete')}
+    <DeleteButton
       onPress={() => navigation.isFocused() && deleteAction.run()}
     />
   );

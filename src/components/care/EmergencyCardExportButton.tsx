@@ -5,8 +5,7 @@ import {
 } from '../../hooks/useFileExport';
 import { useLocalization } from '../../hooks/useLocalization';
 import { AppText } from '../AppText';
-import { Button } from '../Button';
-import { ButtonRow } from '../ButtonRow';
+import { ExportButtons } from '../ExportButtons';
 import { IconButton } from '../IconButton';
 import { Sheet } from '../Sheet';
 
@@ -16,7 +15,7 @@ type Props = { loadFile: ExportFileLoader };
 export function EmergencyCardExportButton({ loadFile }: Props): ReactElement {
   const { t } = useLocalization();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const fileExport = useFileExport();
+  const fileExport = useFileExport(loadFile);
 
   return (
     <>
@@ -33,21 +32,10 @@ export function EmergencyCardExportButton({ loadFile }: Props): ReactElement {
         {closeAndRun => (
           <>
             <AppText tone="muted">{t('care.emergency.pdfMessage')}</AppText>
-            <ButtonRow>
-              <Button
-                variant="secondary"
-                icon="tray-arrow-down"
-                label={t('common.save')}
-                onPress={() => closeAndRun(() => fileExport.saveFile(loadFile))}
-              />
-              <Button
-                icon="share-variant-outline"
-                label={t('common.share')}
-                onPress={() =>
-                  closeAndRun(() => fileExport.shareFile(loadFile))
-                }
-              />
-            </ButtonRow>
+            <ExportButtons
+              onSave={() => closeAndRun(fileExport.onSave)}
+              onShare={() => closeAndRun(fileExport.onShare)}
+            />
           </>
         )}
       </Sheet>

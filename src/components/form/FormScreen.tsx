@@ -4,7 +4,7 @@ import { useLocalization } from '../../hooks/useLocalization';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
-import { IconButton } from '../IconButton';
+import { DeleteButton } from '../DeleteButton';
 import { Screen } from '../Screen';
 import { StackHeader } from '../StackHeader';
 import { FormScrollView } from './FormScrollView';
@@ -41,14 +41,7 @@ export function FormScreen({
   const { t } = useLocalization();
   const [footerHeight, setFooterHeight] = useState(0);
 
-  const deleteButton = onDelete && (
-    <IconButton
-      icon="trash-can-outline"
-      tone="danger"
-      accessibilityLabel={t('common.delete')}
-      onPress={onDelete}
-    />
-  );
+  const deleteButton = onDelete && <DeleteButton onPress={onDelete} />;
   const failureBanner = form.hasSaveFailed && (
     <Banner variant="danger" title={t('common.errors.saveFailed')} />
   );

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
+import { DeleteButton } from '../../components/DeleteButton';
 import { IconButton } from '../../components/IconButton';
 import { DarkScreen } from '../../components/photos/DarkScreen';
 import { MissingPhoto } from '../../components/photos/MissingPhoto';
@@ -56,12 +57,7 @@ export function PhotoViewerScreen({
         accessibilityLabel={t('common.edit')}
         onPress={() => navigation.navigate('EditPhoto', { photoId: photo.id })}
       />
-      <IconButton
-        icon="trash-can-outline"
-        tone="danger"
-        accessibilityLabel={t('common.delete')}
-        onPress={() => deleteAction.run(photo)}
-      />
+      <DeleteButton onPress={() => deleteAction.run(photo)} />
     </>
   );
   const footer = photo && hasOtherPhotos && (

@@ -6,6 +6,7 @@ import { ExportSummaryCard } from '../../components/report/ExportSummaryCard';
 import { StackScreen } from '../../components/StackScreen';
 import type { IconName } from '../../constants/appearance';
 import { CSV_KINDS, type CsvKind } from '../../domain/report/reportOptions';
+import { useFileExport } from '../../hooks/useFileExport';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useServices } from '../../hooks/useServices';
 import type { RootScreenProps } from '../../types/navigation.type';
@@ -23,13 +24,12 @@ export function CsvExportScreen({
   const { t } = useLocalization();
   const { csv } = useServices();
   const [selectedKind, setSelectedKind] = useState<CsvKind>('dailyTotals');
+  const fileExport = useFileExport(() => csv.exportCsv(selectedKind, range));
 
   return (
     <StackScreen
       title={t('report.csv.export')}
-      footer={
-        <ExportButtons loadFile={() => csv.exportCsv(selectedKind, range)} />
-      }
+      footer={<ExportButtons {...fileExport} />}
     >
       <ExportSummaryCard icon="file-table-outline" range={range} />
       {CSV_KINDS.map(kind => (

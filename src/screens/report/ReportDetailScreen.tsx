@@ -2,14 +2,15 @@ import type { ReactElement } from 'react';
 import { Badge } from '../../components/Badge';
 import { Banner } from '../../components/Banner';
 import { ChipRow } from '../../components/ChipRow';
+import { DeleteButton } from '../../components/DeleteButton';
 import { ExportButtons } from '../../components/ExportButtons';
 import { FieldCard } from '../../components/FieldCard';
-import { IconButton } from '../../components/IconButton';
 import { ExportSummaryCard } from '../../components/report/ExportSummaryCard';
 import { SECTION_APPEARANCE } from '../../components/report/sectionAppearance';
 import { StackScreen } from '../../components/StackScreen';
 import { useAction } from '../../hooks/useAction';
 import { useConfirmation } from '../../hooks/useConfirmation';
+import { useFileExport } from '../../hooks/useFileExport';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useServices } from '../../hooks/useServices';
 import { formatCreationTime } from '../../i18n/text/reportText';
@@ -25,6 +26,7 @@ export function ReportDetailScreen({
   const { t } = localization;
   const { reports } = useServices();
   const requestConfirmation = useConfirmation();
+  const fileExport = useFileExport(() => reports.exportReport(report));
 
   const deleteAction = useAction(async () => {
     const isConfirmed = await requestConfirmation({
@@ -45,14 +47,12 @@ export function ReportDetailScreen({
     <StackScreen
       title={t('report.detail.title')}
       headerAction={
-        <IconButton
-          icon="trash-can-outline"
-          tone="danger"
+        <DeleteButton
           accessibilityLabel={t('report.detail.delete')}
           onPress={deleteAction.run}
         />
       }
-      footer={<ExportButtons loadFile={() => reports.exportReport(report)} />}
+      footer={<ExportButtons {...fileExport} />}
     >
       <ExportSummaryCard
         icon="file-document-check-outline"
