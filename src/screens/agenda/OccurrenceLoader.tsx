@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { QueryScreen } from '../../components/QueryScreen';
-import { StackScreen } from '../../components/StackScreen';
+import { RecordScreen } from '../../components/RecordScreen';
 import type {
   Occurrence,
   OccurrenceKey,
@@ -35,24 +34,22 @@ export function OccurrenceLoader({
     { isSnapshot },
   );
 
-  const notFoundScreen = (
-    <StackScreen title={title}>
-      <EmptyState
-        icon="calendar-remove-outline"
-        title={t('agenda.notFoundTitle')}
-        message={t('agenda.notFoundMessage')}
-      >
-        <Button
-          label={t('agenda.openAgenda')}
-          onPress={() => navigation.popTo('Tabs', { screen: 'Agenda' })}
-        />
-      </EmptyState>
-    </StackScreen>
+  const notFoundState = (
+    <EmptyState
+      icon="calendar-remove-outline"
+      title={t('agenda.notFoundTitle')}
+      message={t('agenda.notFoundMessage')}
+    >
+      <Button
+        label={t('agenda.openAgenda')}
+        onPress={() => navigation.popTo('Tabs', { screen: 'Agenda' })}
+      />
+    </EmptyState>
   );
 
   return (
-    <QueryScreen title={title} query={query}>
-      {occurrence => (occurrence ? children(occurrence) : notFoundScreen)}
-    </QueryScreen>
+    <RecordScreen title={title} query={query} notFoundState={notFoundState}>
+      {children}
+    </RecordScreen>
   );
 }

@@ -7,9 +7,8 @@ import { OtherZoneNote } from '../../components/form/OtherZoneNote';
 import { TimeField } from '../../components/form/TimeField';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
-import { QueryScreen } from '../../components/QueryScreen';
+import { RecordScreen } from '../../components/RecordScreen';
 import { ReminderBanner } from '../../components/reminders/ReminderBanner';
-import { StackScreen } from '../../components/StackScreen';
 import { CATEGORY_APPEARANCE } from '../../constants/appearance';
 import type { ActiveInfusion } from '../../domain/entities/activeInfusion';
 import { getExpectedEnd } from '../../domain/nutrition/infusion';
@@ -125,19 +124,17 @@ export function InfusionFormScreen({
     { isSnapshot: true },
   );
   return (
-    <QueryScreen title={title} query={infusionQuery}>
-      {infusion =>
-        infusion ? (
-          <InfusionForm infusion={infusion} />
-        ) : (
-          <StackScreen title={title}>
-            <EmptyState
-              icon="timer-off-outline"
-              title={t('nutrition.timer.notRunning')}
-            />
-          </StackScreen>
-        )
+    <RecordScreen
+      title={title}
+      query={infusionQuery}
+      notFoundState={
+        <EmptyState
+          icon="timer-off-outline"
+          title={t('nutrition.timer.notRunning')}
+        />
       }
-    </QueryScreen>
+    >
+      {infusion => <InfusionForm infusion={infusion} />}
+    </RecordScreen>
   );
 }

@@ -8,8 +8,8 @@ import { ListRow } from '../../components/ListRow';
 import { getParameterAppearance } from '../../components/parameters/getParameterAppearance';
 import { LatestValueCard } from '../../components/parameters/LatestValueCard';
 import { ValueRow } from '../../components/parameters/ValueRow';
-import { QueryScreen } from '../../components/QueryScreen';
 import { QueryView } from '../../components/QueryView';
+import { RecordScreen } from '../../components/RecordScreen';
 import { SectionTitle } from '../../components/SectionTitle';
 import { StackScreen } from '../../components/StackScreen';
 import { VirtualizedListCard } from '../../components/VirtualizedListCard';
@@ -165,20 +165,18 @@ export function ParameterDetailScreen({ route }: ScreenProps): ReactElement {
     services.parameters.findParameter(parameterId),
   );
   return (
-    <QueryScreen title={t('parameters.title')} query={query}>
-      {parameter =>
-        parameter ? (
-          <ParameterDetail parameter={parameter} />
-        ) : (
-          // Undoing a preset's first value removes the preset, and this screen can be open then.
-          <StackScreen title={t('parameters.title')}>
-            <EmptyState
-              {...getParameterAppearance(null)}
-              title={t('parameters.detail.removed')}
-            />
-          </StackScreen>
-        )
+    <RecordScreen
+      title={t('parameters.title')}
+      query={query}
+      // Undoing a preset's first value removes the preset, and this screen can be open then.
+      notFoundState={
+        <EmptyState
+          {...getParameterAppearance(null)}
+          title={t('parameters.detail.removed')}
+        />
       }
-    </QueryScreen>
+    >
+      {parameter => <ParameterDetail parameter={parameter} />}
+    </RecordScreen>
   );
 }

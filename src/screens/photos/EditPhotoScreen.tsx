@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { MissingPhoto } from '../../components/photos/MissingPhoto';
 import { PhotoForm } from '../../components/photos/PhotoForm';
-import { QueryScreen } from '../../components/QueryScreen';
-import { StackScreen } from '../../components/StackScreen';
+import { RecordScreen } from '../../components/RecordScreen';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { useServices } from '../../hooks/useServices';
@@ -22,21 +21,19 @@ export function EditPhotoScreen({
   const title = t('photos.form.editTitle');
 
   return (
-    <QueryScreen title={title} query={photoQuery}>
-      {photo =>
-        photo ? (
-          <PhotoForm
-            title={title}
-            imagePath={storedFiles.getAbsolutePath(photo.fileUri)}
-            initialValues={photo}
-            onSave={values => photos.updatePhoto({ id: photoId, ...values })}
-          />
-        ) : (
-          <StackScreen title={title}>
-            <MissingPhoto />
-          </StackScreen>
-        )
-      }
-    </QueryScreen>
+    <RecordScreen
+      title={title}
+      query={photoQuery}
+      notFoundState={<MissingPhoto />}
+    >
+      {photo => (
+        <PhotoForm
+          title={title}
+          imagePath={storedFiles.getAbsolutePath(photo.fileUri)}
+          initialValues={photo}
+          onSave={values => photos.updatePhoto({ id: photoId, ...values })}
+        />
+      )}
+    </RecordScreen>
   );
 }
