@@ -7,8 +7,9 @@ import {
   describeEmergencyCard,
 } from '../i18n/text/emergencyCardText';
 import { html, renderUserText } from './document/html';
+import { LOGO } from './document/logo';
 import { type PageFormat, getContentSize } from './document/pageFormat';
-import { LOGO, PRINT_COLORS, renderDocument } from './document/renderDocument';
+import { PRINT_COLORS, renderDocument } from './document/renderDocument';
 import { type Font, truncateText, wrapText } from './layout/textMetrics';
 
 const FONT_SIZES_PX = [22, 20, 18, 16, 14, 12, 10];

@@ -1,11 +1,11 @@
 import type { LocalDate } from '../../domain/time/localDate';
 import { VALUE_FRACTION_DIGITS } from '../../i18n/text/parameterText';
 import { html, type Html } from '../document/html';
+import { renderSvgElement } from '../document/svgElement';
 import type { Block } from '../layout/block.type';
 import { truncateText } from '../layout/textMetrics';
 import type { ReportContext } from '../reportContext';
 import { getDayCenter, type PlotFrame, renderPlot } from './renderPlot';
-import { renderSvgElement } from './svgElement';
 import type { Trend } from './trend.type';
 
 const MIN_PLOT_HEIGHT_PX = 38;

@@ -2,8 +2,8 @@ import { scaleLinear, type ScaleLinear } from 'd3-scale';
 import { line } from 'd3-shape';
 import type { Html, HtmlContent } from '../document/html';
 import { PRINT_COLORS } from '../document/renderDocument';
+import { renderSvgElement } from '../document/svgElement';
 import { AXIS_FONT_SIZE_PX } from '../layout/stylesheet';
-import { renderSvgElement } from './svgElement';
 import type { Trend, TrendPoint } from './trend.type';
 
 /** What the plots of one chart share. Lengths are in pixels. */

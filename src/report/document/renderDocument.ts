@@ -30,18 +30,6 @@ export const PRINT_COLORS = {
   danger: '#b91c1c',
 };
 
-export const LOGO = html`<svg width="40" height="40" viewBox="0 0 100 100">
-  <rect width="100" height="100" rx="23" fill="${PRINT_COLORS.primary}" />
-  <path
-    fill="#ffffff"
-    d="M50 14C41 28 25 43 25 61a25 25 0 0 0 50 0C75 43 59 28 50 14Z"
-  />
-  <path
-    fill="#86efac"
-    d="M25 61C33 52 42 52 50 60.5S67 69 75 61a25 25 0 0 1 -50 0Z"
-  />
-</svg>`;
-
 /**
  * WebKit prints larger than Chromium unless it must shrink the body to fit, hence the
  * fixed width. The fonts are system fonts, because no converter waits for a web font.

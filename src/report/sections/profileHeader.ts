@@ -7,7 +7,7 @@ import {
 import { joinDetails } from '../../helpers/text.helper';
 import { formatDateRange, formatRangeLength } from '../../i18n/text/reportText';
 import { html } from '../document/html';
-import { LOGO } from '../document/renderDocument';
+import { LOGO } from '../document/logo';
 import type { Section } from '../layout/block.type';
 import { estimateSmallTextHeight } from '../layout/textBlocks';
 import { truncateText, wrapText } from '../layout/textMetrics';

@@ -1,4 +1,4 @@
-import { html, type Html, type HtmlContent } from '../document/html';
+import { html, type Html, type HtmlContent } from './html';
 
 type SvgTag = 'svg' | 'line' | 'path' | 'rect' | 'circle' | 'text';
 
