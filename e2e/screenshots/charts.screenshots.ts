@@ -1,5 +1,6 @@
 import {
   buildIntakeOutput,
+  buildNutritionEntry,
   buildParameterValue,
   buildProfile,
 } from '../../test/builders';
@@ -66,6 +67,22 @@ defineScreenshots([
     runSteps: showChart(
       ['common.categoriesShort.PN', 'charts.quantities.energy'],
       90,
+    ),
+  },
+  {
+    name: 'charts-energy-unknown',
+    options: {
+      scenario: 'empty',
+      records: {
+        nutritionEntries: [
+          buildNutritionEntry({ date: '2027-01-04', kcal: 1600 }),
+          buildNutritionEntry({ date: '2027-01-05' }),
+        ],
+      },
+    },
+    runSteps: showChart(
+      ['common.categoriesShort.PN', 'charts.quantities.energy'],
+      7,
     ),
   },
   {

@@ -30,6 +30,17 @@ describe('nappies below the urine target', () => {
   });
 });
 
+it('says that a low total omits an unweighed nappy', async () => {
+  const { pages } = await buildReport({
+    profile: buildProfile({ minUrineMl: 300 }),
+    intakeOutputs: [120, null].map(volumeMl =>
+      buildFluidOn(1, 'nappy', volumeMl, { nappyContent: 'wet' }),
+    ),
+  });
+
+  expect(pages[0]).toContain('at least 300 mL · 1 entry without a volume');
+});
+
 it('gives the part of a day’s drinks that the limit applies to', async () => {
   const { text } = await buildReport({
     profile: buildProfile({ maxOtherDrinksMl: 500 }),

@@ -18,6 +18,8 @@ type Props = {
   } | null;
   /** Explains which days the average counts. */
   note?: string;
+  /** Explains why `average` is null. */
+  noAverageReason?: string;
   onGuidePress(): void;
 };
 
@@ -25,6 +27,7 @@ export function ChartHeadline({
   title,
   average,
   note,
+  noAverageReason,
   onGuidePress,
 }: Props): ReactElement {
   const { t } = useLocalization();
@@ -46,7 +49,14 @@ export function ChartHeadline({
             </AppText>
           </>
         ) : (
-          <AppText variant="heading">{t('charts.noAverage')}</AppText>
+          <>
+            <AppText variant="heading">{t('charts.noAverage')}</AppText>
+            {noAverageReason !== undefined && (
+              <AppText variant="caption" tone="muted">
+                {noAverageReason}
+              </AppText>
+            )}
+          </>
         )}
       </View>
       <View style={styles.guideButton}>

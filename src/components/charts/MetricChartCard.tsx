@@ -10,6 +10,7 @@ import type { GuideTopic } from '../../domain/guide/guideTopics';
 import type { DailyMetric } from '../../domain/summary/dailyMetrics';
 import {
   computeMetricStatistics,
+  countUnknownEnergyDays,
   listZeroFilledDays,
 } from '../../domain/summary/metricStatistics';
 import {
@@ -69,6 +70,7 @@ export function MetricChartCard({
   const bars = period.days.map(day => createDayBar(day, metric));
   const statistics = computeMetricStatistics(period, metric);
   const hasZeroFilledDays = listZeroFilledDays(period, metric).length > 0;
+  const unknownEnergyDayCount = countUnknownEnergyDays(period, metric);
   const nutritionType = getNutritionType(metric);
   const targetMl = getTargetStatus(period.days[0]!, metric)?.targetMl ?? null;
   const formatNumber = (value: number): string =>
@@ -93,6 +95,11 @@ export function MetricChartCard({
           }
         }
         note={hasZeroFilledDays ? t('charts.zeroFilled') : undefined}
+        noAverageReason={
+          unknownEnergyDayCount > 0
+            ? t('charts.unknownEnergy', { count: unknownEnergyDayCount })
+            : undefined
+        }
         onGuidePress={() =>
           onGuidePress(
             metric === 'balance' || metric === 'qol' ? metric : 'averages',

@@ -22,6 +22,7 @@ export type ReportException = { date: LocalDate } & (
       target: keyof TargetStatuses;
       countedMl: number;
       targetMl: number;
+      unmeasuredCount: number;
       includesNappies: boolean;
     }
   | {
@@ -71,7 +72,7 @@ function listTargetExceptions(day: DailySummary): ReportException[] {
     if (!status?.flag || status.countedMl === null) {
       return [];
     }
-    const { flag, countedMl, targetMl } = status;
+    const { flag, countedMl, targetMl, unmeasuredCount } = status;
     return {
       kind: 'target',
       date: day.date,
@@ -79,6 +80,7 @@ function listTargetExceptions(day: DailySummary): ReportException[] {
       target,
       countedMl,
       targetMl,
+      unmeasuredCount,
       includesNappies: target !== 'drink' && includesNappyVolume(day, target),
     };
   });

@@ -15,6 +15,8 @@ export type TargetStatus = {
   targetMl: number;
   /** The part of the day's volume that the target applies to. */
   countedMl: number | null;
+  /** The entries that `countedMl` omits because they have no volume. */
+  unmeasuredCount: number;
   flag: RangeFlag | null;
 };
 
@@ -53,7 +55,12 @@ function compareWithMinimum(
     isPastDay && countedMl !== null
       ? getRangeFlag(countedMl, { low: targetMl, high: null })
       : null;
-  return { targetMl, countedMl, flag };
+  return {
+    targetMl,
+    countedMl,
+    unmeasuredCount: total.entryCount - total.measuredCount,
+    flag,
+  };
 }
 
 function compareWithMaximum(
@@ -67,6 +74,7 @@ function compareWithMaximum(
   return {
     targetMl,
     countedMl,
+    unmeasuredCount: total.entryCount - total.measuredCount,
     flag: getRangeFlag(countedMl ?? 0, { low: null, high: targetMl }),
   };
 }

@@ -13,6 +13,8 @@ export const charts = {
   overDays_one: 'Over {{count}} day',
   overDays_other: 'Over {{count}} days',
   zeroFilled: 'days off count as 0',
+  unknownEnergy_one: 'Energy is unknown on {{count}} day',
+  unknownEnergy_other: 'Energy is unknown on {{count}} days',
   noAverage: 'No average yet',
   guide: 'How this is calculated',
   adherenceGuide: 'About this percentage',

@@ -16,6 +16,8 @@ export const charts: Translation<typeof english> = {
   overDays_one: 'Sur {{count}} jour',
   overDays_other: 'Sur {{count}} jours',
   zeroFilled: 'jours de pause comptés à 0',
+  unknownEnergy_one: 'Énergie inconnue sur {{count}} jour',
+  unknownEnergy_other: 'Énergie inconnue sur {{count}} jours',
   noAverage: 'Pas encore de moyenne',
   guide: 'Comment ce chiffre est calculé',
   adherenceGuide: 'Comprendre ce pourcentage',

@@ -82,9 +82,15 @@ export function describeException(
         includesNappies ? t('report.pdf.withNappies', { name }) : name,
         format.volume(countedMl),
         flag,
-        t(`report.pdf.exceptions.targets.${target}`, {
-          volume: format.volume(targetMl),
-        }),
+        joinDetails([
+          t(`report.pdf.exceptions.targets.${target}`, {
+            volume: format.volume(targetMl),
+          }),
+          exception.unmeasuredCount > 0 &&
+            t('care.collection.unmeasured', {
+              count: exception.unmeasuredCount,
+            }),
+        ]),
       );
     }
     case 'deviation': {

@@ -38,7 +38,7 @@ function createExceptionTable(
 }
 
 /** Tells the reader of page one what the older exceptions are. */
-function summarizeRows(rows: ExceptionRow[], { t }: ReportContext): string {
+function formatRowCounts(rows: ExceptionRow[], { t }: ReportContext): string {
   const counts = [...groupByKey(rows, row => row.groupLabel)].map(
     ([groupLabel, group]) => `${groupLabel}\u00a0×\u00a0${group.length}`,
   );
@@ -62,7 +62,7 @@ export function createExceptionSections(context: ReportContext): {
   const hasOlderRows = rows.length > RECENT_EXCEPTION_COUNT;
   const remark = [
     rows.length === 0 && t('report.pdf.exceptions.none'),
-    hasOlderRows && summarizeRows(rows, context),
+    hasOlderRows && formatRowCounts(rows, context),
     !SOURCE_SECTIONS.every(context.includesSection) &&
       t('report.pdf.exceptions.includedSectionsOnly'),
   ]
