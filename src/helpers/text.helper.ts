@@ -1,3 +1,5 @@
+type TextParts = readonly (string | false | null | undefined)[];
+
 /** Removes case, accents and repeated spaces, for comparing text as people type it. */
 export function normalizeText(text: string): string {
   return text
@@ -9,8 +11,15 @@ export function normalizeText(text: string): string {
 }
 
 /** Joins the parts that are present, as in `Lipid bag · 2,000 mL`. */
-export function joinDetails(
-  parts: readonly (string | false | null | undefined)[],
-): string {
+export function joinDetails(parts: TextParts): string {
   return parts.filter(Boolean).join(' · ');
+}
+
+/** Joins the parts that are present, as in `Weight, 48 kg, Low`. */
+export function joinWithCommas(parts: TextParts): string {
+  return parts.filter(Boolean).join(', ');
+}
+
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
 }

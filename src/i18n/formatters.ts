@@ -1,6 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
+import { capitalizeText } from '../helpers/text.helper';
 import { getFirstWeekday, type WeekdayIndex } from './firstWeekday';
 import type { Translate } from './translation.type';
 
@@ -79,10 +80,6 @@ function roundHalfUp(value: number, fractionDigits: number): number {
   const factor = 10 ** fractionDigits;
   // toPrecision removes the binary error of a product such as 1.005 * 100.
   return Math.round(Number((value * factor).toPrecision(15))) / factor;
-}
-
-export function capitalizeText(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
 function appendUnit(text: string | number, unit: string): string {

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/layout';
 import type { Occurrence } from '../../domain/agenda/occurrences';
+import { capitalizeText } from '../../helpers/text.helper';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useToday } from '../../hooks/useNow';
-import { capitalizeText } from '../../i18n/formatters';
 import {
   formatDayAndTime,
   formatReminderOffset,

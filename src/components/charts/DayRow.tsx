@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../constants/layout';
-import { joinDetails } from '../../helpers/text.helper';
+import {
+  capitalizeText,
+  joinDetails,
+  joinWithCommas,
+} from '../../helpers/text.helper';
 import { useLocalization } from '../../hooks/useLocalization';
-import { capitalizeText } from '../../i18n/formatters';
 import type { ChartDayText } from '../../i18n/text/chartDayText';
 import { AppText } from '../AppText';
 import { RangeFlagBadge } from '../RangeFlagBadge';
@@ -22,14 +25,12 @@ export function DayRow({ day, onPress }: Props): ReactElement {
 
   return (
     <Touchable
-      accessibilityLabel={[
+      accessibilityLabel={joinWithCommas([
         dateText,
         summary,
         flag && t(`common.${flag}`),
         ...notes,
-      ]
-        .filter(Boolean)
-        .join(', ')}
+      ])}
       accessibilityHint={t('charts.day.openHint')}
       onPress={onPress}
       style={styles.row}

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { CARD_PADDING, spacing } from '../../constants/layout';
+import { joinWithCommas } from '../../helpers/text.helper';
 import { useField } from '../../hooks/useField';
 import { useLocalization } from '../../hooks/useLocalization';
 import type { FieldBinding } from '../../types/field.type';
@@ -54,7 +55,7 @@ export function PickerField<Input extends FieldValues, Output>(
     >
       <View style={[inputStyles.box, !!error && inputStyles.invalidBox]}>
         <Touchable
-          accessibilityLabel={[label, text, suffix].filter(Boolean).join(', ')}
+          accessibilityLabel={joinWithCommas([label, text, suffix])}
           onPress={() => setIsPickerVisible(true)}
           style={[styles.target, canClear && styles.targetBesideClear]}
         >

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { CATEGORY_APPEARANCE } from '../../constants/appearance';
 import type { EntryDraft } from '../../domain/nutrition/entryDrafts';
+import { joinDetails } from '../../helpers/text.helper';
 import type { NutritionAppForm } from '../../hooks/nutrition/useNutritionForm';
 import { useLocalization } from '../../hooks/useLocalization';
 import { ChipGroup } from '../ChipGroup';
@@ -35,7 +36,7 @@ export function BagCard({
     const isAmbiguous =
       drafts.filter(draft => draft.product === product).length > 1;
     return isAmbiguous && prescribedMl !== null
-      ? `${product} · ${format.volume(prescribedMl)}`
+      ? joinDetails([product, format.volume(prescribedMl)])
       : product;
   }
 

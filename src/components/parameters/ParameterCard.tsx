@@ -11,6 +11,7 @@ import {
 } from '../../domain/parameters/parameterOverview';
 import { getRangeFlag } from '../../domain/parameters/rangeFlag';
 import { getDatePart, getTimePart } from '../../domain/time/wallClock';
+import { joinDetails, joinWithCommas } from '../../helpers/text.helper';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useToday } from '../../hooks/useNow';
 import { createThemedStyles } from '../../hooks/useTheme';
@@ -71,7 +72,7 @@ export function ParameterCard({
   const appearance = getParameterAppearance(parameter.presetKey);
   const name = formatParameterName(parameter, localization);
   const caption = latestValue
-    ? `${name} · ${formatValueTime(latestValue)}`
+    ? joinDetails([name, formatValueTime(latestValue)])
     : name;
   const valueText = latestValue
     ? formatParameterValue(latestValue.value, parameter, localization)
@@ -86,14 +87,12 @@ export function ParameterCard({
       caption={caption}
       value={valueText}
       valueTone={flag ? 'danger' : 'default'}
-      accessibilityLabel={[
+      accessibilityLabel={joinWithCommas([
         caption,
         valueText,
         boundsCaption,
         flag && t(`common.${flag}`),
-      ]
-        .filter(Boolean)
-        .join(', ')}
+      ])}
       onPress={onPress}
       detail={
         boundsCaption && (

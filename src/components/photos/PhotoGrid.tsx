@@ -8,8 +8,8 @@ import {
 import { spacing } from '../../constants/layout';
 import type { Photo } from '../../domain/entities/photo';
 import { groupByKey, splitIntoChunks } from '../../helpers/array.helper';
+import { capitalizeText } from '../../helpers/text.helper';
 import { useLocalization } from '../../hooks/useLocalization';
-import { capitalizeText } from '../../i18n/formatters';
 import { screenStyles } from '../Screen';
 import { SectionTitle } from '../SectionTitle';
 import { PhotoTile } from './PhotoTile';

@@ -8,6 +8,7 @@ import {
 import type { IntakeOutputKind } from '../../domain/entities/category';
 import type { VolumeTotal } from '../../domain/summary/intakeOutputTotals';
 import type { TargetStatus } from '../../domain/summary/targetStatus';
+import { joinDetails } from '../../helpers/text.helper';
 import { useLocalization } from '../../hooks/useLocalization';
 import type { Localization } from '../../i18n/localization';
 import { AppText } from '../AppText';
@@ -42,7 +43,7 @@ function formatTotal(
   }
   return kind === 'drink' || kind === 'urine'
     ? format.volume(volumeMl)
-    : `${entryCount} · ${format.volume(volumeMl)}`;
+    : joinDetails([String(entryCount), format.volume(volumeMl)]);
 }
 
 function formatCaption(
@@ -52,7 +53,7 @@ function formatCaption(
   const name = t(`common.categories.${kind}`);
   return volumeMl === null || perKgWeight === null
     ? name
-    : `${name} · ${format.quantity(volumeMl / perKgWeight, 'mL/kg', 1)}`;
+    : joinDetails([name, format.quantity(volumeMl / perKgWeight, 'mL/kg', 1)]);
 }
 
 /** Returns null when the target applies to the total that the card shows. */

@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { CATEGORY_APPEARANCE } from '../../constants/appearance';
 import type { QolEntry } from '../../domain/entities/qolEntry';
 import { countDaysBetween, type LocalDate } from '../../domain/time/localDate';
+import { joinDetails } from '../../helpers/text.helper';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useToday } from '../../hooks/useNow';
 import { CardButton } from './CardButton';
@@ -48,7 +49,9 @@ export const QolCard = memo(function QolCard({
     <CategoryCard
       {...CATEGORY_APPEARANCE.qol}
       caption={
-        latestEntry ? `${name} · ${formatEntryDate(latestEntry.date)}` : name
+        latestEntry
+          ? joinDetails([name, formatEntryDate(latestEntry.date)])
+          : name
       }
       value={
         latestEntry

@@ -13,6 +13,7 @@ import type { IntakeOutput } from '../../domain/entities/intakeOutput';
 import type { LocalDate } from '../../domain/time/localDate';
 import { toTimestamp } from '../../domain/time/timestamp';
 import { getDatePart, toClockTime } from '../../domain/time/wallClock';
+import { joinDetails } from '../../helpers/text.helper';
 import { formatAddedMessage } from '../../i18n/text/intakeOutputText';
 import { type AppForm, useAppForm } from '../useAppForm';
 import { useDependencies } from '../useDependencies';
@@ -60,7 +61,7 @@ export function useIntakeOutputForm({
       : formatAddedMessage(entry, localization);
     return entryDate === date
       ? message
-      : `${message} · ${format.longDate(entryDate)}`;
+      : joinDetails([message, format.longDate(entryDate)]);
   }
 
   return useAppForm({

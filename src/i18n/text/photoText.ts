@@ -1,5 +1,6 @@
 import type { Photo } from '../../domain/entities/photo';
 import { getDatePart, getTimePart } from '../../domain/time/wallClock';
+import { joinWithCommas } from '../../helpers/text.helper';
 import type { Localization } from '../localization';
 
 /** `Photo, 1 Feb 2027, Line site, 10:00`. It contains a tile's visible text, which voice control matches. */
@@ -9,5 +10,5 @@ export function formatPhotoLabel(
 ): string {
   const date = format.shortDateWithYear(getDatePart(takenAt));
   const time = format.time(getTimePart(takenAt));
-  return [t('photos.photo'), date, caption, time].filter(Boolean).join(', ');
+  return joinWithCommas([t('photos.photo'), date, caption, time]);
 }

@@ -10,6 +10,7 @@ import {
 } from '../../domain/summary/dailyMetrics';
 import type { DailySummary } from '../../domain/summary/dailySummary';
 import { getDatePart } from '../../domain/time/wallClock';
+import { joinWithCommas } from '../../helpers/text.helper';
 import { formatParameterName } from '../../i18n/text/parameterText';
 import { PRINT_COLORS } from '../document/renderDocument';
 import type { ReportContext } from '../reportContext';
@@ -101,9 +102,10 @@ export function formatParameterLabel(
   parameter: Parameter,
   context: ReportContext,
 ): string {
-  return [formatParameterName(parameter, context), parameter.unit]
-    .filter(Boolean)
-    .join(', ');
+  return joinWithCommas([
+    formatParameterName(parameter, context),
+    parameter.unit,
+  ]);
 }
 
 export function createParameterTrend(
