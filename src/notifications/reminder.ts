@@ -14,6 +14,7 @@ import { omitLateStarts } from '../domain/nutrition/lateStart';
 import { isScheduledOn } from '../domain/prescriptions/prescriptionSchedule';
 import { computeNutritionSummary } from '../domain/summary/nutritionSummary';
 import type { LocalDate } from '../domain/time/localDate';
+import { toTimestamp } from '../domain/time/timestamp';
 import {
   getDatePart,
   joinDateAndTime,
@@ -45,12 +46,20 @@ export type NutritionRecords = {
   infusions: ActiveInfusion[];
 };
 
-/** The id includes `fireAt`, so a pending id alone shows whether its time is still right. */
+const UTC_OFFSET_PATTERN = /(Z|[+-]\d\d:\d\d)$/;
+
+/** The id ends with the local time and UTC offset of `fireAt`, so a pending id alone shows whether both are still right. */
 export function createReminder(
   subject: ReminderSubject,
   fireAt: number,
 ): Reminder {
-  return { id: `${subject.kind}:${subject.key}:${fireAt}`, fireAt, subject };
+  const id = `${subject.kind}:${subject.key}:${toTimestamp(new Date(fireAt))}`;
+  return { id, fireAt, subject };
+}
+
+/** Returns the part of `reminderId` that a wall-clock reminder keeps in every zone. */
+export function removeUtcOffset(reminderId: string): string {
+  return reminderId.replace(UTC_OFFSET_PATTERN, '');
 }
 
 export function getAppSubject(

@@ -1,4 +1,9 @@
-import { createReminder, getAppSubject, type Reminder } from './reminder';
+import {
+  createReminder,
+  getAppSubject,
+  type Reminder,
+  removeUtcOffset,
+} from './reminder';
 import type { ReminderSequence } from './reminderSequences';
 
 export type ReminderPlan = {
@@ -13,6 +18,9 @@ const MAX_PENDING_COUNT = 50;
 
 /** Android delivers an inexact alarm up to an hour after its time. */
 export const MAX_DELIVERY_DELAY_MS = 60 * 60_000;
+
+/** A trigger must still be in the future when the system receives it. */
+const CATCH_UP_DELAY_MS = 10_000;
 
 function compareReminders(left: Reminder, right: Reminder): number {
   return left.fireAt - right.fireAt;
@@ -60,6 +68,25 @@ function readThroughNext(
     : [reminder, ...readThroughNext(sequence, nowMs)];
 }
 
+/**
+ * Travel east can move a pending reminder into the past. It then fires at once,
+ * under the id from the previous zone, which stops matching after delivery.
+ */
+function listCatchUpReminders(
+  past: Reminder[],
+  pendingIds: string[],
+  nowMs: number,
+): Reminder[] {
+  return past.flatMap(reminder => {
+    const id = pendingIds.find(
+      pendingId =>
+        pendingId !== reminder.id &&
+        removeUtcOffset(pendingId) === removeUtcOffset(reminder.id),
+    );
+    return id ? [{ ...reminder, id, fireAt: nowMs + CATCH_UP_DELAY_MS }] : [];
+  });
+}
+
 /** When `ranked` exceeds `capacity`, the last slot holds a notice at the time of the first one left out. */
 function limitReminders(ranked: Reminder[], capacity: number): Reminder[] {
   if (ranked.length <= capacity || capacity === 0) {
@@ -87,15 +114,14 @@ export function planReminders(
   const next = leading
     .filter(({ fireAt }) => fireAt > nowMs)
     .sort(compareReminders);
-  const late = leading.filter(
+  const past = leading.filter(({ fireAt }) => fireAt <= nowMs);
+  const late = past.filter(
     ({ id, fireAt }) =>
-      fireAt <= nowMs &&
-      fireAt >= nowMs - MAX_DELIVERY_DELAY_MS &&
-      pendingIds.includes(id),
+      fireAt >= nowMs - MAX_DELIVERY_DELAY_MS && pendingIds.includes(id),
   );
   const further = mergeSequences(sequences, MAX_PENDING_COUNT);
   const upcoming = limitReminders(
-    [...next, ...further],
+    [...listCatchUpReminders(past, pendingIds, nowMs), ...next, ...further],
     MAX_PENDING_COUNT - late.length,
   );
   return { upcoming: upcoming.sort(compareReminders), late };

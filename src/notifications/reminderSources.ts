@@ -1,6 +1,7 @@
 import { createOccurrenceResolver } from '../domain/agenda/occurrences';
 import type { ReminderTarget } from '../domain/entities/reminderTarget';
 import {
+  addDaysToDate,
   createRangeFrom,
   type DateRange,
   toLocalDate,
@@ -113,7 +114,8 @@ export async function loadReminderSources(
   now: Date,
 ): Promise<ReminderSources> {
   const earliestFireAt = now.getTime() - MAX_DELIVERY_DELAY_MS;
-  const range = createRangeFrom(toLocalDate(new Date(earliestFireAt)));
+  // Yesterday's reminders can still be pending after a late alarm or travel east.
+  const range = createRangeFrom(addDaysToDate(toLocalDate(now), -1));
   const { events, outcomes } = await loadEventRecords(connection, range);
   const resolveOccurrence = createOccurrenceResolver(outcomes, now);
   const nutrition = await loadNutritionRecords(connection, range);
