@@ -88,6 +88,15 @@ describe('a daily series from 8 to 11 February', () => {
     expect(await listFebruary(app)).toEqual(['2027-02-10T08:00 done']);
   });
 
+  it('keeps a past skip after the deleted occurrence', async () => {
+    const app = await startWithDoneDays(series, []);
+    await app.services.agenda.setOutcome(getKey('09'), 'skipped');
+
+    await app.services.agenda.deleteEvent(getKey('08'));
+
+    expect(await listFebruary(app)).toEqual(['2027-02-09T08:00 skipped']);
+  });
+
   it('gets its reminders back by undoing a deletion', async () => {
     const app = await startWithDoneDays(series, ['10']);
     const undo = await app.services.agenda.deleteEvent(getKey('08'));
@@ -146,4 +155,21 @@ describe('a single event done on 8 February', () => {
 
     expect(await listFebruary(app)).toEqual([]);
   });
+});
+
+it('reminds of a skipped single event that is moved to later that day', async () => {
+  const event = buildEvent({
+    id: 'event',
+    at: '2027-02-10T08:00',
+    reminderMin: 0,
+  });
+  const app = await startWithDoneDays(event, []);
+  await app.services.agenda.setOutcome(getKey('10'), 'skipped');
+
+  await app.services.agenda.editEvent(getKey('10'), {
+    ...event,
+    at: '2027-02-10T15:00',
+  });
+
+  expect(listPendingTimes(app)).toEqual(['2027-02-10T14:00Z']);
 });

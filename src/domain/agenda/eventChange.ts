@@ -69,9 +69,27 @@ function findCorrectedDate({
     : null;
 }
 
+/** A skipped single event that gets a new time is planned again, so that its reminder fires. */
+function isRescheduled(change: EventChange, outcome: EventOutcome): boolean {
+  return (
+    outcome.status === 'skipped' &&
+    change.event.repeat === 'none' &&
+    change.newValues?.at !== change.event.at &&
+    findCorrectedDate(change) === null
+  );
+}
+
+function isPastOutcome(
+  { occurrenceAt, status }: EventOutcome,
+  today: LocalDate,
+): boolean {
+  const date = getDatePart(occurrenceAt);
+  return date < today || (date === today && status === 'done');
+}
+
 /**
  * Returns the records that replace `event` and `outcomes`. An outcome moves to the new
- * occurrence on its date. Without one, care that was already done becomes a single event.
+ * occurrence on its date. Without one, a past outcome becomes a single event.
  */
 export function computeEventChange(change: EventChange): EventRecords {
   const { event, occurrenceAt, outcomes, newValues, today, generateId } =
@@ -87,18 +105,13 @@ export function computeEventChange(change: EventChange): EventRecords {
 
   for (const outcome of outcomes) {
     const at = outcome.occurrenceAt;
-    const date = getDatePart(at);
-    const movedOutcome =
-      newEvent && moveOutcome(outcome, newEvent, correctedDate ?? date);
+    const date = correctedDate ?? getDatePart(at);
+    const movedOutcome = newEvent && moveOutcome(outcome, newEvent, date);
     const isDeletedOccurrence = newEvent === null && at === occurrenceAt;
 
-    if (movedOutcome) {
+    if (movedOutcome && !isRescheduled(change, outcome)) {
       records.outcomes.push(movedOutcome);
-    } else if (
-      outcome.status === 'done' &&
-      date <= today &&
-      !isDeletedOccurrence
-    ) {
+    } else if (isPastOutcome(outcome, today) && !isDeletedOccurrence) {
       const eventId = generateId();
       records.events.push(
         createEvent(eventId, { ...event, ...SINGLE_EVENT_VALUES, at }),
