@@ -3,8 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   getOccurrenceKey,
-  isConsultation,
-  isUpcomingAppointment,
+  isUpcomingConsultation,
   type Occurrence,
 } from '../../domain/agenda/occurrences';
 import { toLocalDate } from '../../domain/time/localDate';
@@ -33,8 +32,7 @@ export const OccurrenceRow = memo(function OccurrenceRow({
   const { event, at, status } = occurrence;
   const today = toLocalDate(now);
   const isDone = status === 'done';
-  const offersReport =
-    isConsultation(event) && isUpcomingAppointment(occurrence, now);
+  const offersReport = isUpcomingConsultation(occurrence, now);
   const hasCheckbox = !offersReport || getDatePart(at) === today;
 
   const details = [

@@ -79,12 +79,12 @@ export function hasOutcome({ status }: Occurrence): boolean {
   return status === 'done' || status === 'skipped';
 }
 
-export function isUpcomingAppointment(
+export function isUpcomingConsultation(
   { event, at, status }: Occurrence,
   now: Date,
 ): boolean {
   return (
-    event.kind === 'appointment' &&
+    isConsultation(event) &&
     status === 'planned' &&
     parseWallClockTime(at) > now
   );

@@ -10,7 +10,7 @@ import { StackScreen } from '../../components/StackScreen';
 import {
   getOccurrenceKey,
   hasOutcome,
-  isUpcomingAppointment,
+  isUpcomingConsultation,
   type Occurrence,
 } from '../../domain/agenda/occurrences';
 import { useOutcomeAction } from '../../hooks/agenda/useOutcomeAction';
@@ -51,7 +51,7 @@ function OccurrenceView({ occurrence }: Props): ReactElement {
       footer={mainButton}
     >
       <OccurrenceDetails occurrence={occurrence} />
-      {isUpcomingAppointment(occurrence, now) && (
+      {isUpcomingConsultation(occurrence, now) && (
         <ListCard>
           <ListRow
             icon="file-document-outline"
