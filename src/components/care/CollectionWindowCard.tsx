@@ -9,6 +9,7 @@ import {
 } from '../../domain/care/collection';
 import type { CollectionPeriod } from '../../domain/entities/collectionPeriod';
 import { toLocalDate } from '../../domain/time/localDate';
+import { toWallClockTime } from '../../domain/time/wallClock';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useNow } from '../../hooks/useNow';
 import { formatDayAndTime } from '../../i18n/text/agendaText';
@@ -28,6 +29,7 @@ export function CollectionWindowCard({
   const { t, format } = localization;
   const now = useNow();
   const today = toLocalDate(now);
+  const localStart = toWallClockTime(new Date(period.startAt));
   const isRunning = isCollectionRunning(period, now);
   const remainingMin = differenceInMinutes(getCollectionEnd(period), now, {
     roundingMethod: 'ceil',
@@ -63,7 +65,7 @@ export function CollectionWindowCard({
       <View accessible>
         <AppText variant="caption">
           {t('care.collection.starts', {
-            time: formatDayAndTime(period.startAt, today, localization),
+            time: formatDayAndTime(localStart, today, localization),
           })}
         </AppText>
         <AppText variant="caption">

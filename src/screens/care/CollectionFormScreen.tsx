@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText';
 import { FieldCard } from '../../components/FieldCard';
 import { DateField } from '../../components/form/DateField';
 import { FormScreen } from '../../components/form/FormScreen';
+import { OtherZoneNote } from '../../components/form/OtherZoneNote';
 import { TimeField } from '../../components/form/TimeField';
 import { QueryScreen } from '../../components/QueryScreen';
 import { SegmentedControl } from '../../components/SegmentedControl';
@@ -70,6 +71,7 @@ function CollectionForm({ storedPeriod }: Props): ReactElement {
     };
   });
   const fields = form.watch();
+  const draftPeriod = applyCollectionFields(period, fields);
 
   return (
     <FormScreen
@@ -98,12 +100,9 @@ function CollectionForm({ storedPeriod }: Props): ReactElement {
           control={form.control}
           name="time"
           label={t('common.time')}
-          hint={formatCollectionEnd(
-            applyCollectionFields(period, fields),
-            today,
-            localization,
-          )}
+          hint={formatCollectionEnd(draftPeriod, today, localization)}
         />
+        <OtherZoneNote timestamp={draftPeriod.startAt} />
       </FieldCard>
       <AppText tone="muted">{t('care.collection.formMessage')}</AppText>
     </FormScreen>
