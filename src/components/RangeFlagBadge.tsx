@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
+import type { RangeFlag } from '../domain/parameters/rangeFlag';
 import { useLocalization } from '../hooks/useLocalization';
 import { Badge } from './Badge';
 
-type Props = { flag: 'low' | 'high' };
+type Props = { flag: RangeFlag };
 
 export function RangeFlagBadge({ flag }: Props): ReactElement {
   const { t } = useLocalization();

@@ -1,12 +1,10 @@
-import type { IconName } from '../../constants/appearance';
+import type { Appearance, IconName } from '../../constants/appearance';
 import type { ToneName } from '../../constants/theme';
 import type { EventSuggestionKey } from '../../domain/agenda/eventSuggestions';
 import type { OccurrenceStatus } from '../../domain/agenda/occurrences';
 import type { AgendaEvent } from '../../domain/entities/event';
 
-type EventAppearance = { icon: IconName; tone: ToneName };
-
-const KIND_APPEARANCE: Record<AgendaEvent['kind'], EventAppearance> = {
+const KIND_APPEARANCE: Record<AgendaEvent['kind'], Appearance> = {
   appointment: { icon: 'stethoscope', tone: 'blue' },
   treatment: { icon: 'medical-bag', tone: 'primary' },
 };
@@ -31,7 +29,7 @@ export const STATUS_TONES: Record<OccurrenceStatus, ToneName> = {
 export function getEventAppearance({
   kind,
   suggestionKey,
-}: Pick<AgendaEvent, 'kind' | 'suggestionKey'>): EventAppearance {
+}: Pick<AgendaEvent, 'kind' | 'suggestionKey'>): Appearance {
   const { icon, tone } = KIND_APPEARANCE[kind];
   return { icon: suggestionKey ? SUGGESTION_ICONS[suggestionKey] : icon, tone };
 }

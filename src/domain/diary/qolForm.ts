@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import {
   computeQolScore,
-  qolRatingSchema,
+  qolRatingsSchema,
   type QolRatings,
 } from '../entities/qolEntry';
 import { localDateSchema, longTextSchema } from '../entities/valueSchemas';
@@ -14,18 +14,10 @@ export type QolFormOutput = QolRatings & {
   notes: string | null;
 };
 
-const ratingsSchema = z.object({
-  fatigue: qolRatingSchema,
-  pain: qolRatingSchema,
-  sleep: qolRatingSchema,
-  mood: qolRatingSchema,
-  social: qolRatingSchema,
-});
-
 export function createQolFormSchema(
   today: LocalDate,
 ): z.ZodType<QolFormOutput, QolFormValues> {
-  return ratingsSchema.extend({
+  return qolRatingsSchema.extend({
     date: localDateSchema.refine(
       date => date <= today,
       'validation.futureDate',
@@ -36,6 +28,6 @@ export function createQolFormSchema(
 
 /** Returns null until every dimension has a rating. */
 export function computeDraftScore(ratings: Partial<QolRatings>): number | null {
-  const { data } = ratingsSchema.safeParse(ratings);
+  const { data } = qolRatingsSchema.safeParse(ratings);
   return data ? computeQolScore(data) : null;
 }

@@ -33,17 +33,21 @@ function reverseRating(rating: number): number {
   return 6 - rating;
 }
 
-export const qolRatingSchema = z.int('validation.rating').min(1).max(5);
+const qolRatingSchema = z.int('validation.rating').min(1).max(5);
+
+export const qolRatingsSchema = z.object({
+  fatigue: qolRatingSchema,
+  pain: qolRatingSchema,
+  sleep: qolRatingSchema,
+  mood: qolRatingSchema,
+  social: qolRatingSchema,
+});
 
 export const qolEntrySchema = z
   .object({
     id: idSchema,
     date: localDateSchema,
-    fatigue: qolRatingSchema,
-    pain: qolRatingSchema,
-    sleep: qolRatingSchema,
-    mood: qolRatingSchema,
-    social: qolRatingSchema,
+    ...qolRatingsSchema.shape,
     notes: makeOptional(longTextSchema),
   })
   .transform(entry => ({ ...entry, score: computeQolScore(entry) }));

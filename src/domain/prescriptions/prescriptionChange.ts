@@ -61,10 +61,10 @@ export function truncatePrescription(
 }
 
 /** Points `record` at the revised prescription. A prescribed volume that the user typed is kept. */
-export function reassignRecord<Record extends PrescribedValues>(
-  record: Record,
+export function reassignRecord<Entity extends PrescribedValues>(
+  record: Entity,
   { before, after }: PrescriptionRevision,
-): Record {
+): Entity {
   const reassigned = { ...record, prescriptionId: after.id };
   return record.prescribedMl === before.volumeMl
     ? {

@@ -1,12 +1,10 @@
 import type { Prescription } from '../../domain/entities/prescription';
 import type { Localization } from '../localization';
 
-type TextTools = Pick<Localization, 't' | 'format'>;
-
 /** `Every day`, `As needed` or `Mon, Wed, Fri`. */
 export function formatPrescriptionDays(
   { weekdays }: Pick<Prescription, 'weekdays'>,
-  { t, format }: TextTools,
+  { t, format }: Localization,
 ): string {
   const dayNames = format.orderedWeekdays
     .filter(weekday => weekdays.includes(weekday))
@@ -22,7 +20,7 @@ export function formatPrescriptionDays(
 /** `20:00 to 08:00`, `from 20:00` or `until 08:00`. Returns null without hours. */
 export function formatPrescriptionHours(
   { hoursStart, hoursEnd }: Pick<Prescription, 'hoursStart' | 'hoursEnd'>,
-  { t, format }: TextTools,
+  { t, format }: Localization,
 ): string | null {
   const start = hoursStart && format.time(hoursStart);
   const end = hoursEnd && format.time(hoursEnd);
@@ -38,7 +36,7 @@ export function formatPrescriptionHours(
 /** `4 doses a day`. Returns null for a single bag or feed. */
 export function formatPrescriptionDoses(
   { dosesPerDay }: Pick<Prescription, 'dosesPerDay'>,
-  { t }: TextTools,
+  { t }: Localization,
 ): string | null {
   return dosesPerDay !== null && dosesPerDay > 1
     ? t('prescriptions.doseCount', { count: dosesPerDay })
