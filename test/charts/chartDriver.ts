@@ -3,6 +3,8 @@ import { buildIntakeOutput } from '../builders';
 import { renderApp } from '../renderApp';
 import { openTab, pressRadio } from '../userActions';
 
+const PLOT_PAGE_X = 150;
+
 /** Opens the chart of 4 to 10 February 2027. */
 export async function renderWeekChart(chipName, records) {
   const app = await renderApp(records);
@@ -31,6 +33,14 @@ export function listMarks(testId) {
 
 export function tapPlot(locationX) {
   fireEvent(screen.getByTestId('chart-plot'), 'responderGrant', {
-    nativeEvent: { locationX },
+    nativeEvent: { locationX, pageX: PLOT_PAGE_X + locationX },
+  });
+}
+
+/** Reports `locationX` relative to the screen, as Android does outside the plot. */
+export function dragLeftOfPlot() {
+  const pageX = PLOT_PAGE_X - 1;
+  fireEvent(screen.getByTestId('chart-plot'), 'responderMove', {
+    nativeEvent: { locationX: pageX, pageX },
   });
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import type { LocalDate } from '../../domain/time/localDate';
 import { createThemedStyles } from '../../hooks/useTheme';
@@ -15,14 +15,24 @@ type Props = { days: ChartDayText[]; layout: ChartLayout };
 export function DaySelector({ days, layout }: Props): ReactElement {
   const styles = useStyles();
   const [selectedDate, setSelectedDate] = useState<LocalDate>();
+  const plotPageXRef = useRef(0);
   const dayWidth = layout.plotWidth / days.length;
   const selectedIndex = days.findIndex(({ date }) => date === selectedDate);
   const selectedDay = days[selectedIndex];
   const selectedX = (selectedIndex + 0.5) * dayWidth;
 
   function selectDay({ nativeEvent }: GestureResponderEvent): void {
-    const index = Math.floor(nativeEvent.locationX / dayWidth);
+    const index = Math.floor(
+      (nativeEvent.pageX - plotPageXRef.current) / dayWidth,
+    );
     setSelectedDate(days[Math.min(Math.max(index, 0), days.length - 1)]?.date);
+  }
+
+  /** During a move, Android's `locationX` is relative to whichever view is under the finger. */
+  function startSelection(event: GestureResponderEvent): void {
+    const { pageX, locationX } = event.nativeEvent;
+    plotPageXRef.current = pageX - locationX;
+    selectDay(event);
   }
 
   function clearSelection(): void {
@@ -45,7 +55,7 @@ export function DaySelector({ days, layout }: Props): ReactElement {
       <View
         testID="chart-plot"
         onStartShouldSetResponder={() => true}
-        onResponderGrant={selectDay}
+        onResponderGrant={startSelection}
         onResponderMove={selectDay}
         // The list took over the gesture, so the touch was a scroll.
         onResponderTerminate={clearSelection}

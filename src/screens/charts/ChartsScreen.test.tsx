@@ -6,6 +6,7 @@ import {
 } from '../../../test/builders';
 import {
   buildVolume,
+  dragLeftOfPlot,
   renderWeekChart,
   tapPlot,
 } from '../../../test/charts/chartDriver';
@@ -48,6 +49,13 @@ describe('a week of urine with a target of 800 mL', () => {
 
   it('shows the value of a tapped day', () => {
     tapPlot(1);
+
+    expect(screen.getByText('4 Feb · 1,200 mL')).toBeOnTheScreen();
+  });
+
+  it('selects the first day when a drag leaves the plot on the left', () => {
+    tapPlot(300);
+    dragLeftOfPlot();
 
     expect(screen.getByText('4 Feb · 1,200 mL')).toBeOnTheScreen();
   });
