@@ -54,7 +54,7 @@ export function PhotoPager({
           onPress={() => showPhoto(laterId)}
         />
         <AppText
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           variant="subheading"
           align="center"
           maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}

@@ -27,7 +27,12 @@ export function PhotoSelectionScreen({
 
   const footer = (
     <>
-      <AppText aria-live="polite" variant="label" tone="muted" align="center">
+      <AppText
+        accessibilityLiveRegion="polite"
+        variant="label"
+        tone="muted"
+        align="center"
+      >
         {t('photos.comparison.selectedCount', {
           selectedCount: selectedIds.length,
         })}
