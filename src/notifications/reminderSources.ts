@@ -11,7 +11,7 @@ import { listActiveInfusions } from '../storage/repositories/activeInfusion.repo
 import {
   findCollectionPeriod,
   listRecentCollectionPeriods,
-} from '../storage/repositories/collectionReminder.repository';
+} from '../storage/repositories/collection.repository';
 import { listNutritionEntries } from '../storage/repositories/nutritionEntry.repository';
 import {
   findOccurrence,

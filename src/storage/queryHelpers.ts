@@ -1,7 +1,9 @@
-import { between, type SQL, sql } from 'drizzle-orm';
+import { between, eq, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { DateRange } from '../domain/time/localDate';
 import type { Connection } from './database';
+
+type TableWithId = SQLiteTable & { id: SQLiteColumn };
 
 /** Orders rows by insertion. */
 export const ROW_ID = sql`rowid`;
@@ -15,9 +17,19 @@ export function toEpochSeconds(timestampColumn: SQLiteColumn): SQL<number> {
   return sql`unixepoch(${timestampColumn})`;
 }
 
-export async function upsertRecord<
-  Table extends SQLiteTable & { id: SQLiteColumn },
->(
+export async function findRecord<Table extends TableWithId>(
+  connection: Connection,
+  table: Table,
+  id: string,
+): Promise<Table['$inferSelect'] | null> {
+  const [record] = await connection
+    .select()
+    .from(table)
+    .where(eq(table.id, id));
+  return record ?? null;
+}
+
+export async function upsertRecord<Table extends TableWithId>(
   connection: Connection,
   table: Table,
   record: Table['$inferInsert'],
@@ -26,4 +38,12 @@ export async function upsertRecord<
     .insert(table)
     .values(record)
     .onConflictDoUpdate({ target: table.id, set: record });
+}
+
+export async function deleteRecord(
+  connection: Connection,
+  table: TableWithId,
+  id: string,
+): Promise<void> {
+  await connection.delete(table).where(eq(table.id, id));
 }

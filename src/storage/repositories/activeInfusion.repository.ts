@@ -1,7 +1,11 @@
-import { eq } from 'drizzle-orm';
 import type { ActiveInfusion } from '../../domain/entities/activeInfusion';
 import type { Connection } from '../database';
-import { ROW_ID, upsertRecord } from '../queryHelpers';
+import {
+  deleteRecord,
+  findRecord,
+  ROW_ID,
+  upsertRecord,
+} from '../queryHelpers';
 import { activeInfusions } from '../schema/nutrition.schema';
 
 export async function listActiveInfusions(
@@ -10,28 +14,23 @@ export async function listActiveInfusions(
   return connection.select().from(activeInfusions).orderBy(ROW_ID);
 }
 
-export async function findActiveInfusion(
+export function findActiveInfusion(
   connection: Connection,
   id: string,
 ): Promise<ActiveInfusion | null> {
-  const infusion = await connection
-    .select()
-    .from(activeInfusions)
-    .where(eq(activeInfusions.id, id))
-    .get();
-  return infusion ?? null;
+  return findRecord(connection, activeInfusions, id);
 }
 
-export async function upsertActiveInfusion(
+export function upsertActiveInfusion(
   connection: Connection,
   infusion: ActiveInfusion,
 ): Promise<void> {
-  await upsertRecord(connection, activeInfusions, infusion);
+  return upsertRecord(connection, activeInfusions, infusion);
 }
 
-export async function deleteActiveInfusion(
+export function deleteActiveInfusion(
   connection: Connection,
   id: string,
 ): Promise<void> {
-  await connection.delete(activeInfusions).where(eq(activeInfusions.id, id));
+  return deleteRecord(connection, activeInfusions, id);
 }

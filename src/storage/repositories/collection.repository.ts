@@ -1,4 +1,4 @@
-import { desc, eq } from 'drizzle-orm';
+import { desc, gte } from 'drizzle-orm';
 import {
   type CollectionResult,
   type CollectionTotals,
@@ -7,12 +7,45 @@ import {
   isCollectionRunning,
 } from '../../domain/care/collection';
 import type { CollectionPeriod } from '../../domain/entities/collectionPeriod';
-import { type DateRange, toLocalDate } from '../../domain/time/localDate';
+import {
+  addDaysToDate,
+  toLocalDate,
+  type DateRange,
+  type LocalDate,
+} from '../../domain/time/localDate';
 import { getDatePart } from '../../domain/time/wallClock';
 import type { Connection } from '../database';
-import { toEpochSeconds, upsertRecord } from '../queryHelpers';
+import {
+  deleteRecord,
+  findRecord,
+  toEpochSeconds,
+  upsertRecord,
+} from '../queryHelpers';
 import { collectionPeriods } from '../schema/diary.schema';
 import { listSubtotalsBetween } from './subtotal.repository';
+
+/** The longest period, plus the largest difference between two zones. */
+const LOOKBACK_DAY_COUNT = 4;
+
+export function findCollectionPeriod(
+  connection: Connection,
+  id: string,
+): Promise<CollectionPeriod | null> {
+  return findRecord(connection, collectionPeriods, id);
+}
+
+/** Includes every period that ends on or after `date`. */
+export async function listRecentCollectionPeriods(
+  connection: Connection,
+  date: LocalDate,
+): Promise<CollectionPeriod[]> {
+  return connection
+    .select()
+    .from(collectionPeriods)
+    .where(
+      gte(collectionPeriods.startAt, addDaysToDate(date, -LOOKBACK_DAY_COUNT)),
+    );
+}
 
 /** Returns every period, newest first. */
 export async function listCollectionPeriods(
@@ -31,13 +64,11 @@ export function upsertCollectionPeriod(
   return upsertRecord(connection, collectionPeriods, period);
 }
 
-export async function deleteCollectionPeriod(
+export function deleteCollectionPeriod(
   connection: Connection,
   id: string,
 ): Promise<void> {
-  await connection
-    .delete(collectionPeriods)
-    .where(eq(collectionPeriods.id, id));
+  return deleteRecord(connection, collectionPeriods, id);
 }
 
 async function loadTotals(

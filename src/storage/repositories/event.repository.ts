@@ -14,15 +14,14 @@ import { type AgendaEvent, REPEAT_RULES } from '../../domain/entities/event';
 import type { DateRange } from '../../domain/time/localDate';
 import type { WallClockTime } from '../../domain/time/wallClock';
 import type { Connection } from '../database';
-import { upsertRecord } from '../queryHelpers';
+import { deleteRecord, findRecord, upsertRecord } from '../queryHelpers';
 import { events } from '../schema/agenda.schema';
 
-export async function findEvent(
+export function findEvent(
   connection: Connection,
   id: string,
 ): Promise<AgendaEvent | null> {
-  const query = connection.select().from(events).where(eq(events.id, id));
-  return (await query.get()) ?? null;
+  return findRecord(connection, events, id);
 }
 
 /** Returns the single events in `range` and the series whose dates overlap it. */
@@ -87,9 +86,6 @@ export function upsertEvent(
 }
 
 /** Also deletes the event's outcomes. */
-export async function deleteEvent(
-  connection: Connection,
-  id: string,
-): Promise<void> {
-  await connection.delete(events).where(eq(events.id, id));
+export function deleteEvent(connection: Connection, id: string): Promise<void> {
+  return deleteRecord(connection, events, id);
 }

@@ -4,6 +4,7 @@ import type { IntakeOutput } from '../../domain/entities/intakeOutput';
 import type { DateRange } from '../../domain/time/localDate';
 import type { Connection } from '../database';
 import {
+  deleteRecord,
   isInRange,
   ROW_ID,
   toEpochSeconds,
@@ -58,9 +59,9 @@ export function upsertIntakeOutput(
   return upsertRecord(connection, intakeOutputs, entry);
 }
 
-export async function deleteIntakeOutput(
+export function deleteIntakeOutput(
   connection: Connection,
   id: string,
 ): Promise<void> {
-  await connection.delete(intakeOutputs).where(eq(intakeOutputs.id, id));
+  return deleteRecord(connection, intakeOutputs, id);
 }

@@ -3,7 +3,13 @@ import type { NutritionType } from '../../domain/entities/category';
 import type { NutritionEntry } from '../../domain/entities/nutritionEntry';
 import type { DateRange, LocalDate } from '../../domain/time/localDate';
 import type { Connection } from '../database';
-import { isInRange, ROW_ID, upsertRecord } from '../queryHelpers';
+import {
+  deleteRecord,
+  findRecord,
+  isInRange,
+  ROW_ID,
+  upsertRecord,
+} from '../queryHelpers';
 import { nutritionEntries } from '../schema/nutrition.schema';
 
 export async function listNutritionEntries(
@@ -45,28 +51,23 @@ export async function listPrescriptionEntries(
     );
 }
 
-export async function findNutritionEntry(
+export function findNutritionEntry(
   connection: Connection,
   id: string,
 ): Promise<NutritionEntry | null> {
-  const entry = await connection
-    .select()
-    .from(nutritionEntries)
-    .where(eq(nutritionEntries.id, id))
-    .get();
-  return entry ?? null;
+  return findRecord(connection, nutritionEntries, id);
 }
 
-export async function upsertNutritionEntry(
+export function upsertNutritionEntry(
   connection: Connection,
   entry: NutritionEntry,
 ): Promise<void> {
-  await upsertRecord(connection, nutritionEntries, entry);
+  return upsertRecord(connection, nutritionEntries, entry);
 }
 
-export async function deleteNutritionEntry(
+export function deleteNutritionEntry(
   connection: Connection,
   id: string,
 ): Promise<void> {
-  await connection.delete(nutritionEntries).where(eq(nutritionEntries.id, id));
+  return deleteRecord(connection, nutritionEntries, id);
 }

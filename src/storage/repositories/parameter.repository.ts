@@ -1,10 +1,15 @@
-import { eq, type SQL } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type {
   Parameter,
   ParameterPresetKey,
 } from '../../domain/entities/parameter';
 import type { Connection } from '../database';
-import { ROW_ID, upsertRecord } from '../queryHelpers';
+import {
+  deleteRecord,
+  findRecord,
+  ROW_ID,
+  upsertRecord,
+} from '../queryHelpers';
 import { parameters } from '../schema/parameters.schema';
 
 /** Includes archived parameters. */
@@ -14,30 +19,22 @@ export async function listParameters(
   return connection.select().from(parameters).orderBy(ROW_ID);
 }
 
-async function selectParameter(
-  connection: Connection,
-  condition: SQL,
-): Promise<Parameter | null> {
-  const parameter = await connection
-    .select()
-    .from(parameters)
-    .where(condition)
-    .get();
-  return parameter ?? null;
-}
-
 export function findParameter(
   connection: Connection,
   id: string,
 ): Promise<Parameter | null> {
-  return selectParameter(connection, eq(parameters.id, id));
+  return findRecord(connection, parameters, id);
 }
 
-export function findPresetParameter(
+export async function findPresetParameter(
   connection: Connection,
   presetKey: ParameterPresetKey,
 ): Promise<Parameter | null> {
-  return selectParameter(connection, eq(parameters.presetKey, presetKey));
+  const [parameter] = await connection
+    .select()
+    .from(parameters)
+    .where(eq(parameters.presetKey, presetKey));
+  return parameter ?? null;
 }
 
 export function upsertParameter(
@@ -47,9 +44,9 @@ export function upsertParameter(
   return upsertRecord(connection, parameters, parameter);
 }
 
-export async function deleteParameter(
+export function deleteParameter(
   connection: Connection,
   id: string,
 ): Promise<void> {
-  await connection.delete(parameters).where(eq(parameters.id, id));
+  return deleteRecord(connection, parameters, id);
 }

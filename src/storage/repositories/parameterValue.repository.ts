@@ -7,6 +7,7 @@ import {
 import type { DateRange, LocalDate } from '../../domain/time/localDate';
 import type { Connection } from '../database';
 import {
+  deleteRecord,
   isInRange,
   ROW_ID,
   toEpochSeconds,
@@ -91,11 +92,11 @@ export function upsertParameterValue(
   return upsertRecord(connection, parameterValues, value);
 }
 
-export async function deleteParameterValue(
+export function deleteParameterValue(
   connection: Connection,
   id: string,
 ): Promise<void> {
-  await connection.delete(parameterValues).where(eq(parameterValues.id, id));
+  return deleteRecord(connection, parameterValues, id);
 }
 
 export async function convertParameterValues(

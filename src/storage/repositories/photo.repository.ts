@@ -19,7 +19,7 @@ import type {
 import type { DateRange } from '../../domain/time/localDate';
 import { getDatePart } from '../../domain/time/wallClock';
 import type { Connection } from '../database';
-import { isInRange, toEpochSeconds } from '../queryHelpers';
+import { deleteRecord, isInRange, toEpochSeconds } from '../queryHelpers';
 import { photos } from '../schema/photos.schema';
 
 const { date: dateColumn, ...photoColumns } = getTableColumns(photos);
@@ -137,9 +137,6 @@ export async function updatePhoto(
     .where(eq(photos.id, id));
 }
 
-export async function deletePhoto(
-  connection: Connection,
-  id: string,
-): Promise<void> {
-  await connection.delete(photos).where(eq(photos.id, id));
+export function deletePhoto(connection: Connection, id: string): Promise<void> {
+  return deleteRecord(connection, photos, id);
 }

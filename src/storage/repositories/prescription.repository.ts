@@ -1,8 +1,13 @@
-import { and, desc, eq, gte, isNull, lte, or } from 'drizzle-orm';
+import { and, desc, gte, isNull, lte, or } from 'drizzle-orm';
 import type { Prescription } from '../../domain/entities/prescription';
 import type { DateRange } from '../../domain/time/localDate';
 import type { Connection } from '../database';
-import { ROW_ID, upsertRecord } from '../queryHelpers';
+import {
+  deleteRecord,
+  findRecord,
+  ROW_ID,
+  upsertRecord,
+} from '../queryHelpers';
 import { prescriptions } from '../schema/nutrition.schema';
 
 /** Returns the prescriptions whose dates overlap `range`, oldest first. */
@@ -35,28 +40,23 @@ export async function listPrescriptions(
     .orderBy(desc(prescriptions.startDate), ROW_ID);
 }
 
-export async function findPrescription(
+export function findPrescription(
   connection: Connection,
   id: string,
 ): Promise<Prescription | null> {
-  const prescription = await connection
-    .select()
-    .from(prescriptions)
-    .where(eq(prescriptions.id, id))
-    .get();
-  return prescription ?? null;
+  return findRecord(connection, prescriptions, id);
 }
 
-export async function upsertPrescription(
+export function upsertPrescription(
   connection: Connection,
   prescription: Prescription,
 ): Promise<void> {
-  await upsertRecord(connection, prescriptions, prescription);
+  return upsertRecord(connection, prescriptions, prescription);
 }
 
-export async function deletePrescription(
+export function deletePrescription(
   connection: Connection,
   id: string,
 ): Promise<void> {
-  await connection.delete(prescriptions).where(eq(prescriptions.id, id));
+  return deleteRecord(connection, prescriptions, id);
 }

@@ -1,8 +1,8 @@
-import { desc, eq, lte } from 'drizzle-orm';
+import { desc, lte } from 'drizzle-orm';
 import type { QolEntry } from '../../domain/entities/qolEntry';
 import type { DateRange, LocalDate } from '../../domain/time/localDate';
 import type { Connection } from '../database';
-import { isInRange, upsertRecord } from '../queryHelpers';
+import { deleteRecord, isInRange, upsertRecord } from '../queryHelpers';
 import { qolEntries } from '../schema/diary.schema';
 
 export async function listQolEntries(
@@ -46,9 +46,9 @@ export function upsertQolEntry(
   return upsertRecord(connection, qolEntries, entry);
 }
 
-export async function deleteQolEntry(
+export function deleteQolEntry(
   connection: Connection,
   id: string,
 ): Promise<void> {
-  await connection.delete(qolEntries).where(eq(qolEntries.id, id));
+  return deleteRecord(connection, qolEntries, id);
 }

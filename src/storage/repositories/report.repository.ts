@@ -1,7 +1,7 @@
-import { desc, eq } from 'drizzle-orm';
+import { desc } from 'drizzle-orm';
 import type { Report } from '../../domain/entities/report';
 import type { Connection } from '../database';
-import { ROW_ID } from '../queryHelpers';
+import { deleteRecord, ROW_ID } from '../queryHelpers';
 import { reports } from '../schema/reports.schema';
 
 /** Returns the newest first. */
@@ -17,9 +17,9 @@ export async function insertReport(
   return report;
 }
 
-export async function deleteReport(
+export function deleteReport(
   connection: Connection,
   id: string,
 ): Promise<void> {
-  await connection.delete(reports).where(eq(reports.id, id));
+  return deleteRecord(connection, reports, id);
 }
