@@ -3,7 +3,7 @@ import type { Report } from '../domain/entities/report';
 import type { EmbeddedPhoto } from '../domain/report/reportData';
 import {
   assertValidRange,
-  findRangeError,
+  MAX_REPORT_DAY_COUNT,
   MAX_REPORT_PHOTO_COUNT,
   type ReportOptions,
 } from '../domain/report/reportOptions';
@@ -140,12 +140,9 @@ export function createReportsService(
 
     findLastAppointmentDate: database.bindQuery(async connection => {
       const today = getToday();
-      const appointment = await findLastAppointment(connection, today);
-      if (appointment === null) {
-        return null;
-      }
-      const from = getDatePart(appointment.at);
-      return findRangeError({ from, to: today }, today) ? null : from;
+      const { from } = createRangeEndingOn(today, MAX_REPORT_DAY_COUNT);
+      const appointment = await findLastAppointment(connection, today, from);
+      return appointment && getDatePart(appointment.at);
     }),
 
     getRangeOverview: database.bindQuery(async (connection, range) => ({

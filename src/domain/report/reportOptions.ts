@@ -5,7 +5,7 @@ import {
   type LocalDate,
 } from '../time/localDate';
 
-const MAX_REPORT_DAY_COUNT = 366;
+export const MAX_REPORT_DAY_COUNT = 366;
 
 /** Photos are embedded in the HTML, which the converter must hold in memory. */
 export const MAX_REPORT_PHOTO_COUNT = 24;

@@ -14,7 +14,7 @@ async function findLastAppointmentTime(events, eventOutcomes = []) {
     replaceAllRecords(connection, { events, eventOutcomes }),
   );
   const appointment = await database.runQuery(connection =>
-    findLastAppointment(connection, '2027-02-10'),
+    findLastAppointment(connection, '2027-02-10', '2026-02-10'),
   );
   return appointment?.at ?? null;
 }
@@ -41,6 +41,18 @@ describe('findLastAppointment', () => {
     expect(
       await findLastAppointmentTime([{ ...clinic, repeat: 'weekly' }]),
     ).toBe('2027-02-08T10:30');
+  });
+
+  it('includes an appointment on firstDate', async () => {
+    expect(
+      await findLastAppointmentTime([{ ...clinic, at: '2026-02-10T00:00' }]),
+    ).toBe('2026-02-10T00:00');
+  });
+
+  it('ignores an appointment before firstDate', async () => {
+    expect(
+      await findLastAppointmentTime([{ ...clinic, at: '2026-02-09T23:59' }]),
+    ).toBeNull();
   });
 
   it('ignores a skipped appointment', async () => {

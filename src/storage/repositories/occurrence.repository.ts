@@ -33,6 +33,8 @@ import {
 } from './eventOutcome.repository';
 
 type LatestOccurrencesQuery = {
+  /** Defaults to the date of the first event. */
+  firstDate?: LocalDate;
   lastDate: LocalDate;
   limit: number;
   now: Date;
@@ -84,6 +86,7 @@ export async function findOccurrence(
 export async function listLatestOccurrences(
   connection: Connection,
   {
+    firstDate,
     lastDate,
     limit,
     now,
@@ -95,10 +98,11 @@ export async function listLatestOccurrences(
   if (firstEventTime === null) {
     return [];
   }
+  const earliestDate = firstDate ?? getDatePart(firstEventTime);
   let matches: Occurrence[] = [];
   let range = createRangeEndingOn(lastDate, INITIAL_SEARCH_DAY_COUNT);
 
-  while (matches.length < limit && range.to >= getDatePart(firstEventTime)) {
+  while (matches.length < limit && range.to >= earliestDate) {
     const events = (await listEventsInRange(connection, range)).filter(
       includesEvent,
     );
@@ -114,15 +118,17 @@ export async function listLatestOccurrences(
       2 * countRangeDays(range),
     );
   }
-  return matches.slice(0, limit);
+  return matches.filter(({ at }) => at >= earliestDate).slice(0, limit);
 }
 
-/** Returns the latest consultation before `today` that was not skipped, whether or not it was marked done. */
+/** Returns the latest consultation from `firstDate` to yesterday that was not skipped, even if it was not marked done. */
 export async function findLastAppointment(
   connection: Connection,
   today: LocalDate,
+  firstDate: LocalDate,
 ): Promise<Occurrence | null> {
   const [appointment] = await listLatestOccurrences(connection, {
+    firstDate,
     lastDate: addDaysToDate(today, -1),
     limit: 1,
     now: parseLocalDate(today),
