@@ -11,7 +11,8 @@ import { useTheme } from '../hooks/useTheme';
 type Props = {
   /** From 0 to 1. A value outside that range is clamped. */
   fraction: number;
-  accessibilityLabel: string;
+  /** Undefined hides a bar that only repeats the text beside it from screen readers. */
+  accessibilityLabel: string | undefined;
   tone?: ToneName;
   style?: StyleProp<ViewStyle>;
 };
@@ -23,6 +24,7 @@ export function ProgressBar({
   style,
 }: Props): ReactElement {
   const { colors, tones } = useTheme();
+  const isDecorative = accessibilityLabel === undefined;
   const percentage = Math.round(Math.min(Math.max(fraction, 0), 1) * 100);
   // withTiming jumps to its target when the system asks for reduced motion.
   const widthStyle = useAnimatedStyle(
@@ -32,7 +34,8 @@ export function ProgressBar({
 
   return (
     <View
-      accessible
+      accessible={!isDecorative}
+      aria-hidden={isDecorative}
       role="progressbar"
       aria-label={accessibilityLabel}
       aria-valuemin={0}

@@ -14,6 +14,8 @@ const MIN_SUMMARY_WIDTH = 136;
 type Props = Appearance & {
   caption: string;
   value: string;
+  /** Replaces `value` for screen readers. */
+  valueAccessibilityLabel?: string;
   valueTone?: ForegroundTone;
   isHighlighted?: boolean;
   /** Called for a press anywhere on the card, except on another control. */
@@ -37,6 +39,7 @@ export function CategoryCard({
   tone,
   caption,
   value,
+  valueAccessibilityLabel,
   valueTone,
   isHighlighted,
   onPress,
@@ -67,7 +70,11 @@ export function CategoryCard({
                   </AppText>
                   {captionSuffix}
                 </View>
-                <AppText variant="value" tone={valueTone}>
+                <AppText
+                  variant="value"
+                  tone={valueTone}
+                  accessibilityLabel={valueAccessibilityLabel}
+                >
                   {value}
                 </AppText>
                 {detail}

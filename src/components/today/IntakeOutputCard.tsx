@@ -31,19 +31,28 @@ type Props = {
   onOpenForm(kind: IntakeOutputKind): void;
 };
 
-function formatTotal(
+function getTotalProps(
   { kind, total: { entryCount, volumeMl } }: Props,
   { t, format }: Localization,
-): string {
+): { value: string; valueAccessibilityLabel?: string } {
   if (entryCount === 0) {
-    return t(`today.add.${kind}`);
+    return { value: t(`today.add.${kind}`) };
   }
   if (volumeMl === null) {
-    return t('today.entryCount', { count: entryCount });
+    return { value: t('today.entryCount', { count: entryCount }) };
   }
-  return kind === 'drink' || kind === 'urine'
-    ? format.volume(volumeMl)
-    : joinDetails([String(entryCount), format.volume(volumeMl)]);
+  const volume = format.volume(volumeMl);
+  if (kind === 'drink' || kind === 'urine') {
+    return { value: volume };
+  }
+  return {
+    value: joinDetails([String(entryCount), volume]),
+    // A screen reader can skip the dot, which turns `1 · 300 mL` into 1,300 mL.
+    valueAccessibilityLabel: t('today.countAndVolume', {
+      count: entryCount,
+      volume,
+    }),
+  };
 }
 
 function formatCaption(
@@ -109,7 +118,7 @@ export const IntakeOutputCard = memo(function IntakeOutputCard(
       {...appearance}
       caption={formatCaption(props, localization)}
       captionSuffix={target && <TargetChip kind={kind} status={target} />}
-      value={formatTotal(props, localization)}
+      {...getTotalProps(props, localization)}
       detail={target && <TargetBar status={target} />}
       buttons={buttons}
       footer={countedVolumeNote ?? props.footer}

@@ -15,7 +15,7 @@ export function TargetBar({
   return (
     <View style={styles.row}>
       <ProgressBar
-        accessibilityLabel={t('today.targets.progress')}
+        accessibilityLabel={undefined}
         fraction={countedMl ? countedMl / targetMl : 0}
         tone={flag ? 'danger' : 'primary'}
         style={styles.bar}

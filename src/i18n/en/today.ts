@@ -47,10 +47,11 @@ export const today = {
   newEntry: 'New entry: {{category}}',
   entryCount_one: '{{count}} recorded',
   entryCount_other: '{{count}} recorded',
+  countAndVolume_one: '{{count}} recorded, {{volume}}',
+  countAndVolume_other: '{{count}} recorded, {{volume}} in total',
   targets: {
     min: 'min {{volume}}',
     max: 'max {{volume}}',
-    progress: 'Your team’s target',
     withoutRehydration: '{{volume}} without rehydration solution',
     onlyRehydration: 'Rehydration solution is outside this limit',
     withNappies: '{{volume}} with nappies',

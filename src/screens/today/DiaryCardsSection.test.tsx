@@ -110,3 +110,11 @@ describe('quality of life rated on an earlier day', () => {
     expect(screen.queryByRole('radio', { checked: true })).toBeNull();
   });
 });
+
+it('separates the stool count from the volume for screen readers', async () => {
+  await renderApp({
+    intakeOutputs: [buildIntakeOutput({ kind: 'stool', volumeMl: 300 })],
+  });
+
+  expect(screen.getByLabelText('1 recorded, 300 mL')).toBeOnTheScreen();
+});
