@@ -75,6 +75,11 @@ function replaceNarrowSpaces(text: string): string {
   return text.replace(/\u202f/g, NO_BREAK_SPACE);
 }
 
+/** Intl writes `1 mars` for `1er mars`. */
+function addFrenchOrdinal(dateText: string): string {
+  return dateText.replace(/\b1(?=\s)/, '1er');
+}
+
 /** On iOS, Intl rounds a tie to the even digit, so 62.5 would be 62 there and 63 on Android. */
 function roundHalfUp(value: number, fractionDigits: number): number {
   const factor = 10 ** fractionDigits;
@@ -151,7 +156,10 @@ export function createFormatters({
   function createDateFormatter(
     options: Intl.DateTimeFormatOptions,
   ): (date: string) => string {
-    return date => getDateFormat(options).format(new Date(`${date}T12:00:00Z`));
+    return date => {
+      const text = getDateFormat(options).format(new Date(`${date}T12:00:00Z`));
+      return localeTag.startsWith('fr') ? addFrenchOrdinal(text) : text;
+    };
   }
 
   const longDay = { day: 'numeric', month: 'long' } as const;

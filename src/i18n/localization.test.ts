@@ -32,3 +32,24 @@ it.each([
     );
   },
 );
+
+it('uses no-break spaces around French punctuation', () => {
+  expect(JSON.stringify(fr).match(/\S+ [:;?!%»]|« \S+/g)).toBeNull();
+});
+
+it('starts a French day in lower case after a colon', () => {
+  const { t } = createLocalization('fr', { countryCode: 'FR' });
+
+  expect(t('agenda.form.nextReminder', { when: 'Demain à 08:00' })).toBe(
+    'Prochain rappel\u00a0: demain à 08:00',
+  );
+});
+
+it.each([
+  ['2027-02-01', '1er février 2027'],
+  ['2027-02-21', '21 février 2027'],
+])('writes %s in French as %s', (date, expectedText) => {
+  const { format } = createLocalization('fr', { countryCode: 'FR' });
+
+  expect(format.dateWithYear(date)).toBe(expectedText);
+});

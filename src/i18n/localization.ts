@@ -39,6 +39,11 @@ function createTranslate(language: Language): Translate {
     // React renders text verbatim, and the report escapes its own HTML.
     interpolation: { escapeValue: false },
   });
+  // French has no capital after a colon, where a text such as `Demain à 08:00` is interpolated.
+  instance.services.formatter?.add(
+    'uncapitalize',
+    (text: string) => text.charAt(0).toLowerCase() + text.slice(1),
+  );
   return instance.t;
 }
 

@@ -11,7 +11,7 @@ import {
   buildWeightOn,
 } from '../../test/report/februaryRecords';
 
-const NO_EXCEPTIONS = 'None, against the bounds and targets set in the app.';
+const NO_EXCEPTIONS = 'None, against the ranges and targets set in the app.';
 const TODAY_ONLY = { range: { from: '2027-02-10', to: '2027-02-10' } };
 
 describe('out of range and exceptions', () => {
@@ -44,7 +44,7 @@ describe('out of range and exceptions', () => {
     [
       'stool',
       { maxStoolMl: 700 },
-      '▲ Stool volume 720 mL | High · Target at most 700 mL',
+      '▲ Stool volume 720 mL | High · Target up to 700 mL',
     ],
     [
       'drink',

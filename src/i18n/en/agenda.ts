@@ -16,7 +16,7 @@ export const agenda = {
   loadFailed: 'Could not load your events',
   previousMonth: 'Previous month',
   nextMonth: 'Next month',
-  backToToday: 'Back to today',
+  backToToday: 'Go to today',
   kinds: { appointment: 'Appointment', treatment: 'Treatment' },
   counts: {
     appointment_one: '{{count}} appointment',

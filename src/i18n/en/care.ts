@@ -14,17 +14,17 @@ export const care = {
     saved: 'Targets saved',
   },
   collection: {
-    name: '{{hours}} hour collection',
+    name: '{{hours}}-hour collection',
     emptyTitle: 'No collection yet',
     emptyMessage:
-      'Your team may ask you to measure everything for 24 or 48 hours. Start here and log as usual: you get the totals for exactly that time.',
+      'Your team may ask you to measure everything for 24 or 48 hours. Start here and record as usual: you get the totals for exactly that time.',
     start: 'Start a collection',
     startNow: 'Start',
     length: 'Length',
     hours: '{{hours}} hours',
     startTitle: 'Start',
     formMessage:
-      'Log urine, stools and drinks as usual. Everything from the start time until just before the end counts, and a reminder tells you when it is over.',
+      'Record urine, stools and drinks as usual. Everything from the start time until just before the end counts, and a reminder tells you when it is over.',
     started: 'Collection started',
     deleted: 'Collection deleted. Its entries are kept.',
     edit: 'Edit collection',

@@ -46,7 +46,7 @@ export const charts = {
     },
     stool: {
       solid: 'Stools',
-      pale: 'Stool nappies',
+      pale: 'Stool-only nappies',
       target: 'Your team’s target: up to {{volume}}',
     },
     partial: 'Partial day, left out of the average',

@@ -43,7 +43,7 @@ export const guide = {
       text: 'What went in minus what came out, from midnight to midnight. In: parenteral and enteral nutrition, IV fluids and drinks. Out: urine, stools, vomit or drain, and nappies. Food, sweat and entries without a volume are not counted.\n\nAn overnight infusion counts on the day it started, once you finish it.\n\nA balance is partial when the day has no urine or nappy volume, or an infusion or feed is not recorded or still running. Partial days are left out of the average.',
     },
     adherence: {
-      title: 'Given against prescribed (%)',
+      title: 'Given of prescribed (%)',
       text: 'The volume given divided by the volume prescribed, which teams call adherence: 1,800 of 2,000 mL is 90%. Several bags or doses of one prescription count that prescription once.\n\nA skipped infusion counts as 0%. One that is not recorded is left out, and counted beside the percentage. IV fluids are not part of the parenteral percentage.',
     },
     averages: {
@@ -67,8 +67,8 @@ export const guide = {
       text: 'A value is marked Low or High when it is outside a range or target that you entered. A value exactly on the limit is not marked.\n\nUrine is marked Low only once the day is over. Wet and mixed nappies count towards the urine target, and stool-only nappies towards the stool target. Rehydration solution does not count towards the limit on drinks.',
     },
     collection: {
-      title: '24 or 48 hour collection',
-      text: 'The total of what you recorded from the start time until just before the end, whatever the date. A 48 hour total is halved to give the figure per 24 hours, which is compared with your previous collection.',
+      title: '24- or 48-hour collection',
+      text: 'The total of what you recorded from the start time until just before the end, whatever the date. A 48-hour total is halved to give the figure per 24 hours, which is compared with your previous collection.',
     },
   },
 } as const;

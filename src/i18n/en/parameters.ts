@@ -46,7 +46,7 @@ export const parameters = {
     nameTitle: 'What do you measure?',
     presets: 'Common parameters',
     name: 'Name',
-    namePlaceholder: 'Such as Waist',
+    namePlaceholder: 'Such as waist size',
     unit: 'Unit',
     unitPlaceholder: 'Such as cm',
     fixedUnit: 'Recorded in {{unit}}.',

@@ -33,9 +33,9 @@ export const prescriptions = {
     editTitle: 'Prescription',
     type: 'Type',
     productPlaceholders: {
-      PN: 'Such as Lipid bag',
-      EN: 'Such as Overnight feed',
-      IV: 'Such as Saline 0.9%',
+      PN: 'Such as lipid bag',
+      EN: 'Such as overnight feed',
+      IV: 'Such as saline 0.9%',
     },
     amounts: 'Total for one day',
     volume: 'Volume',

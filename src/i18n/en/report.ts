@@ -108,7 +108,7 @@ export const report = {
       months: '{{age}} months',
       years: '{{age}} years',
       doctor: 'Referring doctor: {{name}}',
-      doctorNotes: 'Referring doctor: notes',
+      doctorNotes: 'Doctor’s notes',
       diagnosis: 'Diagnosis',
     },
     tiles: {
@@ -141,7 +141,7 @@ export const report = {
       },
       targets: {
         urine: 'Target at least {{volume}}',
-        stool: 'Target at most {{volume}}',
+        stool: 'Target up to {{volume}}',
         drink: 'Limit {{volume}}, apart from rehydration solution',
       },
       skipped: {
@@ -158,7 +158,7 @@ export const report = {
       deviation: '{{type}} given: {{percent}}',
       deviations: '{{type}} outside 80–120% of prescribed',
       fever: 'Fever',
-      none: 'None, against the bounds and targets set in the app.',
+      none: 'None, against the ranges and targets set in the app.',
       summary:
         'The {{shown}} most recent of {{total}}; the full list follows. In all: {{counts}}.',
       includedSectionsOnly:
@@ -196,7 +196,7 @@ export const report = {
     trends: {
       title: 'Trends',
       changes: 'Dashed line: prescription changed ({{dates}}).',
-      limit: 'Dotted line: bound or target.',
+      limit: 'Dotted line: range or target.',
       skipped: '× Skipped.',
       notRecorded: '? Not recorded.',
       incomplete: 'Pale bar: incomplete day.',
@@ -250,7 +250,7 @@ export const report = {
       typedShare: 'Share of stools with a type',
     },
     collections: {
-      title: '{{hours}} hour collection from {{date}}, {{time}}',
+      title: '{{hours}}-hour collection from {{date}}, {{time}}',
       total: 'Total',
       previous: 'Previous ({{date}}), per 24 hours',
       change: 'Change',

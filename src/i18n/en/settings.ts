@@ -22,7 +22,7 @@ export const settings = {
     body: 'Age and size',
     birthDate: 'Date of birth',
     weight: 'Weight',
-    weightHint: 'Logged as today’s weight',
+    weightHint: 'Also recorded as today’s weight',
     height: 'Height',
     medical: 'Medical follow-up',
     diagnosis: 'Diagnosis',

@@ -5,7 +5,7 @@ export const care: Translation<typeof english> = {
   targets: {
     title: 'Objectifs de votre équipe',
     message:
-      'Saisissez uniquement les chiffres donnés par votre équipe soignante et laissez les autres vides. Ils apparaissent dans Aujourd’hui, sur les courbes et dans le rapport.',
+      'Saisissez uniquement les chiffres donnés par votre équipe soignante et laissez les autres vides. Ils apparaissent dans votre journal, sur les courbes et dans le rapport.',
     minUrineMl: 'Minimum d’urines par jour',
     maxStoolMl: 'Volume maximal de selles par jour',
     maxOtherDrinksMl: 'Limite de boissons par jour',
@@ -39,8 +39,8 @@ export const care: Translation<typeof english> = {
       mixed: 'Couches mixtes',
     },
     remaining: 'Encore {{duration}}',
-    starts: 'Début\u00a0: {{time}}',
-    ends: 'Fin\u00a0: {{time}}',
+    starts: 'Début\u00a0: {{time, uncapitalize}}',
+    ends: 'Fin\u00a0: {{time, uncapitalize}}',
     soFar: 'Pour l’instant',
     perDay: 'Par 24\u00a0heures',
     total: '{{volume}} en {{hours}}\u00a0heures',

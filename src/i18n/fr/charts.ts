@@ -21,7 +21,8 @@ export const charts: Translation<typeof english> = {
   noAverage: 'Pas encore de moyenne',
   guide: 'Comment ce chiffre est calculé',
   adherenceGuide: 'Comprendre ce pourcentage',
-  chartLabel: 'Courbe : {{name}}. Ses valeurs figurent sous Jour par jour.',
+  chartLabel:
+    'Courbe : {{name}}. Ses valeurs figurent sous «\u00a0Jour par jour\u00a0».',
   fraction: '{{part}} sur {{total}}',
   dayByDay: 'Jour par jour',
   emptyTitle: 'Pas encore de courbe',

@@ -63,7 +63,7 @@ export const common: Translation<typeof english> = {
     loadMessage: 'Vos données n’ont pas été modifiées. Veuillez réessayer.',
     startTitle: 'Steadyline n’a pas pu démarrer',
     startMessage:
-      'Vos données n’ont pas été modifiées. Vérifiez qu’il reste de l’espace sur votre téléphone, puis réessayez.',
+      'Vos données n’ont pas été modifiées. Vérifiez qu’il reste de la place sur votre téléphone, puis réessayez.',
     renderTitle: 'Un problème est survenu',
   },
   categories: {

@@ -13,11 +13,11 @@ export const guide: Translation<typeof english> = {
   topics: {
     shortBowel: {
       title: 'Syndrome du grêle court (SGC)',
-      text: 'L’intestin grêle est trop court pour absorber assez d’eau, de sels et de nutriments à partir des aliments et des boissons. Il fait le plus souvent suite à une opération\u00a0; certaines personnes naissent ainsi.',
+      text: 'L’intestin grêle est trop court pour absorber assez d’eau, de sels et de nutriments à partir des aliments et des boissons. Ce syndrome fait le plus souvent suite à une opération\u00a0; certaines personnes l’ont dès la naissance.',
     },
     PN: {
       title: 'Nutrition parentérale (NP)',
-      text: 'Une nutrition liquide qui va directement dans le sang par un cathéter central, sans passer par l’intestin. Une pompe administre chaque poche en plusieurs heures, souvent la nuit. On parle aussi de NPAD.',
+      text: 'Une nutrition liquide qui va directement dans le sang par un cathéter central, sans passer par l’intestin. Une pompe fait passer chaque poche en plusieurs heures, souvent la nuit. On parle aussi de NPAD.',
     },
     EN: {
       title: 'Nutrition entérale (NE)',
@@ -25,7 +25,7 @@ export const guide: Translation<typeof english> = {
     },
     centralLine: {
       title: 'Cathéter central',
-      text: 'Un tube fin et souple qui se termine dans une grosse veine près du cœur et reste en place entre les perfusions. Le cathéter tunnellisé, le PICC et la chambre implantable sont des voies centrales.',
+      text: 'Un tube fin et souple qui se termine dans une grosse veine près du cœur et reste en place entre les perfusions. Le cathéter tunnellisé, le PICC et la chambre implantable sont des cathéters centraux.',
     },
     stoma: {
       title: 'Stomie',
@@ -41,11 +41,11 @@ export const guide: Translation<typeof english> = {
     },
     balance: {
       title: 'Bilan hydrique',
-      text: 'Les entrées moins les sorties, de minuit à minuit. Entrées\u00a0: nutrition parentérale et entérale, hydratation IV et boissons. Sorties\u00a0: urines, selles, vomissements ou drain, et couches. Les aliments, la sueur et les saisies sans volume ne sont pas comptés.\n\nUne perfusion de nuit compte le jour où elle a commencé, une fois terminée.\n\nLe bilan est partiel si la journée n’a aucun volume d’urines ou de couche, ou si une perfusion ou une nutrition est non notée ou en cours. Les journées partielles sont exclues de la moyenne.',
+      text: 'Les apports moins les pertes, de minuit à minuit. Apports\u00a0: nutrition parentérale et entérale, hydratation IV et boissons. Pertes\u00a0: urines, selles, vomissements ou drain, et couches. Les aliments, la sueur et les saisies sans volume ne sont pas comptés.\n\nUne perfusion de nuit compte le jour où elle a commencé, une fois terminée.\n\nLe bilan est partiel si la journée n’a aucun volume d’urines ou de couche, ou si une perfusion ou une nutrition est en cours ou n’est pas notée. Les journées partielles sont exclues de la moyenne.',
     },
     adherence: {
-      title: 'Administré par rapport au prescrit (%)',
-      text: 'Le volume administré divisé par le volume prescrit, que les équipes appellent observance\u00a0: 1\u00a0800 sur 2\u00a0000\u00a0mL font 90\u00a0%. Plusieurs poches ou prises d’une même prescription ne comptent celle-ci qu’une fois.\n\nUne perfusion non faite compte pour 0\u00a0%. Une perfusion non notée est exclue, et indiquée à côté du pourcentage. L’hydratation IV n’entre pas dans le pourcentage de la parentérale.',
+      title: 'Reçu sur prescrit (%)',
+      text: 'Le volume reçu divisé par le volume prescrit, ce que les équipes appellent l’observance\u00a0: 1\u00a0800 sur 2\u00a0000\u00a0mL font 90\u00a0%. Une prescription passée en plusieurs poches ou prises ne compte qu’une fois.\n\nUne perfusion non passée compte pour 0\u00a0%. Une perfusion non notée est exclue, et indiquée à côté du pourcentage. L’hydratation IV n’entre pas dans le pourcentage de la parentérale.',
     },
     averages: {
       title: 'Moyennes par jour',
@@ -57,15 +57,15 @@ export const guide: Translation<typeof english> = {
     },
     qol: {
       title: 'Score de qualité de vie',
-      text: 'Chacune des cinq notes donne de 0 à 20 points, pour un score sur 100. Moins de fatigue et de douleur donnent plus de points, tout comme un meilleur sommeil, une meilleure humeur et plus de vie sociale. Plus le score est haut, meilleure est la journée.',
+      text: 'Chacune des cinq réponses donne de 0 à 20 points, pour un score sur 100. Moins de fatigue et de douleur donnent plus de points, tout comme un meilleur sommeil, un meilleur moral et plus de vie sociale. Plus le score est haut, meilleure est la journée.',
     },
     nappies: {
       title: 'Volume d’une couche',
-      text: 'Le poids de la couche utilisée moins celui d’une couche sèche, 1\u00a0g comptant pour 1\u00a0mL. Une couche de 145\u00a0g pour un poids sec de 25\u00a0g fait 120\u00a0mL. Une couche mixte compte une seule fois dans le bilan.',
+      text: 'Le poids de la couche utilisée moins celui d’une couche sèche, 1\u00a0g comptant pour 1\u00a0mL. Une couche de 145\u00a0g pour un poids à sec de 25\u00a0g fait 120\u00a0mL. Une couche mixte compte une seule fois dans le bilan.',
     },
     targets: {
-      title: 'Valeurs basses et hautes',
-      text: 'Une valeur est signalée quand elle sort des limites ou de l’objectif que vous avez saisis. Une valeur égale à la limite n’est pas signalée.\n\nLes urines ne sont signalées qu’une fois la journée finie. Les couches mouillées et mixtes comptent pour l’objectif d’urines, et celles qui ne contiennent que des selles pour l’objectif de selles. La solution de réhydratation ne compte pas dans la limite de boissons.',
+      title: 'Valeurs basses et élevées',
+      text: 'Une valeur est signalée quand elle sort des seuils ou de l’objectif que vous avez saisis. Une valeur égale au seuil n’est pas signalée.\n\nLes urines ne sont signalées qu’une fois la journée finie. Les couches mouillées et mixtes comptent pour l’objectif d’urines, et celles qui ne contiennent que des selles pour l’objectif de selles. La solution de réhydratation ne compte pas dans la limite de boissons.',
     },
     collection: {
       title: 'Recueil de 24 ou 48\u00a0heures',

@@ -15,7 +15,7 @@ export const nutrition: Translation<typeof english> = {
   ratio: '{{given}} sur {{prescribed}}',
   productAction: '{{action}} : {{product}}',
   recorded: '{{product}} : {{volume}} notés',
-  recordedAsSkipped: '{{product}} : noté comme non passé',
+  recordedAsSkipped: '{{product}} : saisie «\u00a0Non passée\u00a0» ajoutée',
   deleted: 'Saisie supprimée',
   form: {
     other: 'Autre',

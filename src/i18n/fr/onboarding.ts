@@ -8,9 +8,9 @@ export const onboarding: Translation<typeof english> = {
   getStarted: 'Commencer',
   restoreBackup: 'Restaurer une sauvegarde',
   artwork: {
-    balance: 'Bilan hydrique · 24 h',
-    in: 'Entrées',
-    out: 'Sorties',
+    balance: 'Bilan hydrique · 24\u00a0h',
+    in: 'Apports',
+    out: 'Pertes',
     bag: 'Poche de ce soir',
     reminder: 'Rappel à {{time}}',
     report: 'Rapport pour l’équipe',

@@ -51,9 +51,9 @@ export const parameters: Translation<typeof english> = {
     nameTitle: 'Que mesurez-vous ?',
     presets: 'Mesures courantes',
     name: 'Nom',
-    namePlaceholder: 'Par exemple Tour de taille',
+    namePlaceholder: 'Ex.\u00a0: tour de taille',
     unit: 'Unité',
-    unitPlaceholder: 'Par exemple cm',
+    unitPlaceholder: 'Ex.\u00a0: cm',
     fixedUnit: 'Les valeurs sont notées en {{unit}}.',
     rangeTitle: 'Vos seuils, si votre équipe en a fixé',
     low: 'Seuil bas',
@@ -95,16 +95,16 @@ export const parameters: Translation<typeof english> = {
     celsiusRange: 'Saisissez une température de 25 à 45 °C',
     fahrenheitRange: 'Saisissez une température de 77 à 113 °F',
     looksLikeFahrenheit:
-      'Cette valeur semble en °F, mais votre température est notée en °C',
+      'Cette valeur semble être en °F, mais votre température est notée en °C',
     looksLikeCelsius:
-      'Cette valeur semble en °C, mais votre température est notée en °F',
+      'Cette valeur semble être en °C, mais votre température est notée en °F',
   },
   fever: {
     title: 'Fièvre · {{temperature}}',
     heading: 'Appelez votre équipe maintenant',
     message:
       'Avec un cathéter central, toute fièvre nécessite un appel urgent à votre équipe soignante, de jour comme de nuit.',
-    unreachable: 'Si vous n’arrivez pas à la joindre, appelez les urgences.',
+    unreachable: 'Si vous n’arrivez pas à la joindre, appelez les secours.',
     instructions: 'Consignes de votre équipe',
     emergencyCard: 'Carte d’urgence',
   },

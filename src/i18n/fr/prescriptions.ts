@@ -82,7 +82,7 @@ export const prescriptions: Translation<typeof english> = {
     action: 'Arrêter cette prescription',
     title: 'Arrêter cette prescription aujourd’hui ?',
     message:
-      'Elle ne sera plus à faire et ne préremplira plus vos saisies. Elle reste dans votre historique.',
+      'Elle ne sera plus à passer et ne préremplira plus vos saisies. Elle reste dans votre historique.',
     confirm: 'Arrêter',
     done: 'Prescription arrêtée',
   },

@@ -25,7 +25,7 @@ export const reminders: Translation<typeof english> = {
     },
     overflow: {
       title: 'Ouvrez Steadyline pour garder vos rappels',
-      body: 'Un rappel vous attend. Ouvrir l’application programme les suivants.',
+      body: 'Un rappel vous attend. Ouvrez l’application pour programmer les suivants.',
     },
   },
   offset: {
@@ -69,7 +69,7 @@ export const reminders: Translation<typeof english> = {
     sendTest: 'Envoyer un rappel de test',
     testSent: 'Un rappel de test arrivera dans {{seconds}} secondes',
     notice:
-      'Les rappels arrivent même quand Steadyline est fermée. Ouvrez l’application après un changement de fuseau horaire pour qu’ils suivent l’heure locale.',
+      'Les rappels arrivent même quand l’application est fermée. Ouvrez-la après un changement de fuseau horaire pour qu’ils suivent l’heure locale.',
     batteryNotice:
       'Si un rappel n’arrive pas, vérifiez que l’économiseur de batterie ne limite pas Steadyline.',
   },

@@ -19,8 +19,8 @@ export const report: Translation<typeof english> = {
     nutrition: 'Nutrition',
     fluids: 'Boissons et pertes',
     qol: 'Qualité de vie',
-    parameters: 'Paramètres',
-    outOfRange: 'Valeurs hors limites',
+    parameters: 'Mesures',
+    outOfRange: 'Valeurs hors seuils',
     treatments: 'Soins',
     notes: 'Notes',
     photos: 'Photos',
@@ -41,7 +41,7 @@ export const report: Translation<typeof english> = {
   },
   history: {
     title: 'Rapports précédents',
-    createdAt: 'Créé le {{date}}, {{time}}',
+    createdAt: 'Créé le {{date}} à {{time}}',
     showAll: 'Afficher les {{total}} rapports',
   },
   detail: {
@@ -50,7 +50,7 @@ export const report: Translation<typeof english> = {
     delete: 'Supprimer le rapport',
     privacyTitle: 'Ce fichier contient des données de santé',
     privacyMessage:
-      'Il reste sur ce téléphone tant que vous ne le partagez ou ne l’enregistrez pas.',
+      'Il ne quitte ce téléphone que si vous le partagez ou l’enregistrez ailleurs.',
     deleteTitle: 'Supprimer ce rapport\u00a0?',
     deleteMessage: 'Seul le PDF est supprimé. Vos saisies sont conservées.',
     deleted: 'Rapport supprimé',
@@ -101,18 +101,18 @@ export const report: Translation<typeof english> = {
       urine: 'Urines',
       stool: 'Volume des selles',
       stoolCount: 'Nombre de selles',
-      vomit: 'Vomi ou drain (jours concernés)',
+      vomit: 'Vomissement ou drain (jours concernés)',
       nappy: 'Couches',
       balance: 'Bilan hydrique',
       qol: 'Qualité de vie',
     },
-    withNappies: '{{name}} avec couches',
+    withNappies: '{{name}} avec les couches',
     profile: {
       age: '{{age}} (naissance le {{date}})',
       months: '{{age}} mois',
       years: '{{age}} ans',
       doctor: 'Médecin référent\u00a0: {{name}}',
-      doctorNotes: 'Médecin référent\u00a0: notes',
+      doctorNotes: 'Notes du médecin',
       diagnosis: 'Diagnostic',
     },
     tiles: {
@@ -133,11 +133,11 @@ export const report: Translation<typeof english> = {
       fromTo: 'de {{from}} à {{to}}',
     },
     exceptions: {
-      title: 'Valeurs hors limites et écarts',
-      fullListTitle: 'Liste complète des valeurs hors limites et écarts',
+      title: 'Valeurs hors seuils et écarts',
+      fullListTitle: 'Liste complète des valeurs hors seuils et écarts',
       finding: 'Constat',
       detail: 'Détail',
-      range: 'Limites\u00a0: {{bounds}}',
+      range: 'Seuils\u00a0: {{bounds}}',
       targetNames: {
         urine: 'Urines',
         stool: 'Volume des selles',
@@ -145,8 +145,8 @@ export const report: Translation<typeof english> = {
       },
       targets: {
         urine: 'Objectif\u00a0: au moins {{volume}}',
-        stool: 'Objectif\u00a0: au plus {{volume}}',
-        drink: 'Limite\u00a0: {{volume}}, hors soluté de réhydratation',
+        stool: 'Objectif\u00a0: jusqu’à {{volume}}',
+        drink: 'Limite\u00a0: {{volume}}, hors solution de réhydratation',
       },
       skipped: {
         PN: 'Perfusion non passée',
@@ -162,7 +162,7 @@ export const report: Translation<typeof english> = {
       deviation: '{{type}} reçue\u00a0: {{percent}}',
       deviations: '{{type}} hors de 80–120\u00a0% du prescrit',
       fever: 'Fièvre',
-      none: 'Aucun, d’après les limites et objectifs réglés dans l’application.',
+      none: 'Aucun, d’après les seuils et objectifs définis dans l’application.',
       summary:
         'Les {{shown}} plus récents sur {{total}}\u00a0; la liste complète suit. Au total\u00a0: {{counts}}.',
       includedSectionsOnly:
@@ -201,7 +201,7 @@ export const report: Translation<typeof english> = {
     trends: {
       title: 'Évolution',
       changes: 'Tirets\u00a0: prescription modifiée ({{dates}}).',
-      limit: 'Pointillés\u00a0: limite ou objectif.',
+      limit: 'Pointillés\u00a0: seuil ou objectif.',
       skipped: '× Non passée.',
       notRecorded: '? Non notée.',
       incomplete: 'Barre pâle\u00a0: jour incomplet.',
@@ -214,7 +214,7 @@ export const report: Translation<typeof english> = {
       energy: '{{type}}\nénergie\nkcal',
       runningCount: '{{running}} en cours',
       legend:
-        'Non passée\u00a0: 0 mL noté. Non notée\u00a0: prévue, mais rien n’a été noté. Non prescrite\u00a0: rien n’était prévu.',
+        'Non passée\u00a0: 0\u00a0mL noté. Non notée\u00a0: prévue, mais rien n’a été noté. Non prescrite\u00a0: rien n’était prévu.',
     },
     fluids: {
       title: 'Boissons et pertes, jour par jour',
@@ -233,7 +233,7 @@ export const report: Translation<typeof english> = {
       totalIn: 'Total apports\nmL',
       balance: 'Bilan\nmL',
       targetLegend:
-        '[600]\u00a0: volume comparé à l’objectif, qui compte les couches mouillées ou mixtes en urines, les couches de selles en selles, et exclut le soluté de réhydratation.',
+        '[600]\u00a0: volume comparé à l’objectif, qui compte les couches mouillées ou mixtes dans les urines, les couches avec selles dans les selles, et exclut la solution de réhydratation.',
       unfinished: 'Journée en cours',
       partial: 'Partiel\u00a0: {{reasons}}',
       partialReasons: {
@@ -257,21 +257,21 @@ export const report: Translation<typeof english> = {
     collections: {
       title: 'Recueil de {{hours}} heures à partir du {{date}}, {{time}}',
       total: 'Total',
-      previous: 'Précédent ({{date}}), par 24 heures',
+      previous: 'Précédent ({{date}}), par 24\u00a0heures',
       change: 'Écart',
     },
     qol: {
       score: 'Score sur 100',
       legend:
-        'Les notes vont de 1 à 5. Pour la fatigue et la douleur, 5 est le pire\u00a0; pour les autres, 5 est le mieux. Un score élevé est meilleur.',
+        'Les réponses vont de 1 à 5. Pour la fatigue et la douleur, 5 est le pire\u00a0; pour les autres, 5 est le mieux. Un score élevé est meilleur.',
     },
     parameters: {
       latest: 'Dernière',
       lowest: 'Minimum',
       highest: 'Maximum',
       average: 'Moyenne',
-      range: 'Limites',
-      valuesTitle: 'Valeurs des paramètres',
+      range: 'Seuils',
+      valuesTitle: 'Valeurs des mesures',
     },
     treatments: {
       treatment: 'Soin',
@@ -280,7 +280,7 @@ export const report: Translation<typeof english> = {
       skipped: 'Sautés',
       missedDates: 'Dates manquées',
       legend:
-        'Manqué\u00a0: non marqué comme fait 24 heures après l’heure prévue. Sauté\u00a0: retiré volontairement.',
+        'Manqué\u00a0: non marqué comme fait 24\u00a0heures après l’heure prévue. Sauté\u00a0: retiré volontairement.',
     },
     notes: {
       subject: 'Saisie',

@@ -41,12 +41,12 @@ export const settings: Translation<typeof english> = {
   categoryHints: {
     PN: 'Dans une veine, par un cathéter central',
     EN: 'Dans l’estomac ou l’intestin, par une sonde',
-    IV: 'Perfusions en plus, comme le sérum salé',
+    IV: 'Perfusions en plus, comme le sérum physiologique',
     drink: 'Tout ce que vous buvez',
     urine: 'Volumes mesurés',
     stool: 'Ou débit de stomie',
     vomit: 'Autres pertes de liquide',
     nappy: 'Comptées ou pesées',
-    qol: 'Cinq notes rapides par jour',
+    qol: 'Cinq questions rapides par jour',
   },
 };

@@ -86,7 +86,7 @@ it('names the collection, record and field in French', async () => {
   );
 
   expect(message.replaceAll('\u00a0', ' ')).toBe(
-    'Boissons et sorties, élément 2 : le champ « Volume » est absent ou incorrect.',
+    'Boissons et pertes, élément 2 : le champ « Volume » est absent ou incorrect.',
   );
 });
 

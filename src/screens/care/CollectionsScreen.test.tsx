@@ -92,6 +92,6 @@ describe('a collection that ended on Wednesday at 08:00', () => {
   it('is absent from Today 24 hours later', async () => {
     await renderApp({ ...records, now: '2027-02-11T08:00:00+01:00' });
 
-    expect(screen.queryByText('48 hour collection')).toBeNull();
+    expect(screen.queryByText('48-hour collection')).toBeNull();
   });
 });
