@@ -1,7 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { buildEntries } from '../../../test/backup/diaryState';
 import { renderApp } from '../../../test/renderApp';
-import { pressButton } from '../../../test/userActions';
+import {
+  pressButton,
+  pressCheckbox,
+  typeText,
+} from '../../../test/userActions';
 
 async function openErase() {
   const app = await renderApp({ intakeOutputs: buildEntries(12) });
@@ -48,6 +52,23 @@ it('returns to Welcome after erasing', async () => {
 
   expect(screen.getByRole('button', { name: 'Get started' })).toBeOnTheScreen();
   expect(await countEntries(app)).toBe(0);
+});
+
+it('opens an empty diary after erasing and setting up again', async () => {
+  await openErase();
+  await pressButton('Erase all data');
+  await pressButton('Erase everything');
+
+  await pressButton('Get started');
+  await typeText('Name or alias', 'Camille');
+  await pressButton('Continue');
+  await pressCheckbox('Parenteral nutrition');
+  await pressButton('Continue');
+  await pressButton('Continue');
+  await pressButton('Continue');
+  await pressButton('Start my diary');
+
+  expect(screen.getByText('No entries yet')).toBeOnTheScreen();
 });
 
 it('says that nothing was erased after a failure', async () => {
