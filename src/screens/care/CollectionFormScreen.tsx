@@ -19,13 +19,13 @@ import {
 } from '../../domain/entities/collectionPeriod';
 import { toTimestamp } from '../../domain/time/timestamp';
 import { getDatePart, getTimePart } from '../../domain/time/wallClock';
-import { useAction } from '../../hooks/useAction';
 import { useAppForm } from '../../hooks/useAppForm';
 import { useDependencies } from '../../hooks/useDependencies';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useToday } from '../../hooks/useNow';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { useServices } from '../../hooks/useServices';
+import { useUndoableDelete } from '../../hooks/useUndoableDelete';
 import { formatCollectionEnd } from '../../i18n/text/collectionText';
 import type { RootScreenProps } from '../../types/navigation.type';
 
@@ -62,13 +62,11 @@ function CollectionForm({ storedPeriod }: Props): ReactElement {
       };
     },
   });
-  const deleteAction = useAction(async () => {
-    await collections.deletePeriod(period.id);
-    form.leaveForm(() => navigation.popTo('Collections'));
-    return {
-      message: t('care.collection.deleted'),
-      undo: () => collections.savePeriod(period),
-    };
+  const deletePeriod = useUndoableDelete(storedPeriod, {
+    deleteRecord: collections.deletePeriod,
+    restoreRecord: collections.savePeriod,
+    message: t('care.collection.deleted'),
+    onDeleted: () => form.leaveForm(() => navigation.popTo('Collections')),
   });
   const fields = form.watch();
   const draftPeriod = applyCollectionFields(period, fields);
@@ -78,7 +76,7 @@ function CollectionForm({ storedPeriod }: Props): ReactElement {
       title={t(storedPeriod ? 'care.collection.edit' : 'care.collection.start')}
       form={form}
       saveLabel={storedPeriod ? undefined : t('care.collection.startNow')}
-      onDelete={storedPeriod && deleteAction.run}
+      onDelete={deletePeriod}
     >
       <SegmentedControl
         accessibilityLabel={t('care.collection.length')}

@@ -15,17 +15,16 @@ import {
   INTAKE_OUTPUT_KINDS,
   type IntakeOutputKind,
 } from '../../domain/entities/category';
-import type { IntakeOutput } from '../../domain/entities/intakeOutput';
 import {
   type IntakeOutputFormOptions,
   useIntakeOutputForm,
 } from '../../hooks/diary/useIntakeOutputForm';
-import { useAction } from '../../hooks/useAction';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useToday } from '../../hooks/useNow';
 import { useProfile } from '../../hooks/useProfile';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { useServices } from '../../hooks/useServices';
+import { useUndoableDelete } from '../../hooks/useUndoableDelete';
 import type { RootScreenProps } from '../../types/navigation.type';
 
 const MAX_SEGMENT_COUNT = 3;
@@ -42,13 +41,11 @@ function IntakeOutputForm({ weightKg, ...options }: Props): ReactElement {
   const { control } = form;
   const kind = form.watch('kind');
 
-  const deleteAction = useAction(async (entry: IntakeOutput) => {
-    await diary.deleteIntakeOutput(entry.id);
-    form.leaveForm();
-    return {
-      message: t('diary.deleted'),
-      undo: () => diary.saveIntakeOutput(entry),
-    };
+  const deleteEntry = useUndoableDelete(storedEntry, {
+    deleteRecord: diary.deleteIntakeOutput,
+    restoreRecord: diary.saveIntakeOutput,
+    message: t('diary.deleted'),
+    onDeleted: form.leaveForm,
   });
 
   function changeKind(nextKind: IntakeOutputKind): void {
@@ -66,11 +63,7 @@ function IntakeOutputForm({ weightKg, ...options }: Props): ReactElement {
       : SegmentedControl;
 
   return (
-    <FormScreen
-      title={t('diary.formTitle')}
-      form={form}
-      onDelete={storedEntry ? () => deleteAction.run(storedEntry) : undefined}
-    >
+    <FormScreen title={t('diary.formTitle')} form={form} onDelete={deleteEntry}>
       <KindSelector
         accessibilityLabel={t('diary.kind')}
         options={kindOptions}

@@ -5,12 +5,12 @@ import { FormScreen } from '../../components/form/FormScreen';
 import { NoteField } from '../../components/form/NoteField';
 import { ListCard } from '../../components/ListCard';
 import { QueryScreen } from '../../components/QueryScreen';
-import { QOL_DIMENSIONS, type QolEntry } from '../../domain/entities/qolEntry';
+import { QOL_DIMENSIONS } from '../../domain/entities/qolEntry';
 import { type QolFormOptions, useQolForm } from '../../hooks/diary/useQolForm';
-import { useAction } from '../../hooks/useAction';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { useServices } from '../../hooks/useServices';
+import { useUndoableDelete } from '../../hooks/useUndoableDelete';
 import type { RootScreenProps } from '../../types/navigation.type';
 
 function QolForm({ date, storedEntry }: QolFormOptions): ReactElement {
@@ -19,20 +19,18 @@ function QolForm({ date, storedEntry }: QolFormOptions): ReactElement {
   const form = useQolForm({ date, storedEntry });
   const { control } = form;
 
-  const deleteAction = useAction(async (entry: QolEntry) => {
-    await diary.deleteQolEntry(entry.id);
-    form.leaveForm();
-    return {
-      message: t('diary.deleted'),
-      undo: () => diary.saveQolEntry(entry),
-    };
+  const deleteEntry = useUndoableDelete(storedEntry, {
+    deleteRecord: diary.deleteQolEntry,
+    restoreRecord: diary.saveQolEntry,
+    message: t('diary.deleted'),
+    onDeleted: form.leaveForm,
   });
 
   return (
     <FormScreen
       title={t('common.categories.qol')}
       form={form}
-      onDelete={storedEntry ? () => deleteAction.run(storedEntry) : undefined}
+      onDelete={deleteEntry}
     >
       <QolScoreCard control={control} />
       <ListCard>

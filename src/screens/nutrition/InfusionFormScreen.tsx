@@ -23,13 +23,13 @@ import {
   toClockTime,
 } from '../../domain/time/wallClock';
 import { joinDetails } from '../../helpers/text.helper';
-import { useAction } from '../../hooks/useAction';
 import { useAppForm } from '../../hooks/useAppForm';
 import { useDependencies } from '../../hooks/useDependencies';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useToday } from '../../hooks/useNow';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { useServices } from '../../hooks/useServices';
+import { useUndoableDelete } from '../../hooks/useUndoableDelete';
 import type { RootScreenProps } from '../../types/navigation.type';
 
 type Props = { infusion: ActiveInfusion };
@@ -50,13 +50,11 @@ function InfusionForm({ infusion }: Props): ReactElement {
       return { message: t('nutrition.timer.startSaved') };
     },
   });
-  const discardAction = useAction(async () => {
-    await infusions.discardInfusion(infusion.id);
-    form.leaveForm();
-    return {
-      message: t('nutrition.timer.discarded'),
-      undo: () => infusions.saveInfusion(infusion),
-    };
+  const discardInfusion = useUndoableDelete(infusion, {
+    deleteRecord: infusions.discardInfusion,
+    restoreRecord: infusions.saveInfusion,
+    message: t('nutrition.timer.discarded'),
+    onDeleted: form.leaveForm,
   });
 
   const start = form.watch();
@@ -105,7 +103,7 @@ function InfusionForm({ infusion }: Props): ReactElement {
           titleTone="danger"
           subtitle={t('nutrition.timer.discardHint')}
           hasChevron={false}
-          onPress={discardAction.run}
+          onPress={discardInfusion}
         />
       </ListCard>
     </FormScreen>

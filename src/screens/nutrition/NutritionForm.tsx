@@ -11,7 +11,6 @@ import { EntryTimesCard } from '../../components/nutrition/EntryTimesCard';
 import { GivenVolumeCard } from '../../components/nutrition/GivenVolumeCard';
 import { RecordedEntriesCard } from '../../components/nutrition/RecordedEntriesCard';
 import { CATEGORY_APPEARANCE } from '../../constants/appearance';
-import type { NutritionEntry } from '../../domain/entities/nutritionEntry';
 import {
   computeDoseProgress,
   hasSeveralDoses,
@@ -23,10 +22,10 @@ import {
 } from '../../hooks/nutrition/useEntryDrafts';
 import { useNutritionForm } from '../../hooks/nutrition/useNutritionForm';
 import { useStartInfusion } from '../../hooks/nutrition/useStartInfusion';
-import { useAction } from '../../hooks/useAction';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useToday } from '../../hooks/useNow';
 import { useServices } from '../../hooks/useServices';
+import { useUndoableDelete } from '../../hooks/useUndoableDelete';
 import type { NutritionParamList } from '../../types/routes/nutrition.type';
 import { getFinishParams } from './getFinishParams';
 
@@ -55,13 +54,11 @@ export function NutritionForm({
   const possibleDuplicate = entry ? null : findPossibleDuplicate(draft, day);
   const form = useNutritionForm(draft, possibleDuplicate);
   const startInfusion = useStartInfusion(form.leaveForm);
-  const deleteAction = useAction(async (storedEntry: NutritionEntry) => {
-    await nutrition.deleteEntry(storedEntry.id);
-    form.leaveForm();
-    return {
-      message: t('nutrition.deleted'),
-      undo: () => nutrition.saveEntry(storedEntry),
-    };
+  const deleteEntry = useUndoableDelete(entry, {
+    deleteRecord: nutrition.deleteEntry,
+    restoreRecord: nutrition.saveEntry,
+    message: t('nutrition.deleted'),
+    onDeleted: form.leaveForm,
   });
 
   const { type } = day;
@@ -87,9 +84,7 @@ export function NutritionForm({
           : `common.categories.${type}`,
       )}
       form={form}
-      onDelete={
-        entry && !isFinishing ? () => deleteAction.run(entry) : undefined
-      }
+      onDelete={isFinishing ? undefined : deleteEntry}
       secondaryAction={
         canStartTimer && (
           <Button

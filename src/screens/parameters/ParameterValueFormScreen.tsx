@@ -12,19 +12,18 @@ import { ListCard } from '../../components/ListCard';
 import { getParameterAppearance } from '../../components/parameters/getParameterAppearance';
 import { ValueFeedback } from '../../components/parameters/ValueFeedback';
 import { QueryScreen } from '../../components/QueryScreen';
-import type { ParameterValue } from '../../domain/entities/parameter';
 import { requiresFeverAlert } from '../../domain/parameters/temperature';
 import { getParameterKey } from '../../domain/parameters/valueForm';
 import {
   useValueForm,
   type ValueFormOptions,
 } from '../../hooks/parameters/useValueForm';
-import { useAction } from '../../hooks/useAction';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useToday } from '../../hooks/useNow';
 import { useProfile } from '../../hooks/useProfile';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { useServices } from '../../hooks/useServices';
+import { useUndoableDelete } from '../../hooks/useUndoableDelete';
 import { formatParameterName } from '../../i18n/text/parameterText';
 import type { RootScreenProps } from '../../types/navigation.type';
 import { EmergencyCardButton } from './EmergencyCardButton';
@@ -50,13 +49,11 @@ function ValueForm({ savedParameterKey, ...options }: Props): ReactElement {
     }
   }, [savedParameterKey, setValue, clearErrors]);
 
-  const deleteAction = useAction(async (value: ParameterValue) => {
-    await service.deleteValue(value.id);
-    form.leaveForm();
-    return {
-      message: t('common.deleted'),
-      undo: () => service.saveValue(value),
-    };
+  const deleteValue = useUndoableDelete(editedValue, {
+    deleteRecord: service.deleteValue,
+    restoreRecord: service.saveValue,
+    message: t('common.deleted'),
+    onDeleted: form.leaveForm,
   });
 
   const appearance = getParameterAppearance(
@@ -76,7 +73,7 @@ function ValueForm({ savedParameterKey, ...options }: Props): ReactElement {
           : t('parameters.valueForm.title')
       }
       form={form}
-      onDelete={editedValue ? () => deleteAction.run(editedValue) : undefined}
+      onDelete={deleteValue}
     >
       {hasUnsavedFever && (
         <Banner
