@@ -6,6 +6,7 @@ import {
   locatePhotoTiles,
   openPhotosTab,
 } from '../helpers/photos';
+import { waitForIdle } from '../helpers/waitForIdle';
 import { defineScreenshots } from './defineScreenshots';
 
 const LONG_CAPTION =
@@ -129,6 +130,7 @@ defineScreenshots([
     },
     async runSteps(app) {
       await openViewer(app);
+      await waitForIdle(app.page);
       await app.page.mouse.dblclick(180, 240);
     },
   },

@@ -1,6 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { textVariants, type TextVariant } from '../constants/typography';
+import {
+  maxFontScales,
+  textVariants,
+  type TextVariant,
+} from '../constants/typography';
 import {
   useForegroundColor,
   type ForegroundTone,
@@ -25,6 +29,7 @@ export function AppText({
   const color = useForegroundColor(tone);
   return (
     <Text
+      maxFontSizeMultiplier={maxFontScales[variant]}
       {...textProps}
       style={[
         styles.text,

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { IconName } from '../constants/appearance';
 import { CARD_PADDING } from '../constants/layout';
+import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
 import { useLocalization } from '../hooks/useLocalization';
 import { useTheme } from '../hooks/useTheme';
 import { AppText } from './AppText';
@@ -43,13 +44,14 @@ export function Banner({
   const { t } = useLocalization();
   const { tone } = VARIANTS[variant];
   const { surface, accent } = useTheme().tones[tone];
+  const isCompact = useIsCompactLayout();
 
   return (
     <Card
       style={{ backgroundColor: surface, borderColor: accent + BORDER_ALPHA }}
     >
       <View style={styles.header}>
-        <Icon name={icon} tone={tone} size={24} />
+        {!isCompact && <Icon name={icon} tone={tone} size={24} />}
         <View
           accessible
           role={variant === 'danger' ? 'alert' : undefined}

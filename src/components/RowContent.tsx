@@ -4,13 +4,11 @@ import type { IconName } from '../constants/appearance';
 import { spacing } from '../constants/layout';
 import type { ToneName } from '../constants/theme';
 import type { ForegroundTone } from '../hooks/useForegroundColor';
+import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
 import { AppText } from './AppText';
 import { IconBadge } from './IconBadge';
 
 const MIN_LABEL_WIDTH = 130;
-
-/** Below this window width, divided by the font scale, long words need the icon's space. */
-const MIN_WIDTH_WITH_ICON = 190;
 
 export type RowLabelProps = {
   title: string;
@@ -41,11 +39,11 @@ export function RowContent({
   children,
   indicator,
 }: Props): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const isIconVisible = width / fontScale >= MIN_WIDTH_WITH_ICON;
+  const { fontScale } = useWindowDimensions();
+  const isCompact = useIsCompactLayout();
   return (
     <View style={styles.row}>
-      {icon && isIconVisible && <IconBadge icon={icon} tone={tone} />}
+      {icon && !isCompact && <IconBadge icon={icon} tone={tone} />}
       <View style={styles.body}>
         <View
           style={[styles.labels, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}

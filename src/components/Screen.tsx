@@ -68,6 +68,7 @@ export function Screen({
         ) : (
           children
         )}
+        {isAboveTabBar && <View style={styles.headerGap} />}
         {isInNavigator && (
           <Toast
             containerRef={bodyRef}
@@ -111,6 +112,15 @@ export const screenStyles = StyleSheet.create({
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   body: { flex: 1 },
+  // A tab's header has no divider. This overlay keeps scrolled content away from it and adds no height.
+  headerGap: {
+    position: 'absolute',
+    top: 0,
+    width: '100%',
+    height: spacing.xs,
+    backgroundColor: colors.background,
+    pointerEvents: 'none',
+  },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.md,

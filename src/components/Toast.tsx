@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { MIN_TOUCH_TARGET, radii, spacing } from '../constants/layout';
 import { darkTheme, lightTheme } from '../constants/theme';
+import { MAX_BAR_FONT_SCALE } from '../constants/typography';
 import { useAction } from '../hooks/useAction';
 import { useLocalization } from '../hooks/useLocalization';
 import { type ToastLayout, useToastEdge } from '../hooks/useToastEdge';
@@ -56,6 +57,7 @@ export function Toast(layout: Props): ReactElement | null {
       <AppText
         role={toast.isError ? 'alert' : 'status'}
         suppressHighlighting
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         onPress={() => dispatch(setToast(null))}
         style={styles.message}
       >

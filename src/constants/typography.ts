@@ -30,5 +30,17 @@ export const textVariants = {
 
 export type TextVariant = keyof typeof textVariants;
 
-/** Headers and the tab bar do not scroll, so their text grows less than the content's. */
+/** Large sizes grow less than body text, as the system's own titles do, so that a long word fits one line. */
+export const maxFontScales: Partial<Record<TextVariant, number>> = {
+  figure: 1.5,
+  display: 1.3,
+  title: 1.5,
+  large: 1.6,
+  heading: 1.7,
+  subheading: 1.8,
+  lead: 1.8,
+  button: 1.6,
+};
+
+/** Headers, toasts and the tab bar do not scroll, so their text grows less than the content's. */
 export const MAX_BAR_FONT_SCALE = 1.4;

@@ -66,7 +66,7 @@ export function ChartFrame({
 
 const styles = StyleSheet.create({
   // The padding leaves room for a one-line tooltip.
-  frame: { gap: 8, paddingTop: spacing.lg },
+  frame: { gap: 8, paddingTop: spacing.xl },
   plot: { height: PLOT_HEIGHT },
   canvas: { position: 'absolute', pointerEvents: 'none' },
 });

@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { textVariants } from '../../constants/typography';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from '../AppText';
@@ -48,7 +47,7 @@ export function VolumeInput({
         onChangeText={onChangeText}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        style={[inputStyles.input, styles.input]}
+        style={[inputStyles.input, inputStyles.prominentInput, styles.input]}
       />
       <AppText
         variant="bodyStrong"
@@ -66,11 +65,6 @@ const styles = StyleSheet.create({
   input: {
     paddingLeft: 4,
     paddingRight: 36,
-    paddingTop: 0,
-    paddingBottom: 4,
-    fontFamily: textVariants.figure.fontFamily,
-    fontSize: textVariants.figure.fontSize,
-    includeFontPadding: false,
     textAlign: 'center',
   },
   // Lies over the input, so that a tap on the unit also focuses it.

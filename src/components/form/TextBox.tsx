@@ -1,7 +1,10 @@
 import { useState, type ReactElement, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
+import type { IconName } from '../../constants/appearance';
+import { maxFontScales } from '../../constants/typography';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from '../AppText';
+import { Icon } from '../Icon';
 import { FieldFrame, type FieldLabelProps } from './FieldFrame';
 import { useInputStyles } from './useInputStyles';
 
@@ -12,6 +15,10 @@ export type TextBoxOptions = FieldLabelProps &
   > & {
     /** Shown at the right edge of the input. */
     unit?: string;
+    /** Shown at the left edge of the input. */
+    icon?: IconName;
+    /** Uses large digits, for the one number that a form asks for. */
+    isProminent?: boolean;
   };
 
 type Props = TextBoxOptions & {
@@ -28,6 +35,8 @@ export function TextBox({
   hint,
   error,
   unit,
+  icon,
+  isProminent = false,
   ...inputProps
 }: Props): ReactElement {
   const styles = useInputStyles();
@@ -48,12 +57,18 @@ export function TextBox({
           !!error && styles.invalidBox,
         ]}
       >
+        {icon && (
+          <View style={styles.prefix}>
+            <Icon name={icon} tone="muted" />
+          </View>
+        )}
         <TextInput
           aria-label={label}
           accessibilityHint={unit}
           autoComplete="off"
           cursorColor={colors.primary}
           keyboardAppearance={scheme}
+          maxFontSizeMultiplier={isProminent ? maxFontScales.figure : undefined}
           placeholderTextColor={colors.placeholder}
           {...inputProps}
           onFocus={() => setIsFocused(true)}
@@ -62,10 +77,15 @@ export function TextBox({
             styles.input,
             inputProps.value === '' && styles.emptyInput,
             inputProps.multiline && styles.multilineInput,
+            isProminent && styles.prominentInput,
           ]}
         />
         {!!unit && (
-          <AppText variant="captionStrong" tone="muted" style={styles.suffix}>
+          <AppText
+            variant={isProminent ? 'value' : 'captionStrong'}
+            tone="muted"
+            style={styles.suffix}
+          >
             {unit}
           </AppText>
         )}

@@ -43,5 +43,14 @@ export const useInputStyles = createThemedStyles(({ colors, tones }) => ({
     paddingVertical: CARD_PADDING,
     verticalAlign: 'top',
   },
+  prominentInput: {
+    paddingTop: 0,
+    paddingBottom: 4,
+    minHeight: 52,
+    fontFamily: textVariants.figure.fontFamily,
+    fontSize: textVariants.figure.fontSize,
+    includeFontPadding: false,
+  },
+  prefix: { paddingLeft: CARD_PADDING },
   suffix: { maxWidth: '50%', paddingRight: CARD_PADDING },
 }));

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../constants/layout';
 import { useLocalization } from '../../hooks/useLocalization';
 import { AppText } from '../AppText';
 import { BackButton } from '../BackButton';
@@ -11,7 +12,7 @@ type Props = { stepNumber: number; stepCount: number };
 export function SetupHeader({ stepNumber, stepCount }: Props): ReactElement {
   const { t } = useLocalization();
   return (
-    <View style={screenStyles.header}>
+    <View style={[screenStyles.header, styles.header]}>
       <BackButton />
       <ProgressBar
         fraction={stepNumber / stepCount}
@@ -24,3 +25,7 @@ export function SetupHeader({ stepNumber, stepCount }: Props): ReactElement {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { marginBottom: spacing.xs },
+});

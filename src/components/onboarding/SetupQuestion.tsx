@@ -11,7 +11,7 @@ export function SetupQuestion({ title, message }: Props): ReactElement {
 
   return (
     <View style={styles.question}>
-      <AppText role="heading" variant="display" maxFontSizeMultiplier={1.5}>
+      <AppText role="heading" variant="display">
         {title}
       </AppText>
       <AppText tone="muted">{message}</AppText>

@@ -95,7 +95,7 @@ export function PhotoGrid({
 const styles = StyleSheet.create({
   // The list does not include a gap when it measures the rows that it unmounts.
   content: { gap: 0 },
-  monthTitle: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  monthTitle: { paddingVertical: spacing.sm },
   row: { flexDirection: 'row', marginHorizontal: -spacing.sm / 2 },
   cell: { paddingHorizontal: spacing.sm / 2, paddingBottom: spacing.sm },
 });

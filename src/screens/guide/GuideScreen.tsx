@@ -35,6 +35,7 @@ export function GuideScreen({ route }: RootScreenProps<'Guide'>): ReactElement {
       <TextBox
         label={t('guide.search')}
         isLabelHidden
+        icon="magnify"
         placeholder={t('guide.search')}
         returnKeyType="search"
         autoCorrect={false}

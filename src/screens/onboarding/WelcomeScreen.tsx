@@ -39,11 +39,7 @@ export function WelcomeScreen({
         <View style={styles.introduction}>
           <View style={[styles.row, styles.brand]}>
             <Logo />
-            <AppText
-              role="heading"
-              variant="display"
-              maxFontSizeMultiplier={1.5}
-            >
+            <AppText role="heading" variant="display">
               {t('common.appName')}
             </AppText>
           </View>
