@@ -1,10 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { useMemo } from 'react';
 import { toLocalDate, type LocalDate } from '../domain/time/localDate';
 import { parseWallClockTime, toWallClockTime } from '../domain/time/wallClock';
 import { useDependencies } from './useDependencies';
-
-const MINUTE_MS = 60_000;
 
 /** The clock is a query, so it also refreshes on foregrounding and after every write. */
 function useClock<Value = Date>(select?: (now: Date) => Value): Value {
@@ -13,9 +12,11 @@ function useClock<Value = Date>(select?: (now: Date) => Value): Value {
     queryKey: ['clock'],
     queryFn: getCurrentTime,
     initialData: getCurrentTime,
-    refetchInterval: () => MINUTE_MS - (getCurrentTime().getTime() % MINUTE_MS),
+    refetchInterval: () =>
+      millisecondsInMinute -
+      (getCurrentTime().getTime() % millisecondsInMinute),
     // With the default of 0, the first render's query expires before its component mounts.
-    gcTime: MINUTE_MS,
+    gcTime: millisecondsInMinute,
     select,
   }).data;
 }

@@ -1,6 +1,10 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
+import {
+  countDaysBetween,
+  haveSameYear,
+  WEEKDAYS,
+} from '../domain/time/localDate';
 import { capitalizeText } from '../helpers/text.helper';
 import { getFirstWeekday, type WeekdayIndex } from './firstWeekday';
 import type { Translate } from './translation.type';
@@ -198,11 +202,11 @@ export function createFormatters({
     shortDateWithYear: createDateFormatter({ ...shortDay, year: 'numeric' }),
     dateWithYear: createDateFormatter({ ...longDay, year: 'numeric' }),
     calendarDate: (date, today) =>
-      date.slice(0, 4) === today.slice(0, 4)
+      haveSameYear(date, today)
         ? capitalizeText(format.longDate(date))
         : format.dateWithYear(date),
     relativeDay: (date, today) => {
-      const offset = differenceInCalendarDays(parseISO(date), parseISO(today));
+      const offset = countDaysBetween(today, date);
       const key = RELATIVE_DAY_KEYS[offset + 1];
       return key ? t(key) : format.calendarDate(date, today);
     },
@@ -214,9 +218,7 @@ export function createFormatters({
       uses24HourClock ? clockTime : format12HourTime(clockTime),
     uses24HourClock,
     firstWeekday,
-    orderedWeekdays: [0, 1, 2, 3, 4, 5, 6].map(
-      offset => (firstWeekday + offset) % 7,
-    ),
+    orderedWeekdays: WEEKDAYS.map(offset => (firstWeekday + offset) % 7),
   };
   return format;
 }

@@ -1,3 +1,4 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import {
   createReminder,
   getAppSubject,
@@ -17,7 +18,7 @@ export type ReminderPlan = {
 const MAX_PENDING_COUNT = 50;
 
 /** Android delivers an inexact alarm up to an hour after its time. */
-export const MAX_DELIVERY_DELAY_MS = 60 * 60_000;
+export const MAX_DELIVERY_DELAY_MS = millisecondsInHour;
 
 /** A trigger must still be in the future when the system receives it. */
 const CATCH_UP_DELAY_MS = 10_000;

@@ -1,4 +1,5 @@
 import { Mutex } from 'async-mutex';
+import { millisecondsInMinute, millisecondsInSecond } from 'date-fns/constants';
 import type { OccurrenceKey } from '../domain/agenda/occurrences';
 import type { ReminderTarget } from '../domain/entities/reminderTarget';
 import {
@@ -131,7 +132,10 @@ export function createRemindersService({
 
     async sendTestReminder() {
       await requestPermission();
-      await storeSnooze({ kind: 'app' }, TEST_REMINDER_DELAY_SECONDS * 1000);
+      await storeSnooze(
+        { kind: 'app' },
+        TEST_REMINDER_DELAY_SECONDS * millisecondsInSecond,
+      );
       await reconcileReminders();
     },
 
@@ -140,7 +144,7 @@ export function createRemindersService({
         undeliveredTap = target;
         deliverTap();
       } else if (type === 'snooze') {
-        await storeSnooze(target, SNOOZE_MINUTES * 60_000);
+        await storeSnooze(target, SNOOZE_MINUTES * millisecondsInMinute);
       } else if (target.kind === 'occurrence') {
         await database.runTransaction(connection =>
           markDone(connection, target),

@@ -1,3 +1,4 @@
+import { daysInWeek } from 'date-fns/constants';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getWeekday, type LocalDate } from '../../domain/time/localDate';
@@ -5,14 +6,12 @@ import { useLocalization } from '../../hooks/useLocalization';
 import { AppText } from '../AppText';
 import { AXIS_FONT_SIZE, MAX_AXIS_FONT_SCALE } from './chartLayout';
 
-const WEEK_DAY_COUNT = 7;
-
 type Props = { dates: LocalDate[] };
 
 /** Names every day of a week, and the first, middle and last day of a longer range. */
 export function DateAxis({ dates }: Props): ReactElement {
   const { format } = useLocalization();
-  const isWeek = dates.length <= WEEK_DAY_COUNT;
+  const isWeek = dates.length <= daysInWeek;
   const labelledIndexes = [0, Math.floor(dates.length / 2), dates.length - 1];
   const labels = isWeek
     ? dates.map(date => format.weekday(getWeekday(date)))

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 import { radii } from '../../constants/layout';
+import { WEEKDAYS } from '../../domain/time/localDate';
 import { toggleSelection } from '../../helpers/selection.helper';
 import { useField } from '../../hooks/useField';
 import { useLocalization } from '../../hooks/useLocalization';
@@ -10,8 +11,6 @@ import type { FieldBinding } from '../../types/field.type';
 import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
 import { FieldFrame, type FieldLabelProps } from './FieldFrame';
-
-const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 
 type Props<Input extends FieldValues, Output> = FieldBinding<Input, Output> &
   FieldLabelProps & { onValueChange?(weekdays: number[]): void };

@@ -10,6 +10,7 @@ import {
   type ParameterOverview,
 } from '../../domain/parameters/parameterOverview';
 import { getRangeFlag } from '../../domain/parameters/rangeFlag';
+import { haveSameYear } from '../../domain/time/localDate';
 import { getDatePart, getTimePart } from '../../domain/time/wallClock';
 import { joinDetails, joinWithCommas } from '../../helpers/text.helper';
 import { useLocalization } from '../../hooks/useLocalization';
@@ -64,7 +65,7 @@ export function ParameterCard({
     if (dayValues.length > 0) {
       return format.time(getTimePart(at));
     }
-    const isThisYear = at.slice(0, 4) === today.slice(0, 4);
+    const isThisYear = haveSameYear(getDatePart(at), today);
     const formatDate = isThisYear ? format.shortDate : format.shortDateWithYear;
     return formatDate(getDatePart(at));
   }

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { CATEGORY_APPEARANCE } from '../../constants/appearance';
 import type { Prescription } from '../../domain/entities/prescription';
 import { getPrescriptionPhase } from '../../domain/prescriptions/prescriptionOverview';
-import type { LocalDate } from '../../domain/time/localDate';
+import { haveSameYear, type LocalDate } from '../../domain/time/localDate';
 import { joinDetails } from '../../helpers/text.helper';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useToday } from '../../hooks/useNow';
@@ -39,7 +39,7 @@ export function PrescriptionCard({
   } as const;
 
   function formatDate(date: LocalDate): string {
-    const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
+    const isCurrentYear = haveSameYear(date, today);
     return isCurrentYear
       ? format.dayAndMonth(date)
       : format.shortDateWithYear(date);

@@ -1,9 +1,10 @@
+import { daysInWeek } from 'date-fns/constants';
 import type { AgendaEvent } from '../entities/event';
 import {
   addDaysToDate,
   countDaysBetween,
-  type DateRange,
   getWeekday,
+  type DateRange,
   type LocalDate,
 } from '../time/localDate';
 import {
@@ -18,8 +19,6 @@ export type Recurrence = Pick<
   'at' | 'repeat' | 'repeatIntervalDays' | 'repeatWeekdays' | 'endDate'
 >;
 
-export const DAYS_PER_WEEK = 7;
-
 export function getIntervalDays(recurrence: Recurrence): number {
   return recurrence.repeatIntervalDays ?? 1;
 }
@@ -30,7 +29,7 @@ export function getRepeatWeekdays(recurrence: Recurrence): number[] {
 
 /** The number of days after which a series repeats its pattern. */
 function getPeriodDays(series: Recurrence): number {
-  return series.repeat === 'weekly' ? DAYS_PER_WEEK : getIntervalDays(series);
+  return series.repeat === 'weekly' ? daysInWeek : getIntervalDays(series);
 }
 
 /** Uses modular arithmetic, so the cost does not depend on the age of the series. */

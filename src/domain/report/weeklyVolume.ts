@@ -1,7 +1,8 @@
+import { daysInWeek } from 'date-fns/constants';
 import { groupByKey, sumNumbers } from '../../helpers/array.helper';
 import { listCountedDays } from '../summary/metricStatistics';
 import type { PeriodSummary } from '../summary/periodSummary';
-import { type DateRange, getWeekday } from '../time/localDate';
+import { getWeekday, type DateRange } from '../time/localDate';
 
 type WeekTotal = {
   range: DateRange;
@@ -9,8 +10,6 @@ type WeekTotal = {
   /** An infusion of the week is unrecorded or running, so `volumeMl` is a lower bound. */
   isPartial: boolean;
 };
-
-const DAYS_PER_WEEK = 7;
 
 /**
  * Sums the PN average of each weekday. Seven times the daily average would depend on how many
@@ -25,7 +24,7 @@ export function computeAverageWeeklyVolume(
   const averages = [...daysByWeekday.values()].map(
     days => sumNumbers(days.map(({ value }) => value)) / days.length,
   );
-  return averages.length === DAYS_PER_WEEK ? sumNumbers(averages) : null;
+  return averages.length === daysInWeek ? sumNumbers(averages) : null;
 }
 
 /**
@@ -37,12 +36,12 @@ export function computeLastWeekTotal(
   previousPeriod: PeriodSummary,
 ): WeekTotal | null {
   const firstEntryDate = period.firstEntryDates.PN;
-  if (firstEntryDate === null || period.days.length < DAYS_PER_WEEK) {
+  if (firstEntryDate === null || period.days.length < daysInWeek) {
     return null;
   }
   const days = [...previousPeriod.days, ...period.days]
     .filter(day => day.isPastDay)
-    .slice(-DAYS_PER_WEEK);
+    .slice(-daysInWeek);
   const range = { from: days[0]!.date, to: days.at(-1)!.date };
   const summaries = days.map(day => day.nutrition.PN);
   const volumeMl = sumNumbers(summaries.map(({ givenMl }) => givenMl ?? 0));

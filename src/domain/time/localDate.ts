@@ -8,6 +8,9 @@ export type LocalDate = string;
 /** Both ends are inclusive. */
 export type DateRange = { from: LocalDate; to: LocalDate };
 
+/** 0 is Sunday. */
+export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
+
 export function toLocalDate(instant: Date): LocalDate {
   return formatISO(instant, { representation: 'date' });
 }
@@ -35,6 +38,10 @@ export function countDaysBetween(from: LocalDate, to: LocalDate): number {
 /** Returns 0 for Sunday to 6 for Saturday. */
 export function getWeekday(date: LocalDate): number {
   return parseLocalDate(date).getDay();
+}
+
+export function haveSameYear(left: LocalDate, right: LocalDate): boolean {
+  return left.slice(0, 4) === right.slice(0, 4);
 }
 
 export function countRangeDays({ from, to }: DateRange): number {

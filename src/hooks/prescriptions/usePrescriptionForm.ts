@@ -11,7 +11,7 @@ import {
   type PrescriptionFormOutput,
   prescriptionFormSchema,
 } from '../../domain/prescriptions/prescriptionForm';
-import type { LocalDate } from '../../domain/time/localDate';
+import { WEEKDAYS, type LocalDate } from '../../domain/time/localDate';
 import type { Formatters } from '../../i18n/formatters';
 import type { ActionResult } from '../useAction';
 import { type AppForm, useAppForm } from '../useAppForm';
@@ -19,8 +19,6 @@ import { useDependencies } from '../useDependencies';
 import { useLocalization } from '../useLocalization';
 import { useToday } from '../useNow';
 import { useServices } from '../useServices';
-
-const EVERY_WEEKDAY = [0, 1, 2, 3, 4, 5, 6];
 
 export type PrescriptionAppForm = AppForm<
   PrescriptionFormInput,
@@ -46,7 +44,7 @@ function toFormInput(
     kcal: format.editableNumber(stored?.kcal),
     dosesPerDay: format.editableNumber(stored?.dosesPerDay),
     isAsNeeded: stored?.weekdays.length === 0,
-    weekdays: stored?.weekdays ?? EVERY_WEEKDAY,
+    weekdays: stored?.weekdays ?? WEEKDAYS,
     hoursStart: stored?.hoursStart ?? '',
     hoursEnd: stored?.hoursEnd ?? '',
     reminderMin: format.editableNumber(stored?.reminderMin),

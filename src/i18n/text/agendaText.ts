@@ -1,5 +1,5 @@
+import { daysInWeek, minutesInDay } from 'date-fns/constants';
 import {
-  DAYS_PER_WEEK,
   getIntervalDays,
   getRepeatWeekdays,
   type Recurrence,
@@ -11,8 +11,6 @@ import {
   type WallClockTime,
 } from '../../domain/time/wallClock';
 import type { Localization } from '../localization';
-
-const MINUTES_PER_DAY = 1440;
 
 /** `Tomorrow at 10:30` */
 export function formatDayAndTime(
@@ -40,7 +38,7 @@ export function formatRepeatRule(
   const weekdays = format.orderedWeekdays.filter(weekday =>
     getRepeatWeekdays(recurrence).includes(weekday),
   );
-  if (weekdays.length === DAYS_PER_WEEK) {
+  if (weekdays.length === daysInWeek) {
     return t('agenda.everyDays', { count: 1 });
   }
   return weekdays.length === 1
@@ -53,8 +51,8 @@ export function formatOffsetDuration(
   reminderMin: number,
   { t, format }: Localization,
 ): string {
-  return reminderMin % MINUTES_PER_DAY === 0
-    ? t('reminders.offset.days', { count: reminderMin / MINUTES_PER_DAY })
+  return reminderMin % minutesInDay === 0
+    ? t('reminders.offset.days', { count: reminderMin / minutesInDay })
     : format.duration(reminderMin);
 }
 
