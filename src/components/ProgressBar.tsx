@@ -6,6 +6,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { radii } from '../constants/layout';
 import type { ToneName } from '../constants/theme';
+import { clampNumber } from '../helpers/number.helper';
 import { useTheme } from '../hooks/useTheme';
 
 type Props = {
@@ -25,7 +26,7 @@ export function ProgressBar({
 }: Props): ReactElement {
   const { colors, tones } = useTheme();
   const isDecorative = accessibilityLabel === undefined;
-  const percentage = Math.round(Math.min(Math.max(fraction, 0), 1) * 100);
+  const percentage = Math.round(clampNumber(fraction, 0, 1) * 100);
   // withTiming jumps to its target when the system asks for reduced motion.
   const widthStyle = useAnimatedStyle(
     () => ({ width: withTiming(`${percentage}%` as const) }),

@@ -5,6 +5,7 @@ import {
   haveSameYear,
   WEEKDAYS,
 } from '../domain/time/localDate';
+import { memoizeFunction } from '../helpers/memoize.helper';
 import { capitalizeText } from '../helpers/text.helper';
 import { getFirstWeekday, type WeekdayIndex } from './firstWeekday';
 import type { Translate } from './translation.type';
@@ -99,13 +100,7 @@ function appendUnit(text: string | number, unit: string): string {
 function cacheByOptions<Options, Formatter>(
   createFormatter: (options: Options) => Formatter,
 ): (options: Options) => Formatter {
-  const cache = new Map<string, Formatter>();
-  return options => {
-    const key = JSON.stringify(options);
-    const formatter = cache.get(key) ?? createFormatter(options);
-    cache.set(key, formatter);
-    return formatter;
-  };
+  return memoizeFunction(createFormatter, JSON.stringify);
 }
 
 function formatDuration(totalMinutes: number): string {

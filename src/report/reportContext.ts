@@ -1,6 +1,7 @@
 import type { ReportSection } from '../domain/entities/report';
 import type { ReportData } from '../domain/report/reportData';
 import { countDaysBetween, type LocalDate } from '../domain/time/localDate';
+import { memoizeFunction } from '../helpers/memoize.helper';
 import type { Localization } from '../i18n/localization';
 
 /** What every section is built from. */
@@ -17,18 +18,6 @@ export type ReportContext = ReportData &
 
 const MAX_DAY_COUNT_WITHOUT_YEAR = 120;
 
-/** Each date recurs in several tables, and Intl formatting is slow on Hermes. */
-function cacheByDate<Value>(
-  computeValue: (date: LocalDate) => Value,
-): (date: LocalDate) => Value {
-  const cache = new Map<LocalDate, Value>();
-  return date => {
-    const value = cache.get(date) ?? computeValue(date);
-    cache.set(date, value);
-    return value;
-  };
-}
-
 export function createReportContext(
   data: ReportData,
   localization: Localization,
@@ -41,11 +30,14 @@ export function createReportContext(
     ...localization,
     widthPx,
     includesSection: section => data.sections.includes(section),
-    getDayIndex: cacheByDate(date => countDaysBetween(data.range.from, date)),
-    formatDate: cacheByDate(
+    // Each date recurs in several tables, and Intl formatting is slow on Hermes.
+    getDayIndex: memoizeFunction(date =>
+      countDaysBetween(data.range.from, date),
+    ),
+    formatDate: memoizeFunction(
       showsYear ? format.shortDateWithYear : format.shortDate,
     ),
-    formatRowDate: cacheByDate(
+    formatRowDate: memoizeFunction(
       showsYear ? format.shortDateWithYear : format.shortDateWithWeekday,
     ),
   };

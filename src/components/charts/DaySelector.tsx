@@ -1,6 +1,7 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import type { LocalDate } from '../../domain/time/localDate';
+import { clampNumber } from '../../helpers/number.helper';
 import { createThemedStyles } from '../../hooks/useTheme';
 import type { ChartDayText } from '../../i18n/text/chartDayText';
 import type { ChartLayout } from './chartLayout';
@@ -25,7 +26,7 @@ export function DaySelector({ days, layout }: Props): ReactElement {
     const index = Math.floor(
       (nativeEvent.pageX - plotPageXRef.current) / dayWidth,
     );
-    setSelectedDate(days[Math.min(Math.max(index, 0), days.length - 1)]?.date);
+    setSelectedDate(days[clampNumber(index, 0, days.length - 1)]?.date);
   }
 
   /** During a move, Android's `locationX` is relative to whichever view is under the finger. */

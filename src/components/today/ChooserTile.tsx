@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import type { Appearance } from '../../constants/appearance';
 import { radii, spacing } from '../../constants/layout';
+import { clampNumber } from '../../helpers/number.helper';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { AppText } from '../AppText';
 import { IconBadge } from '../IconBadge';
@@ -23,7 +24,7 @@ export function ChooserTile({
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
   const fittingCount = Math.floor(width / (MIN_COLUMN_WIDTH * fontScale));
-  const columnCount = Math.min(Math.max(fittingCount, 1), MAX_COLUMN_COUNT);
+  const columnCount = clampNumber(fittingCount, 1, MAX_COLUMN_COUNT);
 
   return (
     <View style={{ width: `${Math.floor(100 / columnCount)}%` }}>

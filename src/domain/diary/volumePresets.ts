@@ -1,3 +1,4 @@
+import { clampNumber } from '../../helpers/number.helper';
 import type { IntakeOutputKind } from '../entities/category';
 import { MAX_VOLUME_ML } from '../entities/valueSchemas';
 import type { VolumeScale } from './bodySize';
@@ -36,5 +37,5 @@ export function incrementVolume(volumeMl: number, stepMl: number): number {
 /** Returns the previous multiple of `stepMl`, from 0 to `MAX_VOLUME_ML`. */
 export function decrementVolume(volumeMl: number, stepMl: number): number {
   const previousMl = (Math.ceil(volumeMl / stepMl) - 1) * stepMl;
-  return Math.min(Math.max(previousMl, 0), MAX_VOLUME_ML);
+  return clampNumber(previousMl, 0, MAX_VOLUME_ML);
 }

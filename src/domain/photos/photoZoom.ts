@@ -1,3 +1,5 @@
+import { clampNumber } from '../../helpers/number.helper';
+
 export type Size = { width: number; height: number };
 
 export type Point = { x: number; y: number };
@@ -8,11 +10,6 @@ export type Zoom = Point & { scale: number };
 export const INITIAL_ZOOM: Zoom = { scale: 1, x: 0, y: 0 };
 
 const MAX_SCALE = 6;
-
-function clampNumber(value: number, minimum: number, maximum: number): number {
-  'worklet';
-  return Math.min(Math.max(value, minimum), maximum);
-}
 
 /** Keeps the detail under `focus` in place. `focus` is relative to the viewport's top left corner. */
 export function scaleAroundPoint(

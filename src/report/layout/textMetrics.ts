@@ -1,3 +1,5 @@
+import { memoizeFunction } from '../../helpers/memoize.helper';
+
 /**
  * Estimates text size without a renderer, so that pages can be planned before conversion.
  * Widths are slightly above those of Noto Serif, the widest of the report's fonts.
@@ -26,18 +28,11 @@ const DEFAULT_WIDTH_EM = 1.03;
 /** A word with its trailing spaces, a run of spaces, or a line break. A no-break space is part of a word. */
 const TOKEN_PATTERN = /[^ \n]+ *| +|\n/g;
 
-const widthEmByCharacter = new Map<string, number>();
-
-function getCharacterWidthEm(character: string): number {
-  let widthEm = widthEmByCharacter.get(character);
-  if (widthEm === undefined) {
-    widthEm =
-      WIDTH_CLASSES.find(({ pattern }) => pattern.test(character))?.widthEm ??
-      DEFAULT_WIDTH_EM;
-    widthEmByCharacter.set(character, widthEm);
-  }
-  return widthEm;
-}
+const getCharacterWidthEm = memoizeFunction(
+  (character: string) =>
+    WIDTH_CLASSES.find(({ pattern }) => pattern.test(character))?.widthEm ??
+    DEFAULT_WIDTH_EM,
+);
 
 export function estimateTextWidth(text: string, font: Font): number {
   let widthEm = 0;
