@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { buildActiveInfusion, buildIntakeOutput } from '../../../test/builders';
-import { listStoredEntries } from '../../../test/nutritionHelpers';
+import { listStoredNutritionEntries } from '../../../test/nutrition/nutritionFixtures';
 import { renderApp } from '../../../test/renderApp';
-import { getCard, openEntry } from '../../../test/todayActions';
+import { getCard, openEntry } from '../../../test/today/todayDriver';
 import { pressButton } from '../../../test/userActions';
 
 const drink = buildIntakeOutput({
@@ -61,7 +61,7 @@ describe('an infusion started on tomorrow’s date', () => {
     await pressButton(/^Finish infusion/);
     await pressButton('Save');
 
-    expect(await listStoredEntries(app, '2027-02-11')).toMatchObject([
+    expect(await listStoredNutritionEntries(app, '2027-02-11')).toMatchObject([
       {
         startAt: '2027-02-11T00:30:00+01:00',
         endAt: '2027-02-10T22:20:00-05:00',
