@@ -8,9 +8,9 @@ import { useLocalization } from '../../hooks/useLocalization';
 import { FieldCard } from '../FieldCard';
 import { FieldRow } from '../form/FieldRow';
 import { NumberField } from '../form/NumberField';
+import { ProgressRow } from '../ProgressRow';
 import { AdherenceBadge } from './AdherenceBadge';
 import { PortionChips } from './PortionChips';
-import { ProgressRow } from './ProgressRow';
 
 type Props = {
   form: NutritionAppForm;

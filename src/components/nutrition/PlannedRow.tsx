@@ -20,7 +20,7 @@ export function PlannedRow({ product, status, children }: Props): ReactElement {
         </AppText>
         <AppText variant="bodyStrong">{status}</AppText>
       </View>
-      {children}
+      <View>{children}</View>
     </View>
   );
 }

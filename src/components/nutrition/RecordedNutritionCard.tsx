@@ -13,9 +13,9 @@ import {
   formatGivenVolume,
 } from '../../i18n/text/nutritionText';
 import { AppText } from '../AppText';
+import { ProgressRow } from '../ProgressRow';
 import { CategoryCard } from '../today/CategoryCard';
 import { AdherenceBadge } from './AdherenceBadge';
-import { ProgressRow } from './ProgressRow';
 
 type Props = {
   day: DailySummary;

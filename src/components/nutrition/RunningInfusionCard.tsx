@@ -17,9 +17,9 @@ import { AppText } from '../AppText';
 import { Badge } from '../Badge';
 import { Button } from '../Button';
 import { Icon } from '../Icon';
+import { ProgressRow } from '../ProgressRow';
 import { CategoryCard } from '../today/CategoryCard';
 import { Touchable } from '../Touchable';
-import { ProgressRow } from './ProgressRow';
 
 /** A time further than this from now is shown with its date. */
 const UNDATED_TIME_LIMIT_HOURS = 24;
@@ -123,7 +123,12 @@ export function RunningInfusionCard({
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    paddingBottom: 4,
+  },
   start: { flexGrow: 1, flexShrink: 1, justifyContent: 'center' },
   startLine: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   finish: { flexGrow: 1 },

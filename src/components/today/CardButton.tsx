@@ -46,6 +46,7 @@ export function CardButton({
 
 const styles = StyleSheet.create({
   button: {
+    flexGrow: 1,
     minWidth: 58,
     maxWidth: '100%',
     alignItems: 'center',

@@ -3,6 +3,7 @@ import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Appearance } from '../../constants/appearance';
 import { CARD_PADDING, spacing } from '../../constants/layout';
 import type { ForegroundTone } from '../../hooks/useForegroundColor';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { IconBadge } from '../IconBadge';
@@ -22,8 +23,6 @@ type Props = Appearance & {
   onPress(): void;
   /** Defaults to `caption`, `value` and the text of the static content beside them. */
   accessibilityLabel?: string;
-  /** Static content after `caption`, on its line. */
-  captionSuffix?: ReactNode;
   /** Static content below `value`. */
   detail?: ReactNode;
   /** Static content to the right of the texts. */
@@ -44,32 +43,32 @@ export function CategoryCard({
   isHighlighted,
   onPress,
   accessibilityLabel,
-  captionSuffix,
   detail,
   badge,
   buttons,
   footer,
 }: Props): ReactElement {
   const flexBasis = MIN_SUMMARY_WIDTH * useWindowDimensions().fontScale;
+  const isCompact = useIsCompactLayout();
   return (
     // Extends the touch target to the whole card. Screen readers use the Touchable inside.
     <Pressable accessible={false} tabIndex={-1} onPress={() => onPress()}>
-      <Card isHighlighted={isHighlighted} style={styles.card}>
+      <Card
+        isHighlighted={isHighlighted}
+        style={[styles.card, isCompact && styles.compactCard]}
+      >
         <View style={styles.row}>
           <Touchable
             accessibilityLabel={accessibilityLabel}
             onPress={onPress}
             style={[styles.summary, { flexBasis }]}
           >
-            <IconBadge icon={icon} tone={tone} />
+            {!isCompact && <IconBadge icon={icon} tone={tone} />}
             <View style={styles.body}>
               <View style={styles.texts}>
-                <View style={styles.captionLine}>
-                  <AppText variant="caption" tone="muted">
-                    {caption}
-                  </AppText>
-                  {captionSuffix}
-                </View>
+                <AppText variant="caption" tone="muted">
+                  {caption}
+                </AppText>
                 <AppText
                   variant="value"
                   tone={valueTone}
@@ -82,7 +81,11 @@ export function CategoryCard({
               {badge}
             </View>
           </Touchable>
-          {!!buttons && <View style={styles.buttons}>{buttons}</View>}
+          {!!buttons && (
+            <View style={[styles.buttons, isCompact && styles.compactButtons]}>
+              {buttons}
+            </View>
+          )}
         </View>
         {!!footer && <View style={styles.footer}>{footer}</View>}
       </Card>
@@ -97,7 +100,8 @@ const wrappingRow = {
 } as const;
 
 const styles = StyleSheet.create({
-  card: { gap: 2, padding: spacing.xs, paddingLeft: CARD_PADDING },
+  card: { gap: 3, padding: spacing.xs, paddingLeft: CARD_PADDING },
+  compactCard: { gap: spacing.sm, paddingVertical: spacing.sm },
   row: { ...wrappingRow, justifyContent: 'flex-end', rowGap: spacing.xs },
   summary: {
     flexGrow: 1,
@@ -109,7 +113,7 @@ const styles = StyleSheet.create({
   },
   body: { ...wrappingRow, flex: 1, columnGap: spacing.xs },
   texts: { flexGrow: 1, flexShrink: 1 },
-  captionLine: { ...wrappingRow, columnGap: spacing.xs },
   buttons: { ...wrappingRow, flexShrink: 1, gap: 8 },
-  footer: { gap: spacing.xs, paddingRight: spacing.xs, paddingBottom: 2 },
+  compactButtons: { width: '100%', paddingRight: spacing.xs },
+  footer: { gap: spacing.xs, paddingRight: spacing.xs },
 });

@@ -11,12 +11,10 @@ import type { TargetStatus } from '../../domain/summary/targetStatus';
 import { joinDetails } from '../../helpers/text.helper';
 import { useLocalization } from '../../hooks/useLocalization';
 import type { Localization } from '../../i18n/localization';
-import { AppText } from '../AppText';
 import { CardButton } from './CardButton';
 import { CategoryCard } from './CategoryCard';
 import { QuickAddButton } from './QuickAddButton';
-import { TargetBar } from './TargetBar';
-import { TargetChip } from './TargetChip';
+import { TargetRow } from './TargetRow';
 
 type Props = {
   kind: IntakeOutputKind;
@@ -87,7 +85,6 @@ export const IntakeOutputCard = memo(function IntakeOutputCard(
   const { kind, target, usedTemplates, volumeScale, onOpenForm } = props;
   const localization = useLocalization();
   const appearance = CATEGORY_APPEARANCE[kind];
-  const countedVolume = formatCountedVolume(props, localization);
   const templates = usedTemplates
     ? selectQuickAddTemplates(kind, usedTemplates, volumeScale)
     : [];
@@ -107,21 +104,21 @@ export const IntakeOutputCard = memo(function IntakeOutputCard(
         onPress={() => onOpenForm(kind)}
       />
     );
-  const countedVolumeNote = countedVolume && (
-    <AppText variant="caption" tone="muted">
-      {countedVolume}
-    </AppText>
+  const targetRow = target && (
+    <TargetRow
+      kind={kind}
+      status={target}
+      countedVolumeText={formatCountedVolume(props, localization)}
+    />
   );
 
   return (
     <CategoryCard
       {...appearance}
       caption={formatCaption(props, localization)}
-      captionSuffix={target && <TargetChip kind={kind} status={target} />}
       {...getTotalProps(props, localization)}
-      detail={target && <TargetBar status={target} />}
       buttons={buttons}
-      footer={countedVolumeNote ?? props.footer}
+      footer={targetRow ?? props.footer}
       onPress={() => onOpenForm(kind)}
     />
   );

@@ -118,6 +118,7 @@ function ValueForm({ savedParameterKey, ...options }: Props): ReactElement {
           name="value"
           label={t('parameters.valueForm.value')}
           isLabelHidden
+          isProminent
           unit={selectedParameter?.unit}
           keypad={selectedParameter?.presetKey === null ? 'signed' : 'decimal'}
           autoFocus={!!fixedParameter && !editedValue}

@@ -1,11 +1,12 @@
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IntakeOutputCard } from '../../components/today/IntakeOutputCard';
-import { NappyTargetRow } from '../../components/today/NappyTargetRow';
 import { QolCard } from '../../components/today/QolCard';
+import { TargetRow } from '../../components/today/TargetRow';
 import { spacing } from '../../constants/layout';
 import { getPerKgWeight, getVolumeScale } from '../../domain/diary/bodySize';
 import type { OpenEntryForm } from '../../hooks/today/useOpenEntryForm';
+import { useLocalization } from '../../hooks/useLocalization';
 import { useToday } from '../../hooks/useNow';
 import { useProfile } from '../../hooks/useProfile';
 import type { DayOverview } from '../../services/loadDayOverview';
@@ -24,17 +25,30 @@ export function DiaryCardsSection({
   quickAddCardsRef,
   onOpenForm,
 }: Props): ReactElement {
+  const { t, format } = useLocalization();
   const profile = useProfile();
   const isToday = useToday() === summary.date;
   const { enabledCategories } = profile;
   const kinds = CARD_ORDER.filter(kind => enabledCategories.includes(kind));
 
+  // A urine or stool target moves to the nappy card when its own card is hidden.
   const nappyTargetRows = (['urine', 'stool'] as const).flatMap(kind => {
     const status = summary.targets[kind];
-    return status && !enabledCategories.includes(kind) ? (
-      <NappyTargetRow key={kind} kind={kind} status={status} />
-    ) : (
-      []
+    if (status === null || enabledCategories.includes(kind)) {
+      return [];
+    }
+    const label = t(`today.targets.nappies.${kind}`);
+    return (
+      <TargetRow
+        key={kind}
+        kind={kind}
+        status={status}
+        countedVolumeText={
+          status.countedMl === null
+            ? label
+            : `${label} ${format.volume(status.countedMl)}`
+        }
+      />
     );
   });
 

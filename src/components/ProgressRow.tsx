@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../constants/layout';
-import { ProgressBar } from '../ProgressBar';
+import { spacing } from '../constants/layout';
+import { ProgressBar } from './ProgressBar';
 
 type Props = Omit<ComponentProps<typeof ProgressBar>, 'style'> & {
   /** A figure to the right of the bar. It moves below the bar when the row is too narrow. */
@@ -27,5 +27,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: 4,
   },
-  bar: { flexGrow: 1, flexBasis: 100 },
+  bar: { flexGrow: 1, flexBasis: 48 },
 });
