@@ -15,8 +15,8 @@ import {
   writeBackupArchive,
   type WrittenBackup,
 } from './backup/writeBackupArchive';
+import { discardPath } from './cleanup';
 import type { ServiceContext } from './serviceContext';
-import { ignoreCleanupError } from './storedFiles.service';
 
 type BackupResult = WrittenBackup & { status: 'saved' | 'cancelled' };
 
@@ -72,7 +72,7 @@ export function createBackupService(context: ServiceContext): BackupService {
           onProgress,
         );
       } finally {
-        await fileSystem.deletePath(directory).catch(ignoreCleanupError);
+        await discardPath(fileSystem, directory);
       }
     },
   };

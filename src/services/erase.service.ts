@@ -3,12 +3,10 @@ import {
   vacuumDatabase,
 } from '../storage/repositories/diaryRecords.repository';
 import { findProfile } from '../storage/repositories/profile.repository';
+import { ignoreCleanupError } from './cleanup';
 import type { RemindersService } from './reminders.service';
 import type { ServiceContext } from './serviceContext';
-import {
-  ignoreCleanupError,
-  type StoredFilesService,
-} from './storedFiles.service';
+import type { StoredFilesService } from './storedFiles.service';
 
 /**
  * Set before the records are deleted, and cleared with the other flags at the end.

@@ -1,6 +1,6 @@
 import type { AppDependencies } from '../types/dependencies.type';
+import { ignoreCleanupError } from './cleanup';
 import { createServices, type Services } from './createServices';
-import { ignoreCleanupError } from './storedFiles.service';
 
 const servicesByDependencies = new WeakMap<
   AppDependencies,

@@ -13,11 +13,9 @@ import {
   updatePhoto,
 } from '../storage/repositories/photo.repository';
 import type { ImageEncodingOptions } from '../types/photos.type';
+import { discardPath, ignoreCleanupError } from './cleanup';
 import type { ServiceContext } from './serviceContext';
-import {
-  ignoreCleanupError,
-  type StoredFilesService,
-} from './storedFiles.service';
+import type { StoredFilesService } from './storedFiles.service';
 
 const STORED_PHOTO_ENCODING: ImageEncodingOptions = {
   maxDimensionPx: 2048,
@@ -47,7 +45,7 @@ export function createPhotosService(
   const { fileSystem, imageProcessor, photoRenderer } = dependencies;
 
   function deleteTemporaryFile(path: string): Promise<void> {
-    return fileSystem.deletePath(path).catch(ignoreCleanupError);
+    return discardPath(fileSystem, path);
   }
 
   return {

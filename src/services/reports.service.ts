@@ -30,13 +30,11 @@ import {
   loadReportRecords,
 } from '../storage/repositories/reportRecords.repository';
 import type { ExportFile, ProgressListener } from '../types/files.type';
+import { discardPath } from './cleanup';
 import { getExportPath, prepareExportPath } from './exportPath';
 import { PDF_MIME_TYPE, type PdfService } from './pdf.service';
 import type { ServiceContext } from './serviceContext';
-import {
-  ignoreCleanupError,
-  type StoredFilesService,
-} from './storedFiles.service';
+import type { StoredFilesService } from './storedFiles.service';
 import type { SummaryService } from './summary.service';
 
 type RangeOverview = { recordedDayCount: number; photoCount: number };
@@ -189,9 +187,10 @@ export function createReportsService(
       await storedFiles.deleteFile(report.fileUri, connection =>
         deleteReport(connection, report.id),
       );
-      await fileSystem
-        .deletePath(getExportPath(fileSystem, getExportFileName(report)))
-        .catch(ignoreCleanupError);
+      await discardPath(
+        fileSystem,
+        getExportPath(fileSystem, getExportFileName(report)),
+      );
     },
   };
 }

@@ -9,12 +9,10 @@ import type { ProgressListener } from '../types/files.type';
 import type { AppLockService } from './appLock.service';
 import { commitBackup } from './backup/commitBackup';
 import { stageBackup, type StagedBackup } from './backup/stageBackup';
+import { discardPath } from './cleanup';
 import type { RemindersService } from './reminders.service';
 import type { ServiceContext } from './serviceContext';
-import {
-  ignoreCleanupError,
-  type StoredFilesService,
-} from './storedFiles.service';
+import type { StoredFilesService } from './storedFiles.service';
 
 export type BackupSummary = {
   alias: string;
@@ -63,10 +61,6 @@ export function createRestoreService(
   const { dependencies, preferences } = context;
   const { fileSystem, photoRenderer } = dependencies;
 
-  function discardPath(path: string): Promise<void> {
-    return fileSystem.deletePath(path).catch(ignoreCleanupError);
-  }
-
   /** The diary is already replaced, so no failure here may be reported as a failed restore. */
   async function updateDeviceState({
     exportedAt,
@@ -111,11 +105,11 @@ export function createRestoreService(
             commitBackup(context, backup, importFile, onProgress),
           );
         } finally {
-          await discardPath(stagingDirectory);
+          await discardPath(fileSystem, stagingDirectory);
         }
         await updateDeviceState(backup);
       },
-      discardFiles: () => discardPath(stagingDirectory),
+      discardFiles: () => discardPath(fileSystem, stagingDirectory),
     };
   }
 
@@ -131,10 +125,10 @@ export function createRestoreService(
         );
         return createPreparedRestore(backup, stagingDirectory);
       } catch (error) {
-        await discardPath(stagingDirectory);
+        await discardPath(fileSystem, stagingDirectory);
         throw error;
       } finally {
-        await discardPath(sourcePath);
+        await discardPath(fileSystem, sourcePath);
       }
     },
   };

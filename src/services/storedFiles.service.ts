@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import type { Connection } from '../storage/database';
 import { listReferencedFileUris } from '../storage/repositories/storedFile.repository';
+import { discardPath, ignoreCleanupError } from './cleanup';
 import type { ServiceContext } from './serviceContext';
 
 const EXTENSION_BY_DIRECTORY = { photos: 'jpg', reports: 'pdf' } as const;
@@ -38,9 +39,6 @@ export type StoredFilesService = {
   deleteUnreferencedFiles(): Promise<void>;
 };
 
-/** A failed deletion does not change the outcome of its operation, and the next launch repeats it. */
-export function ignoreCleanupError(): void {}
-
 export function createStoredFilesService({
   database,
   dependencies,
@@ -62,9 +60,7 @@ export function createStoredFilesService({
   };
 
   function discardFile(fileUri: string): Promise<void> {
-    return fileSystem
-      .deletePath(getAbsolutePath(fileUri))
-      .catch(ignoreCleanupError);
+    return discardPath(fileSystem, getAbsolutePath(fileUri));
   }
 
   async function discardUnreferencedFiles(): Promise<void> {
