@@ -7,7 +7,7 @@ import {
 import { EVENT_SUGGESTION_KEYS } from '../../domain/entities/event';
 import type { EventForm } from '../../hooks/agenda/useEventForm';
 import { useLocalization } from '../../hooks/useLocalization';
-import { ScrollingChipGroup } from '../ChipGroup';
+import { ScrollingChipGroup } from '../ScrollingChipGroup';
 import { SUGGESTION_ICONS } from './eventAppearance';
 
 type Props = { form: EventForm };

@@ -10,7 +10,7 @@ import { useLocalization } from '../../hooks/useLocalization';
 import { useProfile } from '../../hooks/useProfile';
 import { formatParameterName } from '../../i18n/text/parameterText';
 import type { TranslationKey } from '../../i18n/translation.type';
-import { ScrollingChipGroup } from '../ChipGroup';
+import { ScrollingChipGroup } from '../ScrollingChipGroup';
 
 type Props = {
   data: ChartData;

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { ScrollingChipGroup } from '../../components/ChipGroup';
 import { BristolCard } from '../../components/diary/BristolCard';
 import { DrinkTypeCard } from '../../components/diary/DrinkTypeCard';
 import { NappyCards } from '../../components/diary/NappyCards';
@@ -9,6 +8,7 @@ import { FormScreen } from '../../components/form/FormScreen';
 import { NoteField } from '../../components/form/NoteField';
 import { ListCard } from '../../components/ListCard';
 import { QueryScreen } from '../../components/QueryScreen';
+import { ScrollingChipGroup } from '../../components/ScrollingChipGroup';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { getVolumeScale } from '../../domain/diary/bodySize';
 import {
