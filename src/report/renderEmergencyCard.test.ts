@@ -6,7 +6,7 @@ async function buildCardHtml(profileFields) {
     profile: buildProfile(profileFields),
   });
   await services.emergencyCard.exportPdf(
-    await services.emergencyCard.getCard(),
+    await services.emergencyCard.findCard(),
   );
   return pdfConverter.requests[0].html;
 }
