@@ -1,10 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { ListCard } from '../../components/ListCard';
-import { ListRow } from '../../components/ListRow';
 import { getParameterAppearance } from '../../components/parameters/getParameterAppearance';
 import { LatestValueCard } from '../../components/parameters/LatestValueCard';
 import { ValueRow } from '../../components/parameters/ValueRow';
@@ -15,58 +12,18 @@ import { StackScreen } from '../../components/StackScreen';
 import { VirtualizedListCard } from '../../components/VirtualizedListCard';
 import { getParameterChartKey } from '../../domain/charts/chartSelection';
 import type { Parameter } from '../../domain/entities/parameter';
-import { useArchiveToggle } from '../../hooks/parameters/useArchiveToggle';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useToday } from '../../hooks/useNow';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { formatParameterName } from '../../i18n/text/parameterText';
 import type { RootScreenProps } from '../../types/navigation.type';
+import { ParameterActions } from './ParameterActions';
 
 const PAGE_SIZE = 50;
 
 type ScreenProps = RootScreenProps<'ParameterDetail'>;
 
 type Props = { parameter: Parameter };
-
-function ParameterActions({ parameter }: Props): ReactElement {
-  const { t } = useLocalization();
-  const navigation = useNavigation();
-  const toggleArchived = useArchiveToggle(parameter);
-
-  if (parameter.archived) {
-    return (
-      <Banner
-        variant="info"
-        icon="archive-outline"
-        title={t('parameters.archive.bannerTitle')}
-        message={t('parameters.archive.explanation')}
-        action={{
-          label: t('parameters.archive.restore'),
-          onPress: toggleArchived,
-        }}
-      />
-    );
-  }
-  return (
-    <ListCard>
-      <ListRow
-        icon="pencil-outline"
-        title={t('parameters.form.editTitle')}
-        onPress={() =>
-          navigation.navigate('ParameterForm', { parameterId: parameter.id })
-        }
-      />
-      <ListRow
-        icon="archive-outline"
-        tone="neutral"
-        title={t('parameters.archive.archive')}
-        subtitle={t('parameters.archive.explanation')}
-        hasChevron={false}
-        onPress={toggleArchived}
-      />
-    </ListCard>
-  );
-}
 
 function ParameterDetail({ parameter }: Props): ReactElement {
   const localization = useLocalization();
