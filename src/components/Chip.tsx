@@ -59,7 +59,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: 4,
     borderRadius: radii.sheet,
     borderWidth: 1,
-    borderColor: colors.divider,
+    borderColor: colors.chipBorder,
     backgroundColor: colors.card,
   },
   selected: {

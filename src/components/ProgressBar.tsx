@@ -35,6 +35,7 @@ export function ProgressBar({
 
   return (
     <View
+      testID="progress-bar"
       accessible={!isDecorative}
       aria-hidden={isDecorative}
       role="progressbar"

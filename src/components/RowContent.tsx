@@ -82,7 +82,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.sm,
-    rowGap: 2,
+    rowGap: 4,
   },
   labels: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,12 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { MIN_TOUCH_TARGET, radii, spacing } from '../constants/layout';
 import { darkTheme, lightTheme } from '../constants/theme';
 import { MAX_BAR_FONT_SCALE } from '../constants/typography';
 import { useAction } from '../hooks/useAction';
 import { useLocalization } from '../hooks/useLocalization';
+import { createThemedStyles } from '../hooks/useTheme';
 import { type ToastLayout, useToastEdge } from '../hooks/useToastEdge';
 import { useAppSelector } from '../store/store';
 import { setToast } from '../store/toast.slice';
@@ -20,6 +20,7 @@ type Props = ToastLayout;
 /** Each screen positions one above its footer or the tab bar. Only the focused screen's is shown. */
 export function Toast(layout: Props): ReactElement | null {
   const { t } = useLocalization();
+  const styles = useStyles();
   const dispatch = useDispatch();
   const isFocused = useIsFocused();
   const toast = useAppSelector(state => state.toast.current);
@@ -74,7 +75,7 @@ export function Toast(layout: Props): ReactElement | null {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   toast: {
     position: 'absolute',
     left: spacing.md,
@@ -90,10 +91,11 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
     borderWidth: 1,
     borderColor: darkTheme.colors.handle,
+    backgroundColor: colors.toast,
     boxShadow: lightTheme.shadows.raised,
   },
   atTop: { top: 2 },
   // Without a button, touches pass through to the content underneath.
   passive: { pointerEvents: 'none' },
   message: { flexGrow: 1, flexBasis: 160, paddingVertical: 13 },
-});
+}));

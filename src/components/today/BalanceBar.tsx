@@ -12,7 +12,7 @@ import { createThemedStyles, useTheme } from '../../hooks/useTheme';
 import { AppText } from '../AppText';
 
 /** Fixed text columns give both bars the same length, and so the same scale. */
-const LABEL_WIDTH = 48;
+const LABEL_WIDTH = 52;
 const TOTAL_WIDTH = 74;
 /** With larger text, the bar moves below its label and total. */
 const MAX_INLINE_FONT_SCALE = 1.3;

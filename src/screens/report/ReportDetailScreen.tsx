@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { Banner } from '../../components/Banner';
-import { ChipRow } from '../../components/ChipRow';
 import { DeleteButton } from '../../components/DeleteButton';
 import { ExportButtons } from '../../components/ExportButtons';
 import { FieldCard } from '../../components/FieldCard';
@@ -60,7 +60,7 @@ export function ReportDetailScreen({
         detail={formatCreationTime(report, localization)}
       />
       <FieldCard icon="format-list-checks" title={t('report.detail.included')}>
-        <ChipRow>
+        <View style={styles.badges}>
           {report.sections.map(section => (
             <Badge
               key={section}
@@ -68,7 +68,7 @@ export function ReportDetailScreen({
               label={t(`report.sections.${section}`)}
             />
           ))}
-        </ChipRow>
+        </View>
       </FieldCard>
       <Banner
         variant="info"
@@ -79,3 +79,7 @@ export function ReportDetailScreen({
     </StackScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+});
