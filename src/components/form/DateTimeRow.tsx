@@ -1,23 +1,20 @@
 import type { ReactElement } from 'react';
-import {
-  useController,
-  type Control,
-  type FieldPath,
-  type FieldValues,
-} from 'react-hook-form';
+import { useController, type FieldValues } from 'react-hook-form';
 import { resolveTimestamp, type Timestamp } from '../../domain/time/timestamp';
 import { joinDateAndTime } from '../../domain/time/wallClock';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useToday } from '../../hooks/useNow';
 import { CollapsibleRow } from '../CollapsibleRow';
-import { DateField } from './DateField';
+import {
+  DateAndTimeFields,
+  type DateAndTimeBinding,
+} from './DateAndTimeFields';
 import { OtherZoneNote } from './OtherZoneNote';
-import { TimeField } from './TimeField';
 
-type Props<Input extends FieldValues, Output> = {
-  control: Control<Input, unknown, Output>;
-  dateName: FieldPath<Input>;
-  timeName: FieldPath<Input>;
+type Props<Input extends FieldValues, Output> = DateAndTimeBinding<
+  Input,
+  Output
+> & {
   /** The timestamp of the record being edited. */
   storedAt: Timestamp | null;
   isInitiallyExpanded?: boolean;
@@ -44,13 +41,11 @@ export function DateTimeRow<Input extends FieldValues, Output>({
       isInitiallyExpanded={isInitiallyExpanded}
       hasError={date.fieldState.invalid || time.fieldState.invalid}
     >
-      <DateField
+      <DateAndTimeFields
         control={control}
-        name={dateName}
-        label={t('common.date')}
-        maximumDate={today}
+        dateName={dateName}
+        timeName={timeName}
       />
-      <TimeField control={control} name={timeName} label={t('common.time')} />
       <OtherZoneNote timestamp={resolveTimestamp(dateTime, storedAt)} />
     </CollapsibleRow>
   );

@@ -2,11 +2,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { radii } from '../../constants/layout';
+import { toDateTimeFields } from '../../domain/form/dateTimeFields';
 import {
   createPhotoFormSchema,
   type PhotoFormValues,
 } from '../../domain/photos/photoForm';
-import { getDatePart, getTimePart } from '../../domain/time/wallClock';
 import { useAppForm } from '../../hooks/useAppForm';
 import { useDependencies } from '../../hooks/useDependencies';
 import { useLocalization } from '../../hooks/useLocalization';
@@ -49,8 +49,7 @@ export function PhotoForm({
     schema: createPhotoFormSchema(takenAt, getCurrentTime),
     defaultValues: {
       caption: caption ?? '',
-      date: getDatePart(takenAt),
-      time: getTimePart(takenAt),
+      ...toDateTimeFields(takenAt),
     },
     async onSave(values) {
       await onSave(values);

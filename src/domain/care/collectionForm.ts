@@ -3,23 +3,23 @@ import {
   type CollectionPeriod,
   collectionPeriodSchema,
 } from '../entities/collectionPeriod';
-import { clockTimeSchema, localDateSchema } from '../entities/valueSchemas';
-import { exceedsFutureLimit, resolveTimestamp } from '../time/timestamp';
-import { joinDateAndTime } from '../time/wallClock';
+import {
+  createFutureLimitCheck,
+  dateTimeFieldsSchema,
+  resolveDateTimeFields,
+} from '../form/dateTimeFields';
 
-const fieldsSchema = z.object({
+const fieldsSchema = dateTimeFieldsSchema.extend({
   durationHours: collectionPeriodSchema.shape.durationHours,
-  date: localDateSchema,
-  time: clockTimeSchema,
 });
 
 type CollectionFormInput = z.input<typeof fieldsSchema>;
 
 export function applyCollectionFields(
   period: CollectionPeriod,
-  { durationHours, date, time }: CollectionFormInput,
+  { durationHours, ...start }: CollectionFormInput,
 ): CollectionPeriod {
-  const startAt = resolveTimestamp(joinDateAndTime(date, time), period.startAt);
+  const startAt = resolveDateTimeFields(start, period.startAt);
   return { id: period.id, durationHours, startAt };
 }
 
@@ -29,8 +29,5 @@ export function createCollectionFormSchema(
 ): z.ZodType<CollectionPeriod, CollectionFormInput> {
   return fieldsSchema
     .transform(fields => applyCollectionFields(period, fields))
-    .refine(({ startAt }) => !exceedsFutureLimit(startAt, getCurrentTime()), {
-      path: ['time'],
-      error: 'validation.futureTime',
-    });
+    .check(createFutureLimitCheck('startAt', getCurrentTime));
 }

@@ -7,19 +7,17 @@ import {
   type NappyContent,
 } from '../entities/intakeOutput';
 import {
-  clockTimeSchema,
-  localDateSchema,
   longTextSchema,
   nappyWeightSchema,
   volumeMlSchema,
 } from '../entities/valueSchemas';
-import { createTextField, createWholeNumberField } from '../form/formFields';
 import {
-  exceedsFutureLimit,
-  resolveTimestamp,
-  type Timestamp,
-} from '../time/timestamp';
-import { joinDateAndTime } from '../time/wallClock';
+  createFutureLimitCheck,
+  dateTimeFieldsSchema,
+  resolveDateTimeFields,
+} from '../form/dateTimeFields';
+import { createTextField, createWholeNumberField } from '../form/formFields';
+import type { Timestamp } from '../time/timestamp';
 
 /** Holds the fields of every kind, so that switching `kind` loses nothing typed. */
 export type IntakeOutputFormValues = {
@@ -54,9 +52,7 @@ export function computeNappyVolume({
     : nappyWeightG - nappyDryWeightG;
 }
 
-const commonSchema = z.object({
-  date: localDateSchema,
-  time: clockTimeSchema,
+const commonSchema = dateTimeFieldsSchema.extend({
   notes: createTextField(longTextSchema.nullable()),
 });
 const requiredVolumeField = createWholeNumberField(volumeMlSchema);
@@ -113,11 +109,8 @@ export function createIntakeOutputFormSchema({
     .transform((values): unknown => values)
     .pipe(fieldsSchema)
     .transform(({ date, time, ...fields }) => {
-      const at = resolveTimestamp(joinDateAndTime(date, time), initialAt);
+      const at = resolveDateTimeFields({ date, time }, initialAt);
       return intakeOutputSchema.parse({ ...fields, id, at });
     })
-    .refine(({ at }) => !exceedsFutureLimit(at, getCurrentTime()), {
-      path: ['time'],
-      error: 'validation.futureTime',
-    });
+    .check(createFutureLimitCheck('at', getCurrentTime));
 }

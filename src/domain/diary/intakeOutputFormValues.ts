@@ -1,5 +1,5 @@
 import type { IntakeOutput } from '../entities/intakeOutput';
-import { getDatePart, getTimePart } from '../time/wallClock';
+import { toDateTimeFields } from '../form/dateTimeFields';
 import type { IntakeOutputFormValues } from './intakeOutputForm';
 
 export function getNewEntryFormValues(
@@ -25,7 +25,7 @@ export function getEntryFormValues(
   const { kind, at, volumeMl, drinkType, bristol, nappyContent } = entry;
   const values = {
     ...getNewEntryFormValues(
-      { kind, date: getDatePart(at), time: getTimePart(at) },
+      { kind, ...toDateTimeFields(at) },
       entry.nappyDryWeightG ?? defaultDryWeightG,
     ),
     volumeMl: String(volumeMl ?? ''),

@@ -1,32 +1,25 @@
 import { z } from 'zod';
 import type { ActiveInfusion } from '../entities/activeInfusion';
-import { clockTimeSchema, localDateSchema } from '../entities/valueSchemas';
-import { exceedsFutureLimit, resolveTimestamp } from '../time/timestamp';
-import { joinDateAndTime } from '../time/wallClock';
-
-const fieldsSchema = z.object({ date: localDateSchema, time: clockTimeSchema });
-
-type InfusionFormInput = z.input<typeof fieldsSchema>;
+import {
+  createFutureLimitCheck,
+  dateTimeFieldsSchema,
+  resolveDateTimeFields,
+  type DateTimeFields,
+} from '../form/dateTimeFields';
 
 export function changeInfusionStart(
   infusion: ActiveInfusion,
-  { date, time }: InfusionFormInput,
+  start: DateTimeFields,
 ): ActiveInfusion {
-  const startAt = resolveTimestamp(
-    joinDateAndTime(date, time),
-    infusion.startAt,
-  );
+  const startAt = resolveDateTimeFields(start, infusion.startAt);
   return { ...infusion, startAt };
 }
 
 export function createInfusionFormSchema(
   infusion: ActiveInfusion,
   getCurrentTime: () => Date,
-): z.ZodType<ActiveInfusion, InfusionFormInput> {
-  return fieldsSchema
+): z.ZodType<ActiveInfusion, DateTimeFields> {
+  return dateTimeFieldsSchema
     .transform(fields => changeInfusionStart(infusion, fields))
-    .refine(({ startAt }) => !exceedsFutureLimit(startAt, getCurrentTime()), {
-      path: ['time'],
-      error: 'validation.futureTime',
-    });
+    .check(createFutureLimitCheck('startAt', getCurrentTime));
 }

@@ -4,14 +4,13 @@ import {
   type ParameterValue,
   parameterValueSchema,
 } from '../entities/parameter';
+import { resolveDateTimeFields } from '../form/dateTimeFields';
 import { createDecimalField } from '../form/formFields';
 import {
   exceedsFutureLimit,
-  resolveTimestamp,
-  type Timestamp,
   toTimestamp,
+  type Timestamp,
 } from '../time/timestamp';
-import { joinDateAndTime } from '../time/wallClock';
 import { findMeasurementError, roundMeasurement } from './measurementRules';
 
 type ValueFormContext = {
@@ -73,8 +72,8 @@ export function createValueFormSchema({
         addError('value', valueError);
       }
       const now = getCurrentTime();
-      const at = resolveTimestamp(
-        joinDateAndTime(date, time),
+      const at = resolveDateTimeFields(
+        { date, time },
         editedValue?.at ?? toTimestamp(now),
       );
       if (exceedsFutureLimit(at, now)) {

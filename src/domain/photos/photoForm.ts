@@ -1,19 +1,16 @@
 import { z } from 'zod';
 import type { Photo } from '../entities/photo';
+import { longTextSchema } from '../entities/valueSchemas';
 import {
-  clockTimeSchema,
-  localDateSchema,
-  longTextSchema,
-} from '../entities/valueSchemas';
+  createFutureLimitCheck,
+  dateTimeFieldsSchema,
+  resolveDateTimeFields,
+  type DateTimeFields,
+} from '../form/dateTimeFields';
 import { createTextField } from '../form/formFields';
-import {
-  exceedsFutureLimit,
-  resolveTimestamp,
-  type Timestamp,
-} from '../time/timestamp';
-import { joinDateAndTime } from '../time/wallClock';
+import type { Timestamp } from '../time/timestamp';
 
-type PhotoFormInput = { caption: string; date: string; time: string };
+type PhotoFormInput = DateTimeFields & { caption: string };
 
 export type PhotoFormValues = Pick<Photo, 'caption' | 'takenAt'>;
 
@@ -21,18 +18,13 @@ export function createPhotoFormSchema(
   initialTakenAt: Timestamp,
   getCurrentTime: () => Date,
 ): z.ZodType<PhotoFormValues, PhotoFormInput> {
-  return z
-    .object({
+  return dateTimeFieldsSchema
+    .extend({
       caption: createTextField(longTextSchema.nullable()),
-      date: localDateSchema,
-      time: clockTimeSchema,
     })
-    .transform(({ caption, date, time }) => ({
+    .transform(({ caption, ...dateTime }) => ({
       caption,
-      takenAt: resolveTimestamp(joinDateAndTime(date, time), initialTakenAt),
+      takenAt: resolveDateTimeFields(dateTime, initialTakenAt),
     }))
-    .refine(({ takenAt }) => !exceedsFutureLimit(takenAt, getCurrentTime()), {
-      error: 'validation.futureTime',
-      path: ['time'],
-    });
+    .check(createFutureLimitCheck('takenAt', getCurrentTime));
 }

@@ -3,10 +3,9 @@ import { startOfMinute } from 'date-fns/startOfMinute';
 import { type ReactElement, useState } from 'react';
 import { AppText } from '../../components/AppText';
 import { FieldCard } from '../../components/FieldCard';
-import { DateField } from '../../components/form/DateField';
+import { DateAndTimeFields } from '../../components/form/DateAndTimeFields';
 import { FormScreen } from '../../components/form/FormScreen';
 import { OtherZoneNote } from '../../components/form/OtherZoneNote';
-import { TimeField } from '../../components/form/TimeField';
 import { QueryScreen } from '../../components/QueryScreen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import {
@@ -17,8 +16,8 @@ import {
   COLLECTION_DURATIONS_HOURS,
   type CollectionPeriod,
 } from '../../domain/entities/collectionPeriod';
+import { toDateTimeFields } from '../../domain/form/dateTimeFields';
 import { toTimestamp } from '../../domain/time/timestamp';
-import { getDatePart, getTimePart } from '../../domain/time/wallClock';
 import { useAppForm } from '../../hooks/useAppForm';
 import { useDependencies } from '../../hooks/useDependencies';
 import { useLocalization } from '../../hooks/useLocalization';
@@ -51,8 +50,7 @@ function CollectionForm({ storedPeriod }: Props): ReactElement {
     schema: createCollectionFormSchema(period, getCurrentTime),
     defaultValues: {
       durationHours: period.durationHours,
-      date: getDatePart(period.startAt),
-      time: getTimePart(period.startAt),
+      ...toDateTimeFields(period.startAt),
     },
     async onSave(changedPeriod) {
       await reminders.requestPermissionIfUndetermined();
@@ -88,17 +86,11 @@ function CollectionForm({ storedPeriod }: Props): ReactElement {
         onChange={hours => form.changeValue('durationHours', hours)}
       />
       <FieldCard icon="clock-outline" title={t('care.collection.startTitle')}>
-        <DateField
+        <DateAndTimeFields
           control={form.control}
-          name="date"
-          label={t('common.date')}
-          maximumDate={today}
-        />
-        <TimeField
-          control={form.control}
-          name="time"
-          label={t('common.time')}
-          hint={formatCollectionEnd(draftPeriod, today, localization)}
+          dateName="date"
+          timeName="time"
+          timeHint={formatCollectionEnd(draftPeriod, today, localization)}
         />
         <OtherZoneNote timestamp={draftPeriod.startAt} />
       </FieldCard>

@@ -1,32 +1,27 @@
 import type { ReactElement } from 'react';
 import { EmptyState } from '../../components/EmptyState';
 import { FieldCard } from '../../components/FieldCard';
-import { DateField } from '../../components/form/DateField';
+import { DateAndTimeFields } from '../../components/form/DateAndTimeFields';
 import { FormScreen } from '../../components/form/FormScreen';
 import { OtherZoneNote } from '../../components/form/OtherZoneNote';
-import { TimeField } from '../../components/form/TimeField';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { RecordScreen } from '../../components/RecordScreen';
 import { ReminderBanner } from '../../components/reminders/ReminderBanner';
 import { CATEGORY_APPEARANCE } from '../../constants/appearance';
 import type { ActiveInfusion } from '../../domain/entities/activeInfusion';
+import { toDateTimeFields } from '../../domain/form/dateTimeFields';
 import { getExpectedEnd } from '../../domain/nutrition/infusion';
 import {
   changeInfusionStart,
   createInfusionFormSchema,
 } from '../../domain/nutrition/infusionForm';
 import { getWeekday } from '../../domain/time/localDate';
-import {
-  getDatePart,
-  getTimePart,
-  toClockTime,
-} from '../../domain/time/wallClock';
+import { toClockTime } from '../../domain/time/wallClock';
 import { joinDetails } from '../../helpers/text.helper';
 import { useAppForm } from '../../hooks/useAppForm';
 import { useDependencies } from '../../hooks/useDependencies';
 import { useLocalization } from '../../hooks/useLocalization';
-import { useToday } from '../../hooks/useNow';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { useServices } from '../../hooks/useServices';
 import { useUndoableDelete } from '../../hooks/useUndoableDelete';
@@ -38,13 +33,9 @@ function InfusionForm({ infusion }: Props): ReactElement {
   const { t, format } = useLocalization();
   const { infusions } = useServices();
   const { getCurrentTime } = useDependencies();
-  const today = useToday();
   const form = useAppForm({
     schema: createInfusionFormSchema(infusion, getCurrentTime),
-    defaultValues: {
-      date: getDatePart(infusion.startAt),
-      time: getTimePart(infusion.startAt),
-    },
+    defaultValues: toDateTimeFields(infusion.startAt),
     async onSave(correctedInfusion) {
       await infusions.saveInfusion(correctedInfusion);
       return { message: t('nutrition.timer.startSaved') };
@@ -81,17 +72,11 @@ function InfusionForm({ infusion }: Props): ReactElement {
         />
       </ListCard>
       <FieldCard icon="clock-outline" title={t('nutrition.timer.startTitle')}>
-        <DateField
+        <DateAndTimeFields
           control={form.control}
-          name="date"
-          label={t('common.date')}
-          maximumDate={today}
-        />
-        <TimeField
-          control={form.control}
-          name="time"
-          label={t('common.time')}
-          hint={endHint}
+          dateName="date"
+          timeName="time"
+          timeHint={endHint}
         />
         <OtherZoneNote timestamp={draftInfusion.startAt} />
       </FieldCard>
