@@ -15,7 +15,6 @@ const VARIANTS = {
   warning: { icon: 'alert-outline', tone: 'amber' },
   danger: { icon: 'alert-circle-outline', tone: 'danger' },
   info: { icon: 'information-outline', tone: 'blue' },
-  success: { icon: 'check-circle-outline', tone: 'primary' },
 } as const;
 
 /** Hexadecimal alpha, appended to a `#rrggbb` colour. */

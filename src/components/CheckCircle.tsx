@@ -7,7 +7,6 @@ type Props = {
   isChecked: boolean;
   accessibilityLabel: string;
   onPress(): void;
-  isDisabled?: boolean;
 };
 
 /** A round checkbox for the right edge of a row. */

@@ -12,8 +12,6 @@ type Props = Pick<ViewProps, 'onLayout'> & {
   onPress(): void;
   /** Omit it for a chip that runs an action. */
   isSelected?: boolean;
-  /** Defaults to `radio` with `isSelected`, and to `button` without. */
-  role?: 'button' | 'radio' | 'checkbox';
   icon?: IconName;
   isDisabled?: boolean;
   /** Defaults to `label`. */
@@ -23,7 +21,6 @@ type Props = Pick<ViewProps, 'onLayout'> & {
 export function Chip({
   label,
   isSelected,
-  role = isSelected === undefined ? 'button' : 'radio',
   icon,
   accessibilityLabel = label,
   ...touchableProps
@@ -32,8 +29,8 @@ export function Chip({
   return (
     <Touchable
       {...touchableProps}
-      role={role}
-      aria-checked={role === 'button' ? undefined : isSelected}
+      role={isSelected === undefined ? 'button' : 'radio'}
+      aria-checked={isSelected}
       accessibilityLabel={accessibilityLabel}
       style={styles.target}
     >

@@ -1,13 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { radii, spacing } from '../constants/layout';
-import type { ForegroundTone } from '../hooks/useForegroundColor';
 import { createThemedStyles } from '../hooks/useTheme';
 import { AppText } from './AppText';
 
-type Props = { label: string; value: string; valueTone?: ForegroundTone };
+type Props = { label: string; value: string };
 
-export function StatTile({ label, value, valueTone }: Props): ReactElement {
+export function StatTile({ label, value }: Props): ReactElement {
   const styles = useStyles();
   return (
     <View
@@ -19,7 +18,7 @@ export function StatTile({ label, value, valueTone }: Props): ReactElement {
       <AppText variant="captionStrong" tone="muted" align="center">
         {label}
       </AppText>
-      <AppText variant="value" tone={valueTone} align="center">
+      <AppText variant="value" align="center">
         {value}
       </AppText>
     </View>

@@ -14,14 +14,12 @@ const THUMB_TRAVEL = 20;
 type Props = RowLabelProps & {
   value: boolean;
   onChange(value: boolean): void;
-  isDisabled?: boolean;
 };
 
 /** The whole row is the switch, so it can be toggled with either thumb. */
 export function SwitchRow({
   value,
   onChange,
-  isDisabled,
   ...labelProps
 }: Props): ReactElement {
   const styles = useStyles();
@@ -37,7 +35,6 @@ export function SwitchRow({
       role="switch"
       aria-checked={value}
       accessibilityLabel={undefined}
-      isDisabled={isDisabled}
       onPress={() => onChange(!value)}
     >
       <RowContent

@@ -16,7 +16,6 @@ function createQueryClient(): QueryClient {
         // A screen that opens again must never start from a record that has since changed.
         gcTime: 0,
       },
-      mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
 }

@@ -16,7 +16,7 @@ type Field<Value> = {
 /** `onValueChange` runs after the user changes the value, and not after `setValue`. */
 export function useField<Value, Input extends FieldValues, Output>(
   { control, name }: FieldBinding<Input, Output>,
-  onValueChange: ((value: Value) => void) | undefined,
+  onValueChange?: (value: Value) => void,
 ): Field<Value> {
   const { field, fieldState } = useController({ control, name });
   return {

@@ -25,7 +25,7 @@ export type Formatters = {
   /** `+800 mL` */
   signedVolume(volumeMl: number): string;
   /** `10.5 L` */
-  litres(volumeMl: number): string;
+  litres(volumeMl: number, maxFractionDigits?: number): string;
   /** `1,440 kcal` */
   kcal(energyKcal: number): string;
   /** `90%` for 90. */
@@ -178,7 +178,7 @@ export function createFormatters({
       appendUnit(formatNumber(value, digits), unit),
     volume: volumeMl => format.quantity(volumeMl, 'mL', 0),
     signedVolume: volumeMl => appendUnit(formatNumber(volumeMl, 0, '+'), 'mL'),
-    litres: volumeMl => format.quantity(volumeMl / 1000, 'L'),
+    litres: (volumeMl, digits) => format.quantity(volumeMl / 1000, 'L', digits),
     kcal: energyKcal => format.quantity(energyKcal, 'kcal', 0),
     percent: percentage =>
       replaceNarrowSpaces(

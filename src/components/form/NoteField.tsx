@@ -5,15 +5,12 @@ import type { FieldBinding } from '../../types/field.type';
 import { CollapsibleRow } from '../CollapsibleRow';
 import { TextBox } from './TextBox';
 
-type Props<Input extends FieldValues, Output> = FieldBinding<Input, Output> & {
-  placeholder?: string;
-};
+type Props<Input extends FieldValues, Output> = FieldBinding<Input, Output>;
 
 /** A row of a `ListCard`. It starts expanded when there is a note. */
 export function NoteField<Input extends FieldValues, Output>({
   control,
   name,
-  placeholder,
 }: Props<Input, Output>): ReactElement {
   const { t } = useLocalization();
   const { field, fieldState } = useController({ control, name });
@@ -32,7 +29,6 @@ export function NoteField<Input extends FieldValues, Output>({
         isLabelHidden
         multiline
         autoFocus={!hadNoteInitially}
-        placeholder={placeholder}
         value={field.value}
         error={fieldState.error?.message}
         onChangeText={field.onChange}

@@ -13,21 +13,20 @@ import { Touchable } from '../Touchable';
 import { FieldFrame, type FieldLabelProps } from './FieldFrame';
 
 type Props<Input extends FieldValues, Output> = FieldBinding<Input, Output> &
-  FieldLabelProps & { onValueChange?(weekdays: number[]): void };
+  FieldLabelProps;
 
 /** Holds weekday indexes in ascending order. 0 is Sunday. */
 export function WeekdayPicker<Input extends FieldValues, Output>({
   control,
   name,
-  onValueChange,
   ...labelProps
 }: Props<Input, Output>): ReactElement {
   const { format } = useLocalization();
   const styles = useStyles();
-  const { value, error, changeValue } = useField(
-    { control, name },
-    onValueChange,
-  );
+  const { value, error, changeValue } = useField<number[], Input, Output>({
+    control,
+    name,
+  });
   return (
     <FieldFrame {...labelProps} error={error}>
       <View role="group" aria-label={labelProps.label} style={styles.row}>

@@ -26,10 +26,10 @@ export function ReminderOffsetField<Input extends FieldValues, Output>({
 }: Props<Input, Output>): ReactElement {
   const localization = useLocalization();
   const { t } = localization;
-  const { value, error, changeValue } = useField<string, Input, Output>(
-    { control, name },
-    undefined,
-  );
+  const { value, error, changeValue } = useField<string, Input, Output>({
+    control,
+    name,
+  });
   // Typing `50` passes through the preset `5`, which must not close the input.
   const [isTyping, setIsTyping] = useState(false);
 

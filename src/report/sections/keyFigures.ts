@@ -22,8 +22,7 @@ function createWeeklyVolumeTile(
   context: ReportContext,
 ): Tile | null {
   const { t, format, period, previousPeriod } = context;
-  const formatLitres = (volumeMl: number): string =>
-    format.quantity(volumeMl / 1000, 'L', 1);
+  const formatLitres = (volumeMl: number): string => format.litres(volumeMl, 1);
 
   const averageMl = computeAverageWeeklyVolume(period);
   if (averageMl !== null) {
