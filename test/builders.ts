@@ -58,6 +58,16 @@ export const buildIntakeOutput = createBuilder(intakeOutputSchema, {
   volumeMl: 250,
 });
 
+/** Builds an entry at 09:00 on `date`, which must be in Paris winter time. */
+export function buildIntakeOutputOn(date, kind, volumeMl, overrides) {
+  return buildIntakeOutput({
+    kind,
+    volumeMl,
+    at: `${date}T09:00:00+01:00`,
+    ...overrides,
+  });
+}
+
 export const buildQolEntry = createBuilder(qolEntrySchema, {
   date: '2027-02-10',
   fatigue: 3,

@@ -1,14 +1,6 @@
 import { exportBackup, restoreBackup } from '../../test/backup/diaryState';
-import { buildIntakeOutput } from '../../test/builders';
+import { buildIntakeOutputOn } from '../../test/builders';
 import { createTestServices } from '../../test/createTestServices';
-
-function buildUrine(date, volumeMl) {
-  return buildIntakeOutput({
-    kind: 'urine',
-    at: `${date}T09:00:00+01:00`,
-    volumeMl,
-  });
-}
 
 async function listUsedVolumes(services) {
   const templates = await services.diary.listUsedTemplates();
@@ -18,10 +10,10 @@ async function listUsedVolumes(services) {
 it('orders by use, then by the latest date', async () => {
   const { services } = await createTestServices({
     intakeOutputs: [
-      buildUrine('2027-02-01', 400),
-      buildUrine('2027-02-02', 400),
-      buildUrine('2027-02-03', 100),
-      buildUrine('2027-02-04', 250),
+      buildIntakeOutputOn('2027-02-01', 'urine', 400),
+      buildIntakeOutputOn('2027-02-02', 'urine', 400),
+      buildIntakeOutputOn('2027-02-03', 'urine', 100),
+      buildIntakeOutputOn('2027-02-04', 'urine', 250),
     ],
   });
 
@@ -31,10 +23,10 @@ it('orders by use, then by the latest date', async () => {
 it('covers the 14 days before today', async () => {
   const { services } = await createTestServices({
     intakeOutputs: [
-      buildUrine('2027-01-26', 100),
-      buildUrine('2027-01-27', 200),
-      buildUrine('2027-02-09', 300),
-      buildUrine('2027-02-10', 400),
+      buildIntakeOutputOn('2027-01-26', 'urine', 100),
+      buildIntakeOutputOn('2027-01-27', 'urine', 200),
+      buildIntakeOutputOn('2027-02-09', 'urine', 300),
+      buildIntakeOutputOn('2027-02-10', 'urine', 400),
     ],
   });
 
@@ -46,10 +38,12 @@ describe('after the first read of the day and a late entry for yesterday', () =>
 
   beforeEach(async () => {
     app = await createTestServices({
-      intakeOutputs: [buildUrine('2027-02-08', 200)],
+      intakeOutputs: [buildIntakeOutputOn('2027-02-08', 'urine', 200)],
     });
     await app.services.diary.listUsedTemplates();
-    await app.services.diary.saveIntakeOutput(buildUrine('2027-02-09', 450));
+    await app.services.diary.saveIntakeOutput(
+      buildIntakeOutputOn('2027-02-09', 'urine', 450),
+    );
   });
 
   it('stays the same across a restart', async () => {
@@ -75,7 +69,7 @@ describe('after the first read of the day and a late entry for yesterday', () =>
 
 it('returns the templates when the snapshot cannot be written', async () => {
   const { services, database } = await createTestServices({
-    intakeOutputs: [buildUrine('2027-02-08', 200)],
+    intakeOutputs: [buildIntakeOutputOn('2027-02-08', 'urine', 200)],
   });
   database.failStatements(/insert/);
 

@@ -1,5 +1,6 @@
 import {
   buildIntakeOutput,
+  buildIntakeOutputOn,
   buildNutritionEntry,
   buildParameter,
   buildParameterValue,
@@ -21,14 +22,6 @@ const FIVE_NIGHTS = [
   '2027-02-05',
 ];
 
-function buildUrine(date, volumeMl) {
-  return buildIntakeOutput({
-    kind: 'urine',
-    at: `${date}T09:00:00+01:00`,
-    volumeMl,
-  });
-}
-
 async function loadPeriod(range, records) {
   const { services } = await createTestServices(records);
   return services.summaries.getPeriodSummary(range);
@@ -38,9 +31,9 @@ describe('daily averages', () => {
   it('leave out days without a value', async () => {
     const period = await loadPeriod(PAST_WEEK, {
       intakeOutputs: [
-        buildUrine('2027-02-01', 1200),
-        buildUrine('2027-02-03', 1000),
-        buildUrine('2027-02-06', 800),
+        buildIntakeOutputOn('2027-02-01', 'urine', 1200),
+        buildIntakeOutputOn('2027-02-03', 'urine', 1000),
+        buildIntakeOutputOn('2027-02-06', 'urine', 800),
       ],
     });
 
@@ -55,8 +48,8 @@ describe('daily averages', () => {
   it('leave out the unfinished day', async () => {
     const period = await loadPeriod(WEEK_TO_TODAY, {
       intakeOutputs: [
-        buildUrine('2027-02-09', 1200),
-        buildUrine('2027-02-10', 200),
+        buildIntakeOutputOn('2027-02-09', 'urine', 1200),
+        buildIntakeOutputOn('2027-02-10', 'urine', 200),
       ],
     });
 
@@ -65,7 +58,7 @@ describe('daily averages', () => {
 
   it('use the unfinished day when it is the only one with a value', async () => {
     const period = await loadPeriod(WEEK_TO_TODAY, {
-      intakeOutputs: [buildUrine('2027-02-10', 200)],
+      intakeOutputs: [buildIntakeOutputOn('2027-02-10', 'urine', 200)],
     });
 
     expect(computeMetricStatistics(period, 'urine').average).toBe(200);
@@ -82,7 +75,7 @@ describe('daily averages', () => {
   it('leave out a partial balance', async () => {
     const period = await loadPeriod(PAST_WEEK, {
       intakeOutputs: [
-        buildUrine('2027-02-01', 650),
+        buildIntakeOutputOn('2027-02-01', 'urine', 650),
         buildIntakeOutput({ at: '2027-02-02T09:00:00+01:00' }),
       ],
     });
@@ -101,8 +94,8 @@ describe('daily averages', () => {
         buildParameterValue({ at: '2027-02-02T08:00:00+01:00', value: 40 }),
       ],
       intakeOutputs: [
-        buildUrine('2027-02-01', 1000),
-        buildUrine('2027-02-03', 1000),
+        buildIntakeOutputOn('2027-02-01', 'urine', 1000),
+        buildIntakeOutputOn('2027-02-03', 'urine', 1000),
       ],
     });
 

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { buildIntakeOutput } from '../builders';
+import { buildIntakeOutputOn } from '../builders';
 import { renderApp } from '../renderApp';
 import { openTab, pressRadio } from '../userActions';
 
@@ -16,12 +16,7 @@ export async function renderWeekChart(chipName, records) {
 
 /** `day` is a day of February 2027, as `05`. */
 export function buildVolume(kind, day, volumeMl, overrides) {
-  return buildIntakeOutput({
-    kind,
-    volumeMl,
-    at: `2027-02-${day}T09:00:00+01:00`,
-    ...overrides,
-  });
+  return buildIntakeOutputOn(`2027-02-${day}`, kind, volumeMl, overrides);
 }
 
 /** Returns the SVG attributes of the marks whose test id matches. */
