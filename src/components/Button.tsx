@@ -101,7 +101,8 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
   },
   outline: {
     minHeight: 32,
-    paddingHorizontal: 12,
+    marginVertical: spacing.xs,
+    paddingHorizontal: spacing.sm,
     borderRadius: radii.pill,
     borderWidth: 1,
     borderColor: colors.text,

@@ -14,6 +14,8 @@ type Props = Pick<ViewProps, 'onLayout'> & {
   isSelected?: boolean;
   icon?: IconName;
   isDisabled?: boolean;
+  /** Shares the row's width with the other chips. */
+  isStretched?: boolean;
   /** Defaults to `label`. */
   accessibilityLabel?: string;
 };
@@ -22,6 +24,7 @@ export function Chip({
   label,
   isSelected,
   icon,
+  isStretched = false,
   accessibilityLabel = label,
   ...touchableProps
 }: Props): ReactElement {
@@ -32,9 +35,15 @@ export function Chip({
       role={isSelected === undefined ? 'button' : 'radio'}
       aria-checked={isSelected}
       accessibilityLabel={accessibilityLabel}
-      style={styles.target}
+      style={[styles.target, isStretched && styles.stretchedTarget]}
     >
-      <View style={[styles.pill, isSelected && styles.selected]}>
+      <View
+        style={[
+          styles.pill,
+          isStretched && styles.stretchedPill,
+          isSelected && styles.selected,
+        ]}
+      >
         {icon && <Icon name={icon} size={18} />}
         <AppText variant="label" tone={isSelected ? 'primary' : 'default'}>
           {label}
@@ -59,6 +68,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.chipBorder,
     backgroundColor: colors.card,
   },
+  stretchedTarget: { flexGrow: 1 },
+  stretchedPill: { paddingHorizontal: spacing.xs },
   selected: {
     borderColor: colors.brand,
     backgroundColor: colors.primarySurface,

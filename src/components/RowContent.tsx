@@ -8,7 +8,7 @@ import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
 import { AppText } from './AppText';
 import { IconBadge } from './IconBadge';
 
-const MIN_LABEL_WIDTH = 130;
+const MIN_LABEL_WIDTH = 110;
 
 export type RowLabelProps = {
   title: string;

@@ -59,7 +59,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   segment: {
     minHeight: 40,
     justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.sheet,
   },
   selected: { backgroundColor: colors.primary },

@@ -91,6 +91,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 1,
+    paddingHorizontal: 3,
     paddingTop: 9,
     paddingBottom: 5,
   },

@@ -5,6 +5,7 @@ import { countDaysSince } from '../../domain/backup/backupAge';
 import type { LocalDate } from '../../domain/time/localDate';
 import type { Timestamp } from '../../domain/time/timestamp';
 import { capitalizeText } from '../../helpers/text.helper';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useLocalization } from '../../hooks/useLocalization';
 import { formatBackupAge, formatBackupTime } from '../../i18n/text/backupText';
 import { AppText } from '../AppText';
@@ -25,6 +26,7 @@ export function LastBackupCard({
 }: Props): ReactElement {
   const localization = useLocalization();
   const { t } = localization;
+  const isCompact = useIsCompactLayout();
   const isRecent =
     lastBackupAt !== null &&
     countDaysSince(lastBackupAt, today) < warningAgeDays;
@@ -45,11 +47,13 @@ export function LastBackupCard({
           </AppText>
         )}
       </View>
-      <IconBadge
-        icon={isRecent ? 'shield-check-outline' : 'shield-alert-outline'}
-        tone={isRecent ? 'primary' : 'amber'}
-        size={48}
-      />
+      {!isCompact && (
+        <IconBadge
+          icon={isRecent ? 'shield-check-outline' : 'shield-alert-outline'}
+          tone={isRecent ? 'primary' : 'amber'}
+          size={48}
+        />
+      )}
     </SummaryCard>
   );
 }

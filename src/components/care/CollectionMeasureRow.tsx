@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CATEGORY_APPEARANCE } from '../../constants/appearance';
 import type { CollectionMeasure } from '../../domain/care/collection';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useLocalization } from '../../hooks/useLocalization';
 import type { Localization } from '../../i18n/localization';
 import { getMeasureName } from '../../i18n/text/collectionText';
@@ -47,6 +48,7 @@ export function CollectionMeasureRow({
 }: Props): ReactElement {
   const localization = useLocalization();
   const { t, format } = localization;
+  const isCompact = useIsCompactLayout();
   const { kind, changeMl, unmeasuredCount } = measure;
   const volumeMl = isRunning ? measure.totalMl : measure.perDayMl;
   const details = isRunning
@@ -65,7 +67,7 @@ export function CollectionMeasureRow({
       subtitle={details.join('\n')}
       trailing={
         volumeMl !== null && (
-          <View style={styles.figures}>
+          <View style={[styles.figures, isCompact && styles.figuresBelowTitle]}>
             <AppText variant="heading" isTabular>
               {format.volume(volumeMl)}
             </AppText>
@@ -81,4 +83,5 @@ export function CollectionMeasureRow({
 
 const styles = StyleSheet.create({
   figures: { alignItems: 'flex-end', gap: 2 },
+  figuresBelowTitle: { alignItems: 'flex-start' },
 });

@@ -67,6 +67,7 @@ export function VolumeCard({ control, kind, scale }: Props): ReactElement {
       </View>
       <FieldError error={fieldState.error?.message} />
       <ChipGroup
+        isStretched
         accessibilityLabel={t('diary.volumePresets')}
         options={VOLUME_PRESETS_ML[scale][kind].map(presetMl => ({
           value: presetMl,

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { Prescription } from '../../domain/entities/prescription';
 import { useLocalization } from '../../hooks/useLocalization';
-import { Button } from '../Button';
+import { CardButton } from '../today/CardButton';
 
 type Props = {
   prescription: Prescription;
@@ -12,7 +12,9 @@ export function StartButton({ prescription, onStart }: Props): ReactElement {
   const { t } = useLocalization();
   const label = t('nutrition.card.start');
   return (
-    <Button
+    <CardButton
+      tone="primary"
+      isFilled
       label={label}
       accessibilityLabel={t('nutrition.productAction', {
         action: label,

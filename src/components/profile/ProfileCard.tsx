@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/layout';
 import { joinDetails } from '../../helpers/text.helper';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useLocalization } from '../../hooks/useLocalization';
 import { AppText } from '../AppText';
 import { Avatar } from '../Avatar';
@@ -22,13 +23,14 @@ export function ProfileCard({
   onEditPress,
 }: Props): ReactElement {
   const { t, format } = useLocalization();
+  const isCompact = useIsCompactLayout();
   const weight = weightKg === null ? null : format.quantity(weightKg, 'kg');
   const details = joinDetails([diagnosis, weight]);
 
   return (
     <SummaryCard style={styles.card}>
-      <Avatar name={alias} />
-      <View style={styles.labels}>
+      {!isCompact && <Avatar name={alias} />}
+      <View style={[styles.labels, isCompact && styles.fullWidthLabels]}>
         <AppText variant="heading">{alias}</AppText>
         {details !== '' && (
           <AppText variant="caption" tone="muted" numberOfLines={4}>
@@ -55,4 +57,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   labels: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  fullWidthLabels: { flexBasis: '100%' },
 });

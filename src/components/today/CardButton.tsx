@@ -16,6 +16,8 @@ type Props = {
   label?: string;
   /** A second line, below `label` or `icon`. */
   caption?: string;
+  /** Uses the tone's strong colour as the background, for a card's main action. */
+  isFilled?: boolean;
 };
 
 /** A tinted button at the right edge of a `CategoryCard`. */
@@ -24,19 +26,22 @@ export function CardButton({
   icon,
   label,
   caption,
+  isFilled = false,
   ...touchableProps
 }: Props): ReactElement {
-  const backgroundColor = useTheme().tones[tone].surface;
+  const { foreground, surface } = useTheme().tones[tone];
+  const backgroundColor = isFilled ? foreground : surface;
+  const contentTone = isFilled ? 'onPrimary' : tone;
   return (
     <Touchable {...touchableProps} style={[styles.button, { backgroundColor }]}>
-      {icon && <Icon name={icon} tone={tone} />}
+      {icon && <Icon name={icon} tone={contentTone} />}
       {!!label && (
-        <AppText variant="labelBold" tone={tone} align="center">
+        <AppText variant="labelBold" tone={contentTone} align="center">
           {label}
         </AppText>
       )}
       {!!caption && (
-        <AppText variant="small" tone={tone} align="center">
+        <AppText variant="small" tone={contentTone} align="center">
           {caption}
         </AppText>
       )}

@@ -111,7 +111,7 @@ const styles = StyleSheet.create({
     gap: 8,
     paddingRight: spacing.xs,
   },
-  body: { ...wrappingRow, flex: 1, columnGap: spacing.xs },
+  body: { ...wrappingRow, flex: 1, columnGap: spacing.xs, rowGap: 4 },
   texts: { flexGrow: 1, flexShrink: 1 },
   buttons: { ...wrappingRow, flexShrink: 1, gap: 8 },
   compactButtons: { width: '100%', paddingRight: spacing.xs },

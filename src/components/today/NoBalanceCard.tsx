@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CARD_PADDING } from '../../constants/layout';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useLocalization } from '../../hooks/useLocalization';
 import { AppText } from '../AppText';
 import { Logo } from '../Logo';
@@ -21,9 +22,10 @@ function getTitleKey({
 /** Replaces the balance on a day without a recorded volume. */
 export function NoBalanceCard(props: Props): ReactElement {
   const { t } = useLocalization();
+  const isCompact = useIsCompactLayout();
   return (
     <SummaryCard style={styles.card}>
-      <Logo size={48} />
+      {!isCompact && <Logo size={48} />}
       <View accessible style={styles.texts}>
         <AppText variant="heading">
           {t(`today.empty.${getTitleKey(props)}`)}

@@ -14,7 +14,7 @@ import { createThemedStyles } from '../../hooks/useTheme';
 import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
 
-const DAY_MARGIN = 3;
+const DAY_MARGIN = 2;
 /** With larger text, only a weekday's initial fits. */
 const MAX_SHORT_NAME_FONT_SCALE = 1.15;
 
@@ -89,7 +89,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   target: { flex: 1, minWidth: 0, paddingHorizontal: DAY_MARGIN },
   day: {
     alignItems: 'center',
-    paddingVertical: 5,
+    paddingVertical: 3,
     borderRadius: radii.input,
     borderWidth: 1,
     borderColor: colors.divider,

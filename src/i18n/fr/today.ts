@@ -8,7 +8,7 @@ export const today: Translation<typeof english> = {
   backToToday: 'Revenir à aujourd’hui',
   empty: {
     title: 'Aucune saisie pour l’instant',
-    pastTitle: 'Aucune saisie ce jour-là',
+    pastTitle: 'Journée sans saisie',
     noVolumeTitle: 'Aucun volume noté',
     message: 'Notez ce qui entre et ce qui sort. Votre bilan s’affichera ici.',
   },
