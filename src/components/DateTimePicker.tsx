@@ -12,7 +12,6 @@ import {
   parseWallClockTime,
   toClockTime,
 } from '../domain/time/wallClock';
-import { useAppForeground } from '../hooks/useAppForeground';
 import { useDependencies } from '../hooks/useDependencies';
 import { useLocalization } from '../hooks/useLocalization';
 import { useTheme } from '../hooks/useTheme';
@@ -83,9 +82,6 @@ export function DateTimePicker({
   const latest = maximumDate
     ? endOfDay(parseLocalDate(maximumDate))
     : undefined;
-
-  // A tapped reminder can ask to discard the form, and iOS cannot present that question over the picker.
-  useAppForeground(() => isVisible && onClose());
 
   function clampToLimits(date: Date): Date {
     return clamp(date, { start: earliest ?? minTime, end: latest ?? maxTime });

@@ -6,12 +6,16 @@ import {
   buildEvent,
 } from '../../test/builders';
 import { renderApp } from '../../test/renderApp';
-import { pressButton, waitForIdle } from '../../test/userActions';
+import { pressButton, typeText, waitForIdle } from '../../test/userActions';
 import { App } from '../App';
 import { registerReminderHandler } from '../services/loadServices';
 
 const now = '2027-02-10T10:00:00+01:00';
 const events = [buildEvent({ at: '2027-02-10T20:00', reminderMin: 0 })];
+const infusion = buildActiveInfusion({
+  startAt: '2027-02-10T08:00:00+01:00',
+  expectedDurationMin: 720,
+});
 
 async function tapReminderAt20(app) {
   const [notification] = deliverTriggersAt(app, '2027-02-10T20:00:00+01:00');
@@ -39,10 +43,6 @@ it('opens the occurrence when the tap starts the app', async () => {
 });
 
 it('returns to Today at the end of an infusion', async () => {
-  const infusion = buildActiveInfusion({
-    startAt: '2027-02-10T08:00:00+01:00',
-    expectedDurationMin: 720,
-  });
   const app = await renderApp({ now, activeInfusions: [infusion] });
   await pressButton('Settings');
 
@@ -51,6 +51,17 @@ it('returns to Today at the end of an infusion', async () => {
   expect(
     screen.getByRole('button', { name: /^Finish infusion/ }),
   ).toBeVisible();
+});
+
+it('stays on a changed form at the end of an infusion', async () => {
+  const app = await renderApp({ now, activeInfusions: [infusion] });
+  await pressButton('Add urine');
+  await typeText('Volume', '350');
+
+  await tapReminderAt20(app);
+
+  expect(screen.getByLabelText('Volume')).toHaveDisplayValue('350');
+  expect(screen.queryByText('Discard your changes?')).toBeNull();
 });
 
 it('opens the collections at the end of one', async () => {
