@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import {
   ActivityIndicator,
+  StyleSheet,
   View,
   type StyleProp,
   type ViewStyle,
@@ -64,13 +65,19 @@ export function Button({
       style={[styles.target, style]}
     >
       <View style={[styles.surface, styles[variant]]}>
-        {isBusy && <ActivityIndicator aria-hidden color={color} />}
-        {icon && !isBusy && (
-          <Icon name={icon} size={20} tone={labelStyle.tone} />
+        <View style={[styles.content, isBusy && styles.hiddenContent]}>
+          {icon && <Icon name={icon} size={20} tone={labelStyle.tone} />}
+          <AppText {...labelStyle} align="center">
+            {label}
+          </AppText>
+        </View>
+        {isBusy && (
+          <ActivityIndicator
+            aria-hidden
+            color={color}
+            style={StyleSheet.absoluteFill}
+          />
         )}
-        <AppText {...labelStyle} align="center">
-          {label}
-        </AppText>
       </View>
     </Touchable>
   );
@@ -83,11 +90,18 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 8,
     paddingHorizontal: 14,
     paddingVertical: spacing.xs,
     borderRadius: radii.button,
   },
+  content: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+  },
+  // The label keeps its width under the spinner, so that a row of buttons does not reflow.
+  hiddenContent: { opacity: 0 },
   primary: { backgroundColor: colors.primary },
   secondary: {
     borderWidth: 1,

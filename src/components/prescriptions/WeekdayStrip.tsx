@@ -48,7 +48,8 @@ const styles = StyleSheet.create({
     paddingBottom: 10,
   },
   day: {
-    minWidth: '13%',
+    flexGrow: 1,
+    minWidth: '12%',
     paddingHorizontal: 2,
     paddingVertical: 5,
     borderRadius: 9,

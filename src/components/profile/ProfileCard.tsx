@@ -56,6 +56,6 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: spacing.sm,
   },
-  labels: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  labels: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
   fullWidthLabels: { flexBasis: '100%' },
 });
