@@ -8,7 +8,9 @@ import {
 } from 'react-native';
 import type { IconName } from '../constants/appearance';
 import { radii, spacing } from '../constants/layout';
+import { maxFontScales } from '../constants/typography';
 import { useForegroundColor } from '../hooks/useForegroundColor';
+import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
 import { createThemedStyles } from '../hooks/useTheme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -49,6 +51,7 @@ export function Button({
   const styles = useStyles();
   const labelStyle = LABEL_STYLES[variant];
   const color = useForegroundColor(labelStyle.tone);
+  const isCompact = useIsCompactLayout();
 
   function handlePress(): void {
     if (!isBusy) {
@@ -66,8 +69,14 @@ export function Button({
     >
       <View style={[styles.surface, styles[variant]]}>
         <View style={[styles.content, isBusy && styles.hiddenContent]}>
-          {icon && <Icon name={icon} size={20} tone={labelStyle.tone} />}
-          <AppText {...labelStyle} align="center">
+          {icon && !isCompact && (
+            <Icon name={icon} size={20} tone={labelStyle.tone} />
+          )}
+          <AppText
+            {...labelStyle}
+            align="center"
+            maxFontSizeMultiplier={maxFontScales.button}
+          >
             {label}
           </AppText>
         </View>

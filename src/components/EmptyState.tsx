@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { IconName } from '../constants/appearance';
 import { radii, spacing } from '../constants/layout';
 import type { ToneName } from '../constants/theme';
+import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
 import { createThemedStyles, useTheme } from '../hooks/useTheme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -25,11 +26,14 @@ export function EmptyState({
 }: Props): ReactElement {
   const styles = useStyles();
   const borderColor = useTheme().tones[tone].surface;
+  const isCompact = useIsCompactLayout();
   return (
     <View style={styles.container}>
-      <View style={[styles.artwork, { borderColor }]}>
-        <Icon name={icon} tone={tone} size={46} />
-      </View>
+      {!isCompact && (
+        <View style={[styles.artwork, { borderColor }]}>
+          <Icon name={icon} tone={tone} size={46} />
+        </View>
+      )}
       <AppText role="heading" variant="title" align="center">
         {title}
       </AppText>

@@ -5,13 +5,13 @@ import {
 } from '../../hooks/useFileExport';
 import { useLocalization } from '../../hooks/useLocalization';
 import { AppText } from '../AppText';
+import { Button } from '../Button';
 import { ExportButtons } from '../ExportButtons';
-import { IconButton } from '../IconButton';
 import { Sheet } from '../Sheet';
 
 type Props = { loadFile: ExportFileLoader };
 
-/** A header button that offers to save or share the card's PDF. */
+/** Offers to save or share the card's PDF. */
 export function EmergencyCardExportButton({ loadFile }: Props): ReactElement {
   const { t } = useLocalization();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
@@ -19,9 +19,10 @@ export function EmergencyCardExportButton({ loadFile }: Props): ReactElement {
 
   return (
     <>
-      <IconButton
+      <Button
+        variant="secondary"
         icon="share-variant-outline"
-        accessibilityLabel={t('care.emergency.pdfTitle')}
+        label={t('care.emergency.pdfTitle')}
         onPress={() => setIsSheetVisible(true)}
       />
       <Sheet

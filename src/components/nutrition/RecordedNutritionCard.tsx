@@ -5,6 +5,7 @@ import type { NutritionType } from '../../domain/entities/category';
 import { getPerKgWeight } from '../../domain/diary/bodySize';
 import type { DailySummary } from '../../domain/summary/dailySummary';
 import { joinDetails } from '../../helpers/text.helper';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useProfile } from '../../hooks/useProfile';
 import {
@@ -33,6 +34,7 @@ export function RecordedNutritionCard({
 }: Props): ReactElement {
   const localization = useLocalization();
   const { t } = localization;
+  const isCompact = useIsCompactLayout();
   const weightKg = getPerKgWeight(useProfile(), day);
   const summary = day.nutrition[type];
   const { icon, tone } = CATEGORY_APPEARANCE[type];
@@ -50,7 +52,7 @@ export function RecordedNutritionCard({
       ];
 
   const badge = (
-    <View style={styles.adherence}>
+    <View style={[styles.adherence, isCompact && styles.adherenceBelowValue]}>
       <AdherenceBadge
         givenMl={summary.givenMl ?? 0}
         prescribedMl={summary.prescribedMl ?? 0}
@@ -114,4 +116,5 @@ export function RecordedNutritionCard({
 
 const styles = StyleSheet.create({
   adherence: { alignItems: 'flex-end', gap: 2 },
+  adherenceBelowValue: { alignItems: 'flex-start' },
 });

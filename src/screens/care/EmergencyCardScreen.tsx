@@ -21,28 +21,20 @@ export function EmergencyCardScreen({
   const cardQuery = useServiceQuery(['emergencyCard'], () =>
     emergencyCard.findCard(),
   );
-  const loadedCard = cardQuery.data;
   const openForm = (): void => navigation.navigate('EmergencyCardForm');
 
-  const headerActions = (
-    <>
-      <IconButton
-        icon="pencil-outline"
-        accessibilityLabel={t('care.emergency.edit')}
-        onPress={openForm}
-      />
-      {loadedCard && (
-        <EmergencyCardExportButton
-          loadFile={() => emergencyCard.exportPdf(loadedCard)}
-        />
-      )}
-    </>
+  const editButton = (
+    <IconButton
+      icon="pencil-outline"
+      accessibilityLabel={t('care.emergency.edit')}
+      onPress={openForm}
+    />
   );
 
   return (
     <StackScreen
       title={t('settings.emergencyCard')}
-      headerAction={headerActions}
+      headerAction={editButton}
       footer={<CallTeamButton />}
     >
       <QueryView query={cardQuery}>
@@ -62,6 +54,9 @@ export function EmergencyCardScreen({
               )}
               <EmergencyCardView
                 text={describeEmergencyCard(card, localization)}
+              />
+              <EmergencyCardExportButton
+                loadFile={() => emergencyCard.exportPdf(card)}
               />
             </>
           )
