@@ -12,8 +12,10 @@ async function startServices(dependencies: AppDependencies): Promise<Services> {
   await services.erase.finishInterruptedErase();
   await dependencies.fileSystem.clearTemporaryFiles().catch(ignoreCleanupError);
   // The first screen depends on neither task, and neither rejects.
-  void services.storedFiles.deleteUnreferencedFiles();
-  void services.reminders.reconcileReminders();
+  // The cleanup reads every photo record, so it must not be ahead of the first screen's queries.
+  void services.reminders
+    .reconcileReminders()
+    .then(services.storedFiles.deleteUnreferencedFiles);
   return services;
 }
 
