@@ -28,7 +28,7 @@ export function DateTimeRow<Input extends FieldValues, Output>({
   storedAt,
   isInitiallyExpanded,
 }: Props<Input, Output>): ReactElement {
-  const { t, format } = useLocalization();
+  const { format } = useLocalization();
   const today = useToday();
   const date = useController({ control, name: dateName });
   const time = useController({ control, name: timeName });
