@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CATEGORY_APPEARANCE } from '../../constants/appearance';
+import { radii, spacing } from '../../constants/layout';
 import type { IntakeOutputKind } from '../../domain/entities/category';
 import type { TargetStatus } from '../../domain/summary/targetStatus';
-import { joinDetails, joinWithCommas } from '../../helpers/text.helper';
+import { joinWithCommas } from '../../helpers/text.helper';
 import { useLocalization } from '../../hooks/useLocalization';
+import { useTheme } from '../../hooks/useTheme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { ProgressRow } from '../ProgressRow';
@@ -23,6 +25,8 @@ export function TargetRow({
   countedVolumeText,
 }: Props): ReactElement {
   const { t, format } = useLocalization();
+  const { tone } = CATEGORY_APPEARANCE[kind];
+  const backgroundColor = useTheme().tones[tone].surface;
   const flagText = flag && t(`common.${flag}`);
   const targetText = t(`today.targets.${kind === 'urine' ? 'min' : 'max'}`, {
     volume: format.volume(targetMl),
@@ -39,7 +43,7 @@ export function TargetRow({
       <ProgressRow
         accessibilityLabel={undefined}
         fraction={countedMl ? countedMl / targetMl : 0}
-        tone={flag ? 'danger' : CATEGORY_APPEARANCE[kind].tone}
+        tone={flag ? 'danger' : tone}
       >
         {flag && (
           <View style={styles.flag}>
@@ -53,9 +57,16 @@ export function TargetRow({
             </AppText>
           </View>
         )}
-        <AppText variant="caption" tone="muted">
-          {joinDetails([countedVolumeText, targetText])}
-        </AppText>
+        {countedVolumeText !== null && (
+          <AppText variant="caption" tone="muted">
+            {countedVolumeText}
+          </AppText>
+        )}
+        <View style={[styles.chip, { backgroundColor }]}>
+          <AppText variant="small" tone={tone}>
+            {targetText}
+          </AppText>
+        </View>
       </ProgressRow>
     </View>
   );
@@ -63,4 +74,11 @@ export function TargetRow({
 
 const styles = StyleSheet.create({
   flag: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  // As tall as a caption, which keeps the quick-add buttons on screen.
+  chip: {
+    maxWidth: '100%',
+    paddingVertical: 1,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.input,
+  },
 });
