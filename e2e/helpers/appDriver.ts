@@ -1,4 +1,9 @@
-import type { Locator, Page } from '@playwright/test';
+import {
+  expect,
+  type ElementHandle,
+  type Locator,
+  type Page,
+} from '@playwright/test';
 import type { PreviewOptions } from '../../dev/previewOptions';
 import {
   createLocalization,
@@ -13,6 +18,8 @@ const CONTROL_ROLES = [
   'checkbox',
   'switch',
 ] as const;
+
+const MATCH_TIMEOUT_MS = 30_000;
 
 type TextMatcher = string | RegExp;
 
@@ -42,12 +49,20 @@ function locateControls(
     .filter({ visible: true });
 }
 
-async function findBestMatch(
-  locate: (exact: boolean) => Locator,
-): Promise<Locator> {
-  await locate(false).last().waitFor();
-  const hasExactMatch = (await locate(true).count()) > 0;
-  return locate(hasExactMatch).last();
+/**
+ * Holds an exact match by its element, because a row's name grows when its subtitle loads.
+ * Matches again if a render replaces that element first.
+ */
+async function actOnBestMatch(
+  locateMatches: (exact: boolean) => Locator,
+  performAction: (target: ElementHandle | Locator) => Promise<void>,
+): Promise<void> {
+  const partialMatch = locateMatches(false).last();
+  await partialMatch.waitFor();
+  await expect(async () => {
+    const exactMatches = await locateMatches(true).elementHandles();
+    await performAction(exactMatches.at(-1) ?? partialMatch);
+  }).toPass({ timeout: MATCH_TIMEOUT_MS });
 }
 
 async function setVisibilityState(
@@ -76,20 +91,19 @@ export function createAppDriver(page: Page, localeTag: string): AppDriver {
     page,
     t,
     format,
-    async pressControl(name) {
-      const control = await findBestMatch(exact =>
-        locateControls(page, name, exact),
-      );
-      await control.click();
-    },
-    async fillField(name, text) {
-      const field = await findBestMatch(exact =>
-        page
-          .getByLabel(name, { exact })
-          .and(page.locator('input:visible, textarea:visible')),
-      );
-      await field.fill(text);
-    },
+    pressControl: name =>
+      actOnBestMatch(
+        exact => locateControls(page, name, exact),
+        control => control.click(),
+      ),
+    fillField: (name, text) =>
+      actOnBestMatch(
+        exact =>
+          page
+            .getByLabel(name, { exact })
+            .and(page.locator('input:visible, textarea:visible')),
+        field => field.fill(text),
+      ),
     fillPicker: text => page.getByLabel(/ picker$/).fill(text),
     getText: text => page.getByText(text).filter({ visible: true }).first(),
     setFaults: faults =>
