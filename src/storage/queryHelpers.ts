@@ -29,6 +29,22 @@ export async function findRecord<Table extends TableWithId>(
   return record ?? null;
 }
 
+/** For a table whose `date` column is generated from a timestamp, and is no field of its entity. */
+export async function findTimestampedRecord<
+  Table extends TableWithId & { date: SQLiteColumn },
+>(
+  connection: Connection,
+  table: Table,
+  id: string,
+): Promise<Omit<Table['$inferSelect'], 'date'> | null> {
+  const row = await findRecord(connection, table, id);
+  if (row === null) {
+    return null;
+  }
+  const { date, ...record } = row;
+  return record;
+}
+
 export async function upsertRecord<Table extends TableWithId>(
   connection: Connection,
   table: Table,

@@ -1,10 +1,11 @@
-import { count, desc, eq, getTableColumns, max } from 'drizzle-orm';
+import { count, desc, getTableColumns, max } from 'drizzle-orm';
 import type { EntryTemplate } from '../../domain/diary/quickAdd';
 import type { IntakeOutput } from '../../domain/entities/intakeOutput';
 import type { DateRange } from '../../domain/time/localDate';
 import type { Connection } from '../database';
 import {
   deleteRecord,
+  findTimestampedRecord,
   isInRange,
   ROW_ID,
   toEpochSeconds,
@@ -40,16 +41,11 @@ export async function listEntryTemplates(
     .orderBy(desc(count()), desc(max(dateColumn)), volumeMl, drinkType);
 }
 
-export async function findIntakeOutput(
+export function findIntakeOutput(
   connection: Connection,
   id: string,
 ): Promise<IntakeOutput | null> {
-  const entry = await connection
-    .select(entryColumns)
-    .from(intakeOutputs)
-    .where(eq(intakeOutputs.id, id))
-    .get();
-  return entry ?? null;
+  return findTimestampedRecord(connection, intakeOutputs, id);
 }
 
 export function upsertIntakeOutput(

@@ -8,6 +8,7 @@ import type { DateRange, LocalDate } from '../../domain/time/localDate';
 import type { Connection } from '../database';
 import {
   deleteRecord,
+  findTimestampedRecord,
   isInRange,
   ROW_ID,
   toEpochSeconds,
@@ -73,16 +74,11 @@ export async function listRecentParameterValues(
     .limit(limit);
 }
 
-export async function findParameterValue(
+export function findParameterValue(
   connection: Connection,
   id: string,
 ): Promise<ParameterValue | null> {
-  const value = await connection
-    .select(valueColumns)
-    .from(parameterValues)
-    .where(eq(parameterValues.id, id))
-    .get();
-  return value ?? null;
+  return findTimestampedRecord(connection, parameterValues, id);
 }
 
 export function upsertParameterValue(
