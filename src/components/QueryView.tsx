@@ -6,6 +6,8 @@ import { LoadingSkeleton } from './LoadingSkeleton';
 type Props<Data> = {
   query: UseQueryResult<Data>;
   skeletonRowCount?: number;
+  /** Defaults to a list of `skeletonRowCount` rows. */
+  skeleton?: ReactNode;
   children(data: Data): ReactNode;
 };
 
@@ -13,13 +15,14 @@ type Props<Data> = {
 export function QueryView<Data>({
   query,
   skeletonRowCount,
+  skeleton = <LoadingSkeleton rowCount={skeletonRowCount} />,
   children,
 }: Props<Data>): ReactNode {
   if (query.isError) {
     return <ErrorState onRetry={query.refetch} />;
   }
   if (query.isPending) {
-    return <LoadingSkeleton rowCount={skeletonRowCount} />;
+    return skeleton;
   }
   return children(query.data);
 }
