@@ -5,6 +5,7 @@ import { openPreview, type PreviewSetup } from '../helpers/openPreview';
 import { waitForIdle } from '../helpers/waitForIdle';
 import { expandViewport } from './expandViewport';
 import { listAccessibilityViolations } from './listAccessibilityViolations';
+import { listTextLayoutProblems } from './listTextLayoutProblems';
 import { scaleText } from './scaleText';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../build/screenshots');
@@ -49,6 +50,7 @@ export function defineScreenshots(cases: ScreenshotCase[]): void {
           path: path.join(OUTPUT_DIRECTORY, project.name, `${name}.png`),
           animations: 'disabled',
         });
+        expect(await listTextLayoutProblems(page)).toEqual([]);
       }
     });
   }
