@@ -1,7 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
 import {
-  maxFontScales,
+  PixelRatio,
+  Platform,
+  StyleSheet,
+  Text,
+  type TextProps,
+} from 'react-native';
+import {
+  getMaxFontScale,
   textVariants,
   type TextVariant,
 } from '../constants/typography';
@@ -18,6 +24,14 @@ type Props = TextProps & {
   isTabular?: boolean;
 };
 
+/**
+ * Android scales `lineHeight` apart from `fontSize`: past `maxFontSizeMultiplier`, and
+ * since Android 14 by a smaller factor, which clips descenders.
+ */
+function needsNaturalLineHeight(): boolean {
+  return Platform.OS === 'android' && PixelRatio.getFontScale() > 1;
+}
+
 export function AppText({
   variant = 'body',
   tone = 'default',
@@ -29,11 +43,12 @@ export function AppText({
   const color = useForegroundColor(tone);
   return (
     <Text
-      maxFontSizeMultiplier={maxFontScales[variant]}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       {...textProps}
       style={[
         styles.text,
         styles[variant],
+        needsNaturalLineHeight() && styles.naturalLineHeight,
         isTabular && styles.tabular,
         { color, textAlign: align },
         style,
@@ -45,5 +60,6 @@ export function AppText({
 const styles = StyleSheet.create({
   ...textVariants,
   text: { flexShrink: 1, includeFontPadding: false },
+  naturalLineHeight: { lineHeight: undefined },
   tabular: { fontVariant: ['tabular-nums'] },
 });

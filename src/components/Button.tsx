@@ -8,7 +8,6 @@ import {
 } from 'react-native';
 import type { IconName } from '../constants/appearance';
 import { radii, spacing } from '../constants/layout';
-import { maxFontScales } from '../constants/typography';
 import { useForegroundColor } from '../hooks/useForegroundColor';
 import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
 import { createThemedStyles } from '../hooks/useTheme';
@@ -72,11 +71,7 @@ export function Button({
           {icon && !isCompact && (
             <Icon name={icon} size={20} tone={labelStyle.tone} />
           )}
-          <AppText
-            {...labelStyle}
-            align="center"
-            maxFontSizeMultiplier={maxFontScales.button}
-          >
+          <AppText {...labelStyle} align="center">
             {label}
           </AppText>
         </View>

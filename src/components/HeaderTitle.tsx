@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { MAX_BAR_FONT_SCALE } from '../constants/typography';
+import { MAX_HEADER_FONT_SCALE } from '../constants/typography';
 import { AppText } from './AppText';
 import { screenStyles } from './Screen';
 
@@ -10,7 +10,7 @@ export function HeaderTitle({ title, variant }: Props): ReactElement {
     <AppText
       role="heading"
       variant={variant}
-      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
       style={screenStyles.headerTitle}
     >
       {title}

@@ -1,10 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
+import { useWindowDimensions, type View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { MIN_TOUCH_TARGET, radii, spacing } from '../constants/layout';
 import { darkTheme, lightTheme } from '../constants/theme';
-import { MAX_BAR_FONT_SCALE } from '../constants/typography';
 import { useAction } from '../hooks/useAction';
+import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
 import { useLocalization } from '../hooks/useLocalization';
 import { createThemedStyles } from '../hooks/useTheme';
 import { type ToastLayout, useToastEdge } from '../hooks/useToastEdge';
@@ -15,6 +16,8 @@ import { Button } from './Button';
 import { Icon } from './Icon';
 import { SummaryCard } from './SummaryCard';
 
+const MIN_MESSAGE_WIDTH = 140;
+
 type Props = ToastLayout;
 
 /** Each screen positions one above its footer or the tab bar. Only the focused screen's is shown. */
@@ -24,7 +27,10 @@ export function Toast(layout: Props): ReactElement | null {
   const dispatch = useDispatch();
   const isFocused = useIsFocused();
   const toast = useAppSelector(state => state.toast.current);
-  const edge = useToastEdge(isFocused ? toast : null, layout);
+  const isCompact = useIsCompactLayout();
+  const flexBasis = MIN_MESSAGE_WIDTH * useWindowDimensions().fontScale;
+  const toastRef = useRef<View>(null);
+  const edge = useToastEdge(isFocused ? toast : null, toastRef, layout);
   const undoAction = useAction(
     async () => {
       await toast?.undo?.();
@@ -48,19 +54,21 @@ export function Toast(layout: Props): ReactElement | null {
   }
   return (
     <SummaryCard
+      ref={toastRef}
       style={[
         styles.toast,
         !toast.undo && styles.passive,
         edge === 'top' ? styles.atTop : { bottom: layout.bottomOffset },
       ]}
     >
-      {toast.isError && <Icon name="alert-circle-outline" tone="danger" />}
+      {toast.isError && !isCompact && (
+        <Icon name="alert-circle-outline" tone="danger" />
+      )}
       <AppText
         role={toast.isError ? 'alert' : 'status'}
         suppressHighlighting
-        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         onPress={() => dispatch(setToast(null))}
-        style={styles.message}
+        style={[styles.message, { flexBasis }]}
       >
         {toast.message}
       </AppText>
@@ -97,5 +105,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   atTop: { top: 2 },
   // Without a button, touches pass through to the content underneath.
   passive: { pointerEvents: 'none' },
-  message: { flexGrow: 1, flexBasis: 160, paddingVertical: 13 },
+  message: { flexGrow: 1, paddingVertical: 13 },
 }));

@@ -30,17 +30,24 @@ export const textVariants = {
 
 export type TextVariant = keyof typeof textVariants;
 
-/** Large sizes grow less than body text, as the system's own titles do, so that a long word fits one line. */
-export const maxFontScales: Partial<Record<TextVariant, number>> = {
-  figure: 1.5,
-  display: 1.3,
-  title: 1.5,
-  large: 1.6,
-  heading: 1.7,
-  subheading: 1.8,
-  lead: 1.8,
-  button: 1.6,
+/** The layouts hold up to this scale at 320 dp. iOS offers up to 3.57. */
+export const MAX_FONT_SCALE = 2;
+
+/** The largest sizes stop earlier, so that a long word fits one line. None ends up smaller than body text. */
+const maxFontScales: Partial<Record<TextVariant, number>> = {
+  display: 1.5,
+  title: 1.65,
+  large: 1.8,
+  heading: 1.9,
+  button: 1.8,
 };
 
-/** Headers, toasts and the tab bar do not scroll, so their text grows less than the content's. */
+export function getMaxFontScale(variant: TextVariant): number {
+  return maxFontScales[variant] ?? MAX_FONT_SCALE;
+}
+
+/** A header's title shares its line with two buttons. At this scale it is still larger than body text. */
+export const MAX_HEADER_FONT_SCALE = 1.7;
+
+/** For labels in fixed columns or over a picture, such as the tab bar and the week strip. */
 export const MAX_BAR_FONT_SCALE = 1.4;

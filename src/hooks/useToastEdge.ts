@@ -1,6 +1,5 @@
 import { useLayoutEffect, useState, type RefObject } from 'react';
 import type { View } from 'react-native';
-import { MIN_TOUCH_TARGET } from '../constants/layout';
 import type { ToastContent } from '../store/toast.slice';
 
 export type ToastLayout = {
@@ -21,32 +20,40 @@ function measureSpan(view: View): Promise<VerticalSpan> {
   );
 }
 
-function isCoveredByToast(span: VerticalSpan, toastTop: number): boolean {
-  return span.bottom > toastTop && span.top < toastTop + MIN_TOUCH_TARGET;
+function isCovered(span: VerticalSpan, top: number, height: number): boolean {
+  return span.bottom > top && span.top < top + height;
 }
 
 /** Returns `top` when the toast would cover the avoided view at the bottom edge only. */
 export function useToastEdge(
   toast: ToastContent | null,
+  toastRef: RefObject<View | null>,
   { bottomOffset, containerRef, avoidedViewRef }: ToastLayout,
 ): 'top' | 'bottom' {
   const [isAtTop, setIsAtTop] = useState(false);
 
   useLayoutEffect(() => {
-    if (!toast || !containerRef.current || !avoidedViewRef?.current) {
+    if (
+      !toast ||
+      !toastRef.current ||
+      !containerRef.current ||
+      !avoidedViewRef?.current
+    ) {
       return;
     }
     void Promise.all([
+      measureSpan(toastRef.current),
       measureSpan(containerRef.current),
       measureSpan(avoidedViewRef.current),
-    ]).then(([container, avoided]) => {
-      const defaultTop = container.bottom - bottomOffset - MIN_TOUCH_TARGET;
+    ]).then(([toastSpan, container, avoided]) => {
+      const height = toastSpan.bottom - toastSpan.top;
+      const defaultTop = container.bottom - bottomOffset - height;
       setIsAtTop(
-        isCoveredByToast(avoided, defaultTop) &&
-          !isCoveredByToast(avoided, container.top),
+        isCovered(avoided, defaultTop, height) &&
+          !isCovered(avoided, container.top, height),
       );
     });
-  }, [toast, bottomOffset, containerRef, avoidedViewRef]);
+  }, [toast, toastRef, bottomOffset, containerRef, avoidedViewRef]);
 
   return isAtTop ? 'top' : 'bottom';
 }

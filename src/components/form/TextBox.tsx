@@ -1,18 +1,23 @@
 import { useState, type ReactElement, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import type { IconName } from '../../constants/appearance';
-import { maxFontScales } from '../../constants/typography';
+import { MAX_FONT_SCALE } from '../../constants/typography';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { FieldFrame, type FieldLabelProps } from './FieldFrame';
 import { useInputStyles } from './useInputStyles';
 
+/** Five digits must fit beside a unit at 320 dp. */
+const MAX_PROMINENT_FONT_SCALE = 1.5;
+
 export type TextBoxOptions = FieldLabelProps &
   Omit<
     TextInputProps,
     'value' | 'onChangeText' | 'onFocus' | 'onBlur' | 'style'
   > & {
+    /** One or two words, because it cannot wrap. An example belongs in `hint`. */
+    placeholder?: string;
     /** Shown at the right edge of the input. */
     unit?: string;
     /** Shown at the left edge of the input. */
@@ -68,7 +73,9 @@ export function TextBox({
           autoComplete="off"
           cursorColor={colors.primary}
           keyboardAppearance={scheme}
-          maxFontSizeMultiplier={isProminent ? maxFontScales.figure : undefined}
+          maxFontSizeMultiplier={
+            isProminent ? MAX_PROMINENT_FONT_SCALE : MAX_FONT_SCALE
+          }
           placeholderTextColor={colors.placeholder}
           {...inputProps}
           onFocus={() => setIsFocused(true)}

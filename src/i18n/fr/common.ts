@@ -50,7 +50,7 @@ export const common: Translation<typeof english> = {
     clear: 'Effacer : {{label}}',
     otherZone:
       'Heure d’un autre fuseau\u00a0: {{recordedTime}} là-bas, soit {{localTime}} ici.',
-    discardTitle: 'Abandonner vos modifications ?',
+    discardTitle: 'Abandonner la saisie\u00a0?',
     discardMessage: 'Ce que vous avez saisi n’a pas été enregistré.',
     discard: 'Abandonner',
     keepEditing: 'Continuer la saisie',
