@@ -5,7 +5,7 @@ import {
   getMetricValue,
 } from '../../domain/summary/dailyMetrics';
 import type { DailySummary } from '../../domain/summary/dailySummary';
-import { type CsvValue, formatCsv } from './formatCsv';
+import { type CsvRow, type CsvValue, formatCsv } from './formatCsv';
 
 type ValueGetter = (day: DailySummary) => CsvValue;
 
@@ -45,10 +45,15 @@ const COLUMNS: Record<string, ValueGetter> = {
   nappy_ml: selectMetric('nappy'),
 };
 
-export function formatDailyTotalsCsv(days: DailySummary[]): string {
-  const getters = Object.values(COLUMNS);
-  return formatCsv(
-    Object.keys(COLUMNS),
-    days.map(day => getters.map(getValue => getValue(day))),
+function toRow(day: DailySummary): CsvRow<string> {
+  return Object.fromEntries(
+    Object.entries(COLUMNS).map(([column, getValue]) => [
+      column,
+      getValue(day),
+    ]),
   );
+}
+
+export function formatDailyTotalsCsv(days: DailySummary[]): string {
+  return formatCsv(Object.keys(COLUMNS), days.map(toRow));
 }

@@ -8,7 +8,7 @@ import type { Timestamp } from '../../domain/time/timestamp';
 import { getDatePart, getTimePart } from '../../domain/time/wallClock';
 import type { Localization } from '../../i18n/localization';
 import { formatParameterName } from '../../i18n/text/parameterText';
-import { type CsvValue, formatCsv } from './formatCsv';
+import { type CsvRow, formatCsv } from './formatCsv';
 
 export type CsvRecords = {
   nutritionEntries: NutritionEntry[];
@@ -42,23 +42,16 @@ const COLUMNS = [
   'notes',
 ] as const;
 
-type Row = Partial<Record<(typeof COLUMNS)[number], CsvValue>> & {
+type Row = CsvRow<(typeof COLUMNS)[number]> & {
   date: LocalDate;
-  timestamp?: Timestamp;
+  timestamp?: Timestamp | null;
 };
-
-function getTimeCells(timestamp: Timestamp): Row {
-  return {
-    date: getDatePart(timestamp),
-    time: getTimePart(timestamp),
-    timestamp,
-  };
-}
 
 function toNutritionRow(entry: NutritionEntry): Row {
   return {
-    ...(entry.startAt && getTimeCells(entry.startAt)),
     date: entry.date,
+    time: entry.startAt && getTimePart(entry.startAt),
+    timestamp: entry.startAt,
     type: entry.type,
     name: entry.product,
     volume_ml: entry.givenMl,
@@ -73,7 +66,9 @@ function toNutritionRow(entry: NutritionEntry): Row {
 
 function toIntakeOutputRow(entry: IntakeOutput): Row {
   return {
-    ...getTimeCells(entry.at),
+    date: getDatePart(entry.at),
+    time: getTimePart(entry.at),
+    timestamp: entry.at,
     type: entry.kind,
     name: entry.drinkType,
     volume_ml: entry.volumeMl,
@@ -95,7 +90,9 @@ function toParameterRows(
 ): Row[] {
   const name = formatParameterName(parameter, localization);
   return values.map(({ at, value }) => ({
-    ...getTimeCells(at),
+    date: getDatePart(at),
+    time: getTimePart(at),
+    timestamp: at,
     type: 'parameter',
     name,
     value,
@@ -131,8 +128,5 @@ export function formatEntriesCsv(
       toParameterRows(series, localization),
     ),
   ]);
-  return formatCsv(
-    COLUMNS,
-    rows.map(row => COLUMNS.map(column => row[column] ?? null)),
-  );
+  return formatCsv(COLUMNS, rows);
 }

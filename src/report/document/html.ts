@@ -6,7 +6,7 @@ export type Html = { readonly markup: string };
 /** Null and false insert nothing, so that `condition && html`...`` works. */
 export type HtmlContent = Html | string | number | null | false | HtmlContent[];
 
-function serializeContent(content: HtmlContent): string {
+export function serializeContent(content: HtmlContent): string {
   if (content === null || content === false) {
     return '';
   }

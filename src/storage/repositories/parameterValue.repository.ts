@@ -6,6 +6,7 @@ import {
 } from '../../domain/parameters/units';
 import type { DateRange, LocalDate } from '../../domain/time/localDate';
 import type { Connection } from '../database';
+import { listPlainRows } from '../listPlainRows';
 import {
   deleteRecord,
   findTimestampedRecord,
@@ -24,7 +25,7 @@ const CHRONOLOGICAL_ORDER = [
 ];
 
 /** Returns the values of `parameterId`, or of every parameter when it is omitted, oldest first. */
-export async function listParameterValues(
+export function listParameterValues(
   connection: Connection,
   range: DateRange,
   parameterId?: string,
@@ -33,11 +34,12 @@ export async function listParameterValues(
     parameterId === undefined
       ? undefined
       : eq(parameterValues.parameterId, parameterId);
-  return connection
+  const query = connection
     .select(valueColumns)
     .from(parameterValues)
     .where(and(parameterCondition, isInRange(dateColumn, range)))
     .orderBy(...CHRONOLOGICAL_ORDER);
+  return listPlainRows(valueColumns, query);
 }
 
 export async function findLatestParameterValue(
