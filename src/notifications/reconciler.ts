@@ -1,3 +1,8 @@
+import {
+  createZoneConverter,
+  launchZoneConverter,
+  type ZoneConverter,
+} from '../domain/time/zoneConverter';
 import { groupByKey } from '../helpers/array.helper';
 import type { Localization } from '../i18n/localization';
 import type { Connection, Database } from '../storage/database';
@@ -7,7 +12,10 @@ import {
 } from '../storage/repositories/event.repository';
 import { deleteSnoozes } from '../storage/repositories/snooze.repository';
 import type { AppDependencies } from '../types/dependencies.type';
-import type { ReminderPermissionStatus } from '../types/reminders.type';
+import type {
+  DisplayedNotification,
+  ReminderPermissionStatus,
+} from '../types/reminders.type';
 import type { Reminder } from './reminder';
 import { planReminders } from './reminderPlan';
 import { findReminderSubject, loadReminderSources } from './reminderSources';
@@ -26,6 +34,17 @@ type Reconcile = (
   localization: Localization,
   isAppLockEnabled: boolean,
 ) => Promise<ReminderStatus>;
+
+/** After travel, `Date` keeps the launch zone until the app reloads, which it cannot do in the background. */
+function getSystemZoneConverter({
+  getLocaleSettings,
+  launchTimeZone,
+}: AppDependencies): ZoneConverter {
+  const { timeZone } = getLocaleSettings();
+  return timeZone === launchTimeZone
+    ? launchZoneConverter
+    : createZoneConverter(timeZone);
+}
 
 /** Returns the new `notificationIds` of each event whose stored ones differ from `scheduled`. */
 async function findChangedNotificationIds(
@@ -65,25 +84,28 @@ export function createReconciler(
 
   async function storeChanges(
     scheduled: Reminder[],
-    obsoleteSnoozeIds: string[],
+    expiredSnoozeIds: string[],
   ): Promise<void> {
     const idsByEvent = await database.runQuery(connection =>
       findChangedNotificationIds(connection, scheduled),
     );
     // Every transaction refreshes the screens.
-    if (idsByEvent.size === 0 && obsoleteSnoozeIds.length === 0) {
+    if (idsByEvent.size === 0 && expiredSnoozeIds.length === 0) {
       return;
     }
     await database.runTransaction(async connection => {
       for (const [eventId, ids] of idsByEvent) {
         await updateNotificationIds(connection, eventId, ids);
       }
-      await deleteSnoozes(connection, obsoleteSnoozeIds);
+      await deleteSnoozes(connection, expiredSnoozeIds);
     });
   }
 
-  async function dismissObsoleteNotifications(now: Date): Promise<void> {
-    for (const { id, target } of await reminders.listDisplayedNotifications()) {
+  async function dismissObsoleteNotifications(
+    displayed: DisplayedNotification[],
+    now: Date,
+  ): Promise<void> {
+    for (const { id, target } of displayed) {
       const subject = await database.runQuery(connection =>
         findReminderSubject(connection, target, now),
       );
@@ -96,11 +118,17 @@ export function createReconciler(
   return async (localization, isAppLockEnabled) => {
     const permissions = await reminders.getPermissionStatus();
     const pendingIds = await reminders.listPendingIds();
+    const displayed = await reminders.listDisplayedNotifications();
     const now = getCurrentTime();
-    const { sequences, obsoleteSnoozeIds } = await database.runQuery(
-      connection => loadReminderSources(connection, now),
+    const zone = getSystemZoneConverter(dependencies);
+    const { sequences, expiredSnoozeIds } = await database.runQuery(
+      connection => loadReminderSources(connection, now, zone),
     );
-    const plan = planReminders(sequences, pendingIds, now);
+    // Android can report a delivery while its trigger is still listed as pending.
+    const undeliveredIds = pendingIds.filter(
+      pendingId => !displayed.some(({ id }) => id === pendingId),
+    );
+    const plan = planReminders(sequences, undeliveredIds, now);
     const { upcoming, late } =
       permissions.notifications === 'granted'
         ? plan
@@ -108,7 +136,7 @@ export function createReconciler(
 
     const { scheduledIds, hasFailed } = await scheduler.updateTriggers({
       triggers: upcoming.map(reminder =>
-        buildTrigger(reminder, localization, isAppLockEnabled),
+        buildTrigger(reminder, zone, localization, isAppLockEnabled),
       ),
       lateIds: late.map(({ id }) => id),
       pendingIds,
@@ -116,9 +144,9 @@ export function createReconciler(
     });
     await storeChanges(
       [...late, ...upcoming].filter(({ id }) => scheduledIds.includes(id)),
-      obsoleteSnoozeIds,
+      expiredSnoozeIds,
     );
-    await dismissObsoleteNotifications(now);
+    await dismissObsoleteNotifications(displayed, now);
 
     const [next] = plan.upcoming;
     const nextReminder = next

@@ -1,11 +1,7 @@
 import { millisecondsInHour } from 'date-fns/constants';
-import {
-  createReminder,
-  getAppSubject,
-  type Reminder,
-  removeUtcOffset,
-} from './reminder';
+import { getZoneIndependentId, type Reminder } from './reminder';
 import type { ReminderSequence } from './reminderSequences';
+import { getAppSubject } from './reminderSubject';
 
 export type ReminderPlan = {
   /** To schedule, earliest first. */
@@ -82,7 +78,7 @@ function listCatchUpReminders(
     const id = pendingIds.find(
       pendingId =>
         pendingId !== reminder.id &&
-        removeUtcOffset(pendingId) === removeUtcOffset(reminder.id),
+        getZoneIndependentId(pendingId) === getZoneIndependentId(reminder.id),
     );
     return id ? [{ ...reminder, id, fireAt: nowMs + CATCH_UP_DELAY_MS }] : [];
   });
@@ -95,10 +91,11 @@ function limitReminders(ranked: Reminder[], capacity: number): Reminder[] {
   }
   const omitted = ranked.slice(capacity - 1);
   const fireAt = Math.min(...omitted.map(reminder => reminder.fireAt));
-  const notice = createReminder(
-    getAppSubject('overflow', new Date(fireAt)),
+  const notice = {
+    id: `overflow@${fireAt}`,
     fireAt,
-  );
+    subject: getAppSubject('overflow', new Date(fireAt)),
+  };
   return [...ranked.slice(0, capacity - 1), notice];
 }
 

@@ -1,7 +1,4 @@
-import {
-  computeReminderTime,
-  type OccurrenceResolver,
-} from '../domain/agenda/occurrences';
+import type { OccurrenceResolver } from '../domain/agenda/occurrences';
 import {
   generateOccurrenceTimes,
   type Recurrence,
@@ -10,13 +7,13 @@ import type { AgendaEvent } from '../domain/entities/event';
 import type { Prescription } from '../domain/entities/prescription';
 import type { LocalDate } from '../domain/time/localDate';
 import { getDatePart, joinDateAndTime } from '../domain/time/wallClock';
+import type { ZoneConverter } from '../domain/time/zoneConverter';
+import type { NutritionRecords } from './awaitingStart';
+import { createReminder, type Reminder } from './reminder';
 import {
-  createReminder,
-  getOccurrenceSubject,
-  getPrescriptionSubject,
-  type NutritionRecords,
-  type Reminder,
-} from './reminder';
+  findOccurrenceSubject,
+  findPrescriptionSubject,
+} from './reminderSubject';
 
 /** The reminders of one event, prescription, timer or snooze, earliest first. It can be infinite. */
 export type ReminderSequence = Iterator<Reminder, undefined>;
@@ -25,15 +22,15 @@ export function* generateEventReminders(
   event: AgendaEvent,
   fromDate: LocalDate,
   resolveOccurrence: OccurrenceResolver,
+  zone: ZoneConverter,
 ): ReminderSequence {
   if (event.reminderMin === null) {
     return;
   }
   for (const at of generateOccurrenceTimes(event, fromDate)) {
-    const subject = getOccurrenceSubject(resolveOccurrence(event, at));
+    const subject = findOccurrenceSubject(resolveOccurrence(event, at));
     if (subject) {
-      const fireAt = computeReminderTime(at, event.reminderMin).getTime();
-      yield createReminder(subject, fireAt);
+      yield createReminder(subject, event.reminderMin, zone);
     }
   }
 }
@@ -42,6 +39,7 @@ export function* generatePrescriptionReminders(
   prescription: Prescription,
   fromDate: LocalDate,
   records: NutritionRecords,
+  zone: ZoneConverter,
 ): ReminderSequence {
   const { reminderMin, hoursStart, weekdays, startDate, endDate, status } =
     prescription;
@@ -59,16 +57,13 @@ export function* generatePrescriptionReminders(
     endDate,
   };
   for (const at of generateOccurrenceTimes(recurrence, fromDate)) {
-    const subject = getPrescriptionSubject(
+    const subject = findPrescriptionSubject(
       prescription,
       getDatePart(at),
       records,
     );
     if (subject) {
-      yield createReminder(
-        subject,
-        computeReminderTime(at, reminderMin).getTime(),
-      );
+      yield createReminder(subject, reminderMin, zone);
     }
   }
 }

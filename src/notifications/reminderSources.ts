@@ -4,8 +4,9 @@ import {
   addDaysToDate,
   createRangeFrom,
   type DateRange,
-  toLocalDate,
 } from '../domain/time/localDate';
+import { getDatePart } from '../domain/time/wallClock';
+import type { ZoneConverter } from '../domain/time/zoneConverter';
 import type { Connection } from '../storage/database';
 import { listActiveInfusions } from '../storage/repositories/activeInfusion.repository';
 import {
@@ -19,28 +20,26 @@ import {
 } from '../storage/repositories/occurrence.repository';
 import { listPrescriptionsInRange } from '../storage/repositories/prescription.repository';
 import { listSnoozes } from '../storage/repositories/snooze.repository';
-import {
-  createReminder,
-  getAppSubject,
-  getCollectionSubject,
-  getInfusionSubject,
-  getOccurrenceSubject,
-  getPrescriptionSubject,
-  type NutritionRecords,
-  type Reminder,
-  type ReminderSubject,
-} from './reminder';
+import type { NutritionRecords } from './awaitingStart';
+import { createReminder, type Reminder } from './reminder';
 import { MAX_DELIVERY_DELAY_MS } from './reminderPlan';
 import {
   generateEventReminders,
   generatePrescriptionReminders,
   type ReminderSequence,
 } from './reminderSequences';
+import {
+  findInfusionSubject,
+  findOccurrenceSubject,
+  findPrescriptionSubject,
+  getAppSubject,
+  getCollectionSubject,
+  type ReminderSubject,
+} from './reminderSubject';
 
 type ReminderSources = {
   sequences: ReminderSequence[];
-  /** Snoozes that have expired, or whose subject is done or gone. */
-  obsoleteSnoozeIds: string[];
+  expiredSnoozeIds: string[];
 };
 
 async function loadNutritionRecords(
@@ -63,25 +62,25 @@ export async function findReminderSubject(
   switch (target.kind) {
     case 'occurrence': {
       const occurrence = await findOccurrence(connection, target, now);
-      return occurrence && getOccurrenceSubject(occurrence);
+      return occurrence && findOccurrenceSubject(occurrence);
     }
     case 'prescription': {
       const { prescriptionId, date } = target;
       const records = await loadNutritionRecords(connection, {
         from: date,
-        to: date,
+        to: addDaysToDate(date, 1),
       });
       const prescription = records.prescriptions.find(
         ({ id }) => id === prescriptionId,
       );
       return prescription
-        ? getPrescriptionSubject(prescription, date, records)
+        ? findPrescriptionSubject(prescription, date, records)
         : null;
     }
     case 'infusion': {
       const infusions = await listActiveInfusions(connection);
       const infusion = infusions.find(({ id }) => id === target.infusionId);
-      return infusion ? getInfusionSubject(infusion) : null;
+      return infusion ? findInfusionSubject(infusion) : null;
     }
     case 'collection': {
       const period = await findCollectionPeriod(
@@ -95,54 +94,62 @@ export async function findReminderSubject(
   }
 }
 
-async function listTimerReminders(
+async function listTimerSubjects(
   connection: Connection,
   nutrition: NutritionRecords,
   range: DateRange,
-): Promise<Reminder[]> {
+): Promise<ReminderSubject[]> {
   const periods = await listRecentCollectionPeriods(connection, range.from);
   return [
-    ...nutrition.infusions.map(getInfusionSubject),
+    ...nutrition.infusions.map(findInfusionSubject),
     ...periods.map(getCollectionSubject),
-  ]
-    .filter(subject => subject !== null)
-    .map(subject => createReminder(subject, subject.dueAt.getTime()));
+  ].filter(subject => subject !== null);
+}
+
+/** A snooze whose subject is done or gone has no reminder, but stays stored so that an undo restores it. */
+async function loadSnoozes(
+  connection: Connection,
+  now: Date,
+): Promise<{ reminders: Reminder[]; expiredIds: string[] }> {
+  const reminders: Reminder[] = [];
+  const expiredIds: string[] = [];
+  for (const { id, target, fireAt } of await listSnoozes(connection)) {
+    const subject = await findReminderSubject(connection, target, now);
+    if (fireAt < now.getTime() - MAX_DELIVERY_DELAY_MS) {
+      expiredIds.push(id);
+    } else if (subject) {
+      reminders.push({ id, fireAt, subject });
+    }
+  }
+  return { reminders, expiredIds };
 }
 
 export async function loadReminderSources(
   connection: Connection,
   now: Date,
+  zone: ZoneConverter,
 ): Promise<ReminderSources> {
-  const earliestFireAt = now.getTime() - MAX_DELIVERY_DELAY_MS;
+  const today = getDatePart(zone.toWallClockTime(now));
   // Yesterday's reminders can still be pending after a late alarm or travel east.
-  const range = createRangeFrom(addDaysToDate(toLocalDate(now), -1));
+  const range = createRangeFrom(addDaysToDate(today, -1));
   const { events, outcomes } = await loadEventRecords(connection, range);
   const resolveOccurrence = createOccurrenceResolver(outcomes, now);
   const nutrition = await loadNutritionRecords(connection, range);
-  const singleReminders = await listTimerReminders(
-    connection,
-    nutrition,
-    range,
-  );
-  const obsoleteSnoozeIds: string[] = [];
-
-  for (const { id, target, fireAt } of await listSnoozes(connection)) {
-    const subject = await findReminderSubject(connection, target, now);
-    if (subject && fireAt >= earliestFireAt) {
-      singleReminders.push({ id, fireAt, subject });
-    } else {
-      obsoleteSnoozeIds.push(id);
-    }
-  }
+  const timerSubjects = await listTimerSubjects(connection, nutrition, range);
+  const snoozes = await loadSnoozes(connection, now);
+  const singleReminders = [
+    ...timerSubjects.map(subject => createReminder(subject, 0, zone)),
+    ...snoozes.reminders,
+  ];
 
   const sequences = [
     ...singleReminders.map(reminder => [reminder].values()),
     ...events.map(event =>
-      generateEventReminders(event, range.from, resolveOccurrence),
+      generateEventReminders(event, range.from, resolveOccurrence, zone),
     ),
     ...nutrition.prescriptions.map(prescription =>
-      generatePrescriptionReminders(prescription, range.from, nutrition),
+      generatePrescriptionReminders(prescription, range.from, nutrition, zone),
     ),
   ];
-  return { sequences, obsoleteSnoozeIds };
+  return { sequences, expiredSnoozeIds: snoozes.expiredIds };
 }

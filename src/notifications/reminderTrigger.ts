@@ -1,9 +1,10 @@
-import { toLocalDate } from '../domain/time/localDate';
-import { toWallClockTime } from '../domain/time/wallClock';
+import { getDatePart } from '../domain/time/wallClock';
+import type { ZoneConverter } from '../domain/time/zoneConverter';
 import type { Localization } from '../i18n/localization';
 import { formatDayAndTime } from '../i18n/text/agendaText';
 import type { ReminderButton, ReminderTrigger } from '../types/reminders.type';
-import type { Reminder, ReminderSubject } from './reminder';
+import { type Reminder, resolveDueTime } from './reminder';
+import type { ReminderSubject } from './reminderSubject';
 
 export const SNOOZE_MINUTES = 10;
 
@@ -33,16 +34,17 @@ function listButtons(
 
 export function buildTrigger(
   { id, fireAt, subject }: Reminder,
+  zone: ZoneConverter,
   localization: Localization,
   isAppLockEnabled: boolean,
 ): ReminderTrigger {
   const { t } = localization;
-  const { kind, target, name = '', dueAt } = subject;
+  const { kind, target, name = '' } = subject;
   const wording = isAppLockEnabled && target.kind !== 'app' ? 'neutral' : kind;
   // "Today" and "Tomorrow" are relative to the day on which the notification appears.
   const when = formatDayAndTime(
-    toWallClockTime(dueAt),
-    toLocalDate(new Date(fireAt)),
+    zone.toWallClockTime(resolveDueTime(subject, zone)),
+    getDatePart(zone.toWallClockTime(new Date(fireAt))),
     localization,
   );
   return {

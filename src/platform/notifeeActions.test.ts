@@ -38,11 +38,11 @@ function launchApp(initialNotification = null) {
 }
 
 beforeEach(() => {
-  listener.mockReset();
+  listener.mockReset().mockResolvedValue();
 });
 
 it.each(['done', 'snooze'])(
-  'delivers the %s button from the background',
+  'dispatches the %s button from the background',
   async type => {
     await launchApp().emitBackgroundEvent(buildPressEvent(type));
 
@@ -54,7 +54,7 @@ it.each(['done', 'snooze'])(
   },
 );
 
-it('delivers a foreground tap as open', async () => {
+it('dispatches a foreground tap as open', async () => {
   await launchApp().emitForegroundEvent(buildPressEvent('default'));
 
   expect(listener).toHaveBeenCalledWith({
@@ -64,7 +64,7 @@ it('delivers a foreground tap as open', async () => {
   });
 });
 
-it('delivers an initial notification without a press action as open', async () => {
+it('dispatches an initial notification without a press action as open', async () => {
   const { notification } = buildPressEvent('default').detail;
 
   launchApp({ notification });
@@ -77,7 +77,7 @@ it('delivers an initial notification without a press action as open', async () =
   });
 });
 
-it('delivers a press once when it arrives by every route', async () => {
+it('dispatches a press once when it arrives by every route', async () => {
   const event = buildPressEvent('snooze');
 
   const app = launchApp(event.detail);
@@ -100,7 +100,7 @@ it('ignores a handled press that returns as the initial notification', async () 
   expect(listener).toHaveBeenCalledTimes(1);
 });
 
-it('delivers a press on a later notification with the same id', async () => {
+it('dispatches a press on a later notification with the same id', async () => {
   const app = launchApp();
 
   await app.emitBackgroundEvent(buildPressEvent('snooze'));
@@ -126,11 +126,20 @@ it('resolves the background task when the listener rejects', async () => {
   await expect(task).resolves.toBeUndefined();
 });
 
-it.each(['DELIVERED', 'DISMISSED'])('ignores a %s event', async eventName => {
+it('dispatches a delivery', async () => {
+  await launchApp().emitBackgroundEvent({
+    type: EventType.DELIVERED,
+    detail: {},
+  });
+
+  expect(listener).toHaveBeenCalledWith({ type: 'delivery' });
+});
+
+it('ignores a dismissal', async () => {
   const { notification } = buildPressEvent('default').detail;
 
   await launchApp().emitBackgroundEvent({
-    type: EventType[eventName],
+    type: EventType.DISMISSED,
     detail: { notification },
   });
 

@@ -11,10 +11,8 @@ import {
   reminderTargetSchema,
   type ReminderTarget,
 } from '../domain/entities/reminderTarget';
-import type { ReminderAction } from '../types/reminders.type';
+import type { ReminderListener } from '../types/reminders.type';
 import { asyncStorageFlagStore } from './asyncStorageFlagStore';
-
-type ActionListener = (action: ReminderAction) => Promise<void>;
 
 const HANDLED_KEYS_FLAG = 'notifee.handledIdempotencyKeys';
 const MAX_HANDLED_KEY_COUNT = 100;
@@ -33,7 +31,7 @@ const pressSchema = z.object({
     .default({ id: 'default' }),
 });
 
-const deliveryMutex = new Mutex();
+const pressMutex = new Mutex();
 
 export function buildNotificationData(
   target: ReminderTarget,
@@ -50,7 +48,7 @@ function runOnce(
   idempotencyKey: string,
   operation: () => Promise<void>,
 ): Promise<void> {
-  return deliveryMutex.runExclusive(async () => {
+  return pressMutex.runExclusive(async () => {
     const flag = await asyncStorageFlagStore.getFlag(HANDLED_KEYS_FLAG);
     const handledKeys = flag?.split(',') ?? [];
     if (handledKeys.includes(idempotencyKey)) {
@@ -64,9 +62,9 @@ function runOnce(
   });
 }
 
-async function deliverPress(
+async function dispatchPress(
   detail: EventDetail | null,
-  listener: ActionListener,
+  listener: ReminderListener,
 ): Promise<void> {
   const press = pressSchema.safeParse(detail);
   if (!press.success) {
@@ -85,10 +83,12 @@ async function deliverPress(
 /** React Native logs the error of a rejected headless task and leaves it running until its timeout. */
 function discardError(): void {}
 
-export function subscribeToActions(listener: ActionListener): void {
+export function subscribeToActions(listener: ReminderListener): void {
   async function handleEvent({ type, detail }: Event): Promise<void> {
     if (type === EventType.PRESS || type === EventType.ACTION_PRESS) {
-      await deliverPress(detail, listener).catch(discardError);
+      await dispatchPress(detail, listener).catch(discardError);
+    } else if (type === EventType.DELIVERED) {
+      await listener({ type: 'delivery' }).catch(discardError);
     }
   }
 
@@ -96,6 +96,6 @@ export function subscribeToActions(listener: ActionListener): void {
   notifee.onForegroundEvent(handleEvent);
   notifee
     .getInitialNotification()
-    .then(detail => deliverPress(detail, listener))
+    .then(detail => dispatchPress(detail, listener))
     .catch(discardError);
 }

@@ -15,6 +15,7 @@ import type {
 import type { EventOutcome } from '../domain/entities/event';
 import { createRangeFrom, type DateRange } from '../domain/time/localDate';
 import { getDatePart } from '../domain/time/wallClock';
+import { copyEventSnoozes } from '../notifications/snoozes';
 import type { Connection } from '../storage/database';
 import {
   findLastOutcomeTime,
@@ -123,27 +124,27 @@ export function createAgendaService(
     newValues: EventValues | null,
   ): Promise<Undo> {
     return commitReplacement(async connection => {
-      const occurrence = await findOccurrence(
-        connection,
-        key,
-        getCurrentTime(),
-      );
+      const now = getCurrentTime();
+      const occurrence = await findOccurrence(connection, key, now);
       if (!occurrence) {
-        throw new Error(`Event ${key.eventId} has no such occurrence`);
+        throw new Error(
+          `Event ${key.eventId} has no occurrence at ${key.occurrenceAt}`,
+        );
       }
       const { event } = occurrence;
       const outcomes = await listOutcomesFrom(connection, key);
-      return {
-        oldRecords: { events: [event], outcomes },
-        newRecords: computeEventChange({
-          event,
-          occurrenceAt: key.occurrenceAt,
-          outcomes,
-          newValues,
-          today: getToday(),
-          generateId,
-        }),
-      };
+      const { newEvent, ...newRecords } = computeEventChange({
+        event,
+        occurrenceAt: key.occurrenceAt,
+        outcomes,
+        newValues,
+        today: getToday(),
+        generateId,
+      });
+      if (newEvent) {
+        await copyEventSnoozes(connection, event.id, newEvent, now);
+      }
+      return { oldRecords: { events: [event], outcomes }, newRecords };
     });
   }
 

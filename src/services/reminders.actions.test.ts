@@ -3,12 +3,7 @@ import {
   listPendingTimes,
   listStatuses,
 } from '../../test/agenda/reminderDriver';
-import {
-  buildActiveInfusion,
-  buildCollectionPeriod,
-  buildEvent,
-  buildPrescription,
-} from '../../test/builders';
+import { buildEvent } from '../../test/builders';
 import { createTestServices } from '../../test/createTestServices';
 
 const series = buildEvent({
@@ -20,10 +15,10 @@ const series = buildEvent({
 const firstKey = { eventId: series.id, occurrenceAt: series.at };
 
 /** Displays the reminder of 1 February at 22:00. */
-async function displayReminder(records = { events: [series] }) {
+async function displayReminder() {
   const app = await createTestServices({
     now: '2027-02-01T12:00:00+01:00',
-    ...records,
+    events: [series],
   });
   const [notification] = deliverTriggersAt(app, '2027-02-01T22:00:00+01:00');
   return {
@@ -85,95 +80,6 @@ describe('a displayed notification', () => {
     await services.reminders.reconcileReminders();
 
     expect(reminders.displayedNotifications).toHaveLength(1);
-  });
-});
-
-describe('a snooze', () => {
-  it('survives a force stop and a launch', async () => {
-    const app = await displayReminder();
-    await app.pressAction('snooze');
-
-    app.reminders.forceStopApp();
-    await app.restartServices();
-
-    expect(listPendingTimes(app)).toEqual([
-      '2027-02-01T21:10Z',
-      '2027-02-02T21:00Z',
-    ]);
-  });
-
-  it('can be snoozed again', async () => {
-    const app = await displayReminder();
-    await app.pressAction('snooze');
-    const [snoozed] = deliverTriggersAt(app, '2027-02-01T22:12:00+01:00');
-
-    await app.reminders.pressAction(snoozed.id, 'snooze');
-
-    expect(listPendingTimes(app)).toEqual([
-      '2027-02-01T21:22Z',
-      '2027-02-02T21:00Z',
-    ]);
-  });
-
-  it('is dropped when its occurrence is done', async () => {
-    const app = await displayReminder();
-    await app.pressAction('snooze');
-
-    await app.services.agenda.setOutcome(firstKey, 'done');
-
-    expect(listPendingTimes(app)).toEqual(['2027-02-02T21:00Z']);
-  });
-
-  it('is deleted with its event', async () => {
-    const app = await displayReminder();
-    await app.pressAction('snooze');
-
-    await app.services.agenda.deleteEvent(firstKey);
-
-    expect(await app.database.executeSql('select id from snoozes')).toEqual([]);
-  });
-
-  it.each([
-    [
-      'a prescription',
-      {
-        prescriptions: [
-          buildPrescription({
-            hoursStart: '22:00',
-            reminderMin: 0,
-            endDate: '2027-02-01',
-          }),
-        ],
-      },
-    ],
-    [
-      'an infusion',
-      {
-        activeInfusions: [
-          buildActiveInfusion({
-            startAt: '2027-02-01T10:00:00+01:00',
-            expectedDurationMin: 720,
-          }),
-        ],
-      },
-    ],
-    [
-      'a collection',
-      {
-        collectionPeriods: [
-          buildCollectionPeriod({
-            startAt: '2027-01-31T22:00:00+01:00',
-            durationHours: 24,
-          }),
-        ],
-      },
-    ],
-  ])('repeats the reminder of %s', async (_, records) => {
-    const app = await displayReminder(records);
-
-    await app.pressAction('snooze');
-
-    expect(listPendingTimes(app)).toEqual(['2027-02-01T21:10Z']);
   });
 });
 

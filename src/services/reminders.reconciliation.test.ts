@@ -74,8 +74,8 @@ describe('notificationIds', () => {
     const app = await startWithSeries();
 
     expect(await getStoredIds(app)).toEqual([
-      `occurrence:${series.id}:2027-02-10T20:00:2027-02-10T20:00:00+01:00`,
-      `occurrence:${series.id}:2027-02-11T20:00:2027-02-11T20:00:00+01:00`,
+      `occurrence:${series.id}:2027-02-10T20:00:2027-02-10T20:00@1802286000000`,
+      `occurrence:${series.id}:2027-02-11T20:00:2027-02-11T20:00@1802372400000`,
     ]);
   });
 

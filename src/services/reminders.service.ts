@@ -6,13 +6,12 @@ import {
   createReconciler,
   type ReminderStatus,
 } from '../notifications/reconciler';
-import { findReminderSubject } from '../notifications/reminderSources';
 import { SNOOZE_MINUTES } from '../notifications/reminderTrigger';
+import { storeSnooze } from '../notifications/snoozes';
 import type { Connection } from '../storage/database';
 import { upsertOutcome } from '../storage/repositories/eventOutcome.repository';
 import { findOccurrence } from '../storage/repositories/occurrence.repository';
-import { upsertSnooze } from '../storage/repositories/snooze.repository';
-import type { ReminderAction } from '../types/reminders.type';
+import type { ReminderAction, ReminderListener } from '../types/reminders.type';
 import type { ServiceContext } from './serviceContext';
 
 /** Long enough to lock the phone and see the reminder arrive there. */
@@ -26,12 +25,12 @@ export type RemindersService = {
   /** Cancels every pending trigger and dismisses every displayed notification. */
   clearReminders(): Promise<void>;
   sendTestReminder(): Promise<void>;
-  handleAction(action: ReminderAction): Promise<void>;
+  handleAction: ReminderListener;
   /** Returns the same object until the status changes. */
   getStatus(): ReminderStatus;
   /** Returns the function that unsubscribes, as does `subscribeToTaps`. */
   subscribeToStatus(listener: () => void): () => void;
-  /** Sets the one listener for taps on a notification. A tap that preceded it is delivered at once. */
+  /** Sets the one listener for taps on a notification. A tap that preceded it is dispatched at once. */
   subscribeToTaps(listener: (target: ReminderTarget) => void): () => void;
 };
 
@@ -50,7 +49,7 @@ export function createRemindersService({
     hasFailed: false,
   };
   let tapListener: ((target: ReminderTarget) => void) | null = null;
-  let undeliveredTap: ReminderTarget | null = null;
+  let queuedTap: ReminderTarget | null = null;
 
   function publishStatus(newStatus: ReminderStatus): void {
     if (JSON.stringify(newStatus) !== JSON.stringify(status)) {
@@ -80,10 +79,10 @@ export function createRemindersService({
     }
   }
 
-  function deliverTap(): void {
-    const target = undeliveredTap;
+  function dispatchTap(): void {
+    const target = queuedTap;
     if (target && tapListener) {
-      undeliveredTap = null;
+      queuedTap = null;
       tapListener(target);
     }
   }
@@ -99,20 +98,29 @@ export function createRemindersService({
   }
 
   /** Holds the mutex, or a running reconciliation could delete the new snooze as the expired one it replaces. */
-  function storeSnooze(target: ReminderTarget, delayMs: number): Promise<void> {
+  function addSnooze(target: ReminderTarget, delayMs: number): Promise<void> {
     return mutex.runExclusive(() =>
-      database.runTransaction(async connection => {
-        const now = getCurrentTime();
-        const subject = await findReminderSubject(connection, target, now);
-        if (subject) {
-          await upsertSnooze(connection, {
-            id: `snooze:${subject.kind}:${subject.key}`,
-            target,
-            fireAt: now.getTime() + delayMs,
-          });
-        }
-      }),
+      database.runTransaction(connection =>
+        storeSnooze(connection, target, getCurrentTime().getTime() + delayMs),
+      ),
     );
+  }
+
+  async function handlePress({
+    type,
+    notificationId,
+    target,
+  }: ReminderAction): Promise<void> {
+    if (type === 'open') {
+      queuedTap = target;
+      dispatchTap();
+    } else if (type === 'snooze') {
+      await addSnooze(target, SNOOZE_MINUTES * millisecondsInMinute);
+    } else if (target.kind === 'occurrence') {
+      await database.runTransaction(connection => markDone(connection, target));
+    }
+    await reconcileReminders();
+    await reminders.dismissNotifications([notificationId]);
   }
 
   // The wording depends on the language and on the app lock.
@@ -132,27 +140,18 @@ export function createRemindersService({
 
     async sendTestReminder() {
       await requestPermission();
-      await storeSnooze(
-        { kind: 'app' },
-        TEST_REMINDER_DELAY_SECONDS * millisecondsInSecond,
-      );
-      await reconcileReminders();
+      if (status.permissions?.notifications !== 'denied') {
+        await addSnooze(
+          { kind: 'app' },
+          TEST_REMINDER_DELAY_SECONDS * millisecondsInSecond,
+        );
+        await reconcileReminders();
+      }
     },
 
-    async handleAction({ type, notificationId, target }) {
-      if (type === 'open') {
-        undeliveredTap = target;
-        deliverTap();
-      } else if (type === 'snooze') {
-        await storeSnooze(target, SNOOZE_MINUTES * millisecondsInMinute);
-      } else if (target.kind === 'occurrence') {
-        await database.runTransaction(connection =>
-          markDone(connection, target),
-        );
-      }
-      await reconcileReminders();
-      await reminders.dismissNotifications([notificationId]);
-    },
+    // A delivery can be the only time that code runs after travel, or before the pending triggers run out.
+    handleAction: action =>
+      action.type === 'delivery' ? reconcileReminders() : handlePress(action),
 
     getStatus: () => status,
 
@@ -163,7 +162,7 @@ export function createRemindersService({
 
     subscribeToTaps(listener) {
       tapListener = listener;
-      deliverTap();
+      dispatchTap();
       return () => {
         tapListener = null;
       };

@@ -16,12 +16,21 @@ export type ReminderTrigger = {
   target: ReminderTarget;
 };
 
+export type DisplayedNotification = Pick<ReminderTrigger, 'id' | 'target'>;
+
 /** A tap on a notification (`open`) or on one of its buttons. */
 export type ReminderAction = {
   type: 'open' | ReminderButton['action'];
   notificationId: string;
   target: ReminderTarget;
 };
+
+/** A notification has appeared. iOS reports this only in the foreground. */
+type ReminderDelivery = { type: 'delivery' };
+
+export type ReminderListener = (
+  action: ReminderAction | ReminderDelivery,
+) => Promise<void>;
 
 export type ReminderPermissionStatus = {
   notifications: 'granted' | 'denied' | 'undetermined';
@@ -36,17 +45,15 @@ export type Reminders = {
   cancelReminders(ids: string[]): Promise<void>;
   /** Removes displayed notifications: those in `ids`, or all when it is omitted. */
   dismissNotifications(ids?: string[]): Promise<void>;
-  listDisplayedNotifications(): Promise<
-    Pick<ReminderTrigger, 'id' | 'target'>[]
-  >;
+  listDisplayedNotifications(): Promise<DisplayedNotification[]>;
   /** After a force stop, Android still lists ids whose alarms it has dropped. */
   listPendingIds(): Promise<string[]>;
   getPermissionStatus(): Promise<ReminderPermissionStatus>;
   requestPermission(): Promise<void>;
   openSettings(permission: keyof ReminderPermissionStatus): Promise<void>;
   /**
-   * Sets the one listener for foreground, background and launch actions.
+   * Sets the one listener for foreground, background and launch actions, and for deliveries.
    * The process stays alive until the listener's promise settles.
    */
-  subscribeToActions(listener: (action: ReminderAction) => Promise<void>): void;
+  subscribeToActions(listener: ReminderListener): void;
 };

@@ -24,6 +24,11 @@ type EventChange = {
   generateId(): string;
 };
 
+type EventChangeResult = EventRecords & {
+  /** The one of `events` that holds `newValues`. */
+  newEvent: AgendaEvent | null;
+};
+
 const SINGLE_EVENT_VALUES = {
   repeat: 'none',
   repeatIntervalDays: null,
@@ -91,7 +96,7 @@ function isPastOutcome(
  * Returns the records that replace `event` and `outcomes`. An outcome moves to the new
  * occurrence on its date. Without one, a past outcome becomes a single event.
  */
-export function computeEventChange(change: EventChange): EventRecords {
+export function computeEventChange(change: EventChange): EventChangeResult {
   const { event, occurrenceAt, outcomes, newValues, today, generateId } =
     change;
   const endedSeries = endSeriesBefore(event, occurrenceAt);
@@ -119,5 +124,5 @@ export function computeEventChange(change: EventChange): EventRecords {
       records.outcomes.push({ ...outcome, eventId });
     }
   }
-  return records;
+  return { ...records, newEvent };
 }
