@@ -1,34 +1,21 @@
 import type { ReactElement } from 'react';
+import { useHasBlockedReminder } from '../../hooks/reminders/useHasBlockedReminder';
 import { usePermissionAction } from '../../hooks/reminders/usePermissionAction';
 import { useReminderStatus } from '../../hooks/reminders/useReminderStatus';
 import { useLocalization } from '../../hooks/useLocalization';
 import { Banner } from '../Banner';
 import { ReminderFailureBanner } from './ReminderFailureBanner';
+import { RemindersOffBanner } from './RemindersOffBanner';
 
 /** Shows the most serious reason why reminders will not arrive on time, or nothing. */
 export function ReminderBanner(): ReactElement | null {
   const { t } = useLocalization();
-  const { permissions, nextReminder, hasFailed } = useReminderStatus();
+  const { permissions, hasFailed } = useReminderStatus();
   const changePermission = usePermissionAction();
+  const hasBlockedReminder = useHasBlockedReminder();
 
-  const isDenied = permissions?.notifications === 'denied';
-  const needsRequest =
-    permissions?.notifications === 'undetermined' && nextReminder !== null;
-
-  if (isDenied || needsRequest) {
-    return (
-      <Banner
-        icon="bell-off-outline"
-        title={t('reminders.banners.offTitle')}
-        message={t('reminders.banners.offMessage')}
-        action={{
-          label: t(
-            isDenied ? 'common.openSettings' : 'reminders.banners.allow',
-          ),
-          onPress: () => changePermission('notifications'),
-        }}
-      />
-    );
+  if (permissions?.notifications === 'denied' || hasBlockedReminder) {
+    return <RemindersOffBanner />;
   }
   if (hasFailed) {
     return <ReminderFailureBanner />;

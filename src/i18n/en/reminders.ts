@@ -34,7 +34,7 @@ export const reminders = {
   },
   banners: {
     offTitle: 'Reminders are off',
-    offMessage: 'Your events are saved, but this phone won’t alert you.',
+    offMessage: 'Everything is saved, but this phone won’t alert you.',
     allow: 'Turn on reminders',
     inexactTitle: 'Reminders may be late',
     inexactMessage:

@@ -41,7 +41,7 @@ export const reminders: Translation<typeof english> = {
   banners: {
     offTitle: 'Les rappels sont désactivés',
     offMessage:
-      'Vos événements sont enregistrés, mais ce téléphone ne vous préviendra pas.',
+      'Tout est enregistré, mais ce téléphone ne vous préviendra pas.',
     allow: 'Activer les rappels',
     inexactTitle: 'Les rappels peuvent arriver en retard',
     inexactMessage:

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { listStatuses } from '../../../test/agenda/reminderDriver';
-import { buildEvent } from '../../../test/builders';
+import { buildActiveInfusion, buildEvent } from '../../../test/builders';
 import { renderApp } from '../../../test/renderApp';
 import { pickDate, pressCheckbox } from '../../../test/userActions';
 
@@ -31,4 +31,27 @@ it('shows the status of the events of an earlier day', async () => {
   await pickDate('Day shown', '2027-02-08');
 
   expect(screen.getByText('Missed')).toBeVisible();
+});
+
+describe('with notifications denied', () => {
+  function prepareFakes({ reminders }) {
+    reminders.permissionStatus.notifications = 'denied';
+  }
+
+  it('says that reminders are off while an infusion runs', async () => {
+    const infusion = buildActiveInfusion({
+      startAt: now,
+      expectedDurationMin: 720,
+    });
+
+    await renderApp({ now, activeInfusions: [infusion], prepareFakes });
+
+    expect(screen.getByText('Reminders are off')).toBeVisible();
+  });
+
+  it('shows no banner when no reminder is planned', async () => {
+    await renderApp({ now, events, prepareFakes });
+
+    expect(screen.queryByText('Reminders are off')).toBeNull();
+  });
 });
