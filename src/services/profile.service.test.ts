@@ -72,6 +72,42 @@ describe('updateProfile', () => {
     expect(await services.profile.findProfile()).toMatchObject({ weightKg: 9 });
   });
 
+  it('applies no later weight to the days before the first value', async () => {
+    const { services } = await createTestServices({
+      profile: buildProfile({ weightKg: null }),
+      parameters: [buildParameter()],
+      parameterValues: [buildParameterValue({ value: 8 })],
+    });
+
+    await services.profile.updateProfile({ weightKg: 12 });
+
+    const { weightKg } = await services.summaries.getDailySummary('2027-01-05');
+    expect(weightKg).toBeNull();
+  });
+
+  it('keeps the weight of earlier days when a recorded weight is emptied', async () => {
+    const { services } = await createTestServices({
+      profile: buildProfile({ weightKg: 52 }),
+      parameters: [buildParameter()],
+      parameterValues: [buildParameterValue({ value: 48 })],
+    });
+
+    await services.profile.updateProfile({ weightKg: null });
+
+    const { weightKg } = await services.summaries.getDailySummary('2027-01-05');
+    expect(weightKg).toBe(52);
+  });
+
+  it('clears the weight from setup when no value exists', async () => {
+    const { services } = await createTestServices({
+      profile: buildProfile({ weightKg: 52 }),
+    });
+
+    await services.profile.updateProfile({ weightKg: null });
+
+    expect(await services.profile.findLatestWeightKg()).toBeNull();
+  });
+
   it('records nothing when the weight equals the latest value', async () => {
     const { services, database } = await createTestServices({
       parameters: [buildParameter()],

@@ -57,42 +57,56 @@ export function createProfileService({
     return parameter;
   }
 
-  async function findLatestWeightKg(
+  async function findRecordedWeightKg(
     connection: Connection,
   ): Promise<number | null> {
     const parameter = await findPresetParameter(connection, 'weight');
-    const latestWeight =
+    const latestValue =
       parameter &&
       (await findLatestParameterValue(connection, parameter.id, getToday()));
+    return latestValue?.value ?? null;
+  }
+
+  async function findLatestWeightKg(
+    connection: Connection,
+  ): Promise<number | null> {
     return (
-      latestWeight?.value ?? (await findProfile(connection))?.weightKg ?? null
+      (await findRecordedWeightKg(connection)) ??
+      (await findProfile(connection))?.weightKg ??
+      null
     );
   }
 
-  /** The profile's weight is the divisor of every day before the first weight value. */
-  async function hasHistoricalWeight(connection: Connection): Promise<boolean> {
+  async function isSetupDay(connection: Connection): Promise<boolean> {
     const profile = await findProfile(connection);
-    return !!profile?.weightKg && getDatePart(profile.createdAt) < getToday();
+    return profile !== null && getDatePart(profile.createdAt) >= getToday();
   }
 
+  /** The profile's weight is the divisor of every day before the first value, so a later weight leaves it alone. */
   async function changeWeight(
     connection: Connection,
-    weightKg: number | null,
+    weightKg: number,
   ): Promise<void> {
-    if (weightKg === (await findLatestWeightKg(connection))) {
+    const latestWeightKg = await findLatestWeightKg(connection);
+    if (weightKg === latestWeightKg) {
       return;
     }
-    if (weightKg === null || !(await hasHistoricalWeight(connection))) {
+    if (latestWeightKg === null || (await isSetupDay(connection))) {
       await updateProfile(connection, { weightKg });
     }
-    if (weightKg !== null) {
-      const parameter = await ensurePresetParameter(connection, 'weight');
-      await upsertParameterValue(connection, {
-        id: dependencies.generateId(),
-        parameterId: parameter.id,
-        at: toTimestamp(dependencies.getCurrentTime()),
-        value: weightKg,
-      });
+    const parameter = await ensurePresetParameter(connection, 'weight');
+    await upsertParameterValue(connection, {
+      id: dependencies.generateId(),
+      parameterId: parameter.id,
+      at: toTimestamp(dependencies.getCurrentTime()),
+      value: weightKg,
+    });
+  }
+
+  /** Once a value exists, the form shows that value, so emptying the field must not erase the profile's weight. */
+  async function clearWeight(connection: Connection): Promise<void> {
+    if ((await findRecordedWeightKg(connection)) === null) {
+      await updateProfile(connection, { weightKg: null });
     }
   }
 
@@ -110,7 +124,9 @@ export function createProfileService({
 
     updateProfile: ({ weightKg, ...otherChanges }) =>
       database.runTransaction(async connection => {
-        if (weightKg !== undefined) {
+        if (weightKg === null) {
+          await clearWeight(connection);
+        } else if (weightKg !== undefined) {
           await changeWeight(connection, weightKg);
         }
         if (Object.keys(otherChanges).length > 0) {

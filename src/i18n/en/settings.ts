@@ -23,6 +23,7 @@ export const settings = {
     birthDate: 'Date of birth',
     weight: 'Weight',
     weightHint: 'Also recorded as today’s weight',
+    emptyWeightHint: 'Weights recorded in Parameters are kept',
     height: 'Height',
     medical: 'Medical follow-up',
     diagnosis: 'Diagnosis',

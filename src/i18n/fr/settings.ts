@@ -26,6 +26,7 @@ export const settings: Translation<typeof english> = {
     birthDate: 'Date de naissance',
     weight: 'Poids',
     weightHint: 'Noté aussi comme poids du jour',
+    emptyWeightHint: 'Les pesées déjà notées sont conservées',
     height: 'Taille',
     medical: 'Suivi médical',
     diagnosis: 'Diagnostic',

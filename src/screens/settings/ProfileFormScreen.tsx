@@ -44,15 +44,18 @@ function ProfileForm({ weightKg }: Props): ReactElement {
     },
   });
   const { control, formState } = form;
-  const hasNewWeight =
-    formState.dirtyFields.weightKg && form.watch('weightKg') !== '';
+  const weightHint = t(
+    form.watch('weightKg') === ''
+      ? 'settings.profile.emptyWeightHint'
+      : 'settings.profile.weightHint',
+  );
 
   return (
     <FormScreen title={t('settings.profile.title')} form={form}>
       <AliasCard control={control} />
       <BodyCard
         control={control}
-        weightHint={hasNewWeight ? t('settings.profile.weightHint') : undefined}
+        weightHint={formState.dirtyFields.weightKg ? weightHint : undefined}
       />
       <MedicalCard control={control} />
       <SectionTitle title={t('settings.profile.nutrition')} />
