@@ -110,6 +110,13 @@ describe('dates', () => {
     expect(french.relativeDay(date, '2027-01-01')).toBe(expectedText);
   });
 
+  it.each([
+    ['2027-02-01', '1er février 2027'],
+    ['2027-02-21', '21 février 2027'],
+  ])('writes %s in French as %s', (date, expectedText) => {
+    expect(french.dateWithYear(date)).toBe(expectedText);
+  });
+
   it('names weekday 0 Sunday', () => {
     expect(british.weekday(0, 'long')).toBe('Sunday');
   });
