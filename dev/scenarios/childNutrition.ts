@@ -2,12 +2,8 @@ import type { DiaryRecords } from '../../src/domain/entities/diaryRecords';
 import type { NutritionEntry } from '../../src/domain/entities/nutritionEntry';
 import type { Prescription } from '../../src/domain/entities/prescription';
 import { isScheduledOn } from '../../src/domain/prescriptions/prescriptionSchedule';
-import type { LocalDate } from '../../src/domain/time/localDate';
-import {
-  createNutritionEntry,
-  createPrescription,
-  EVERY_WEEKDAY,
-} from './recordFactories';
+import { WEEKDAYS, type LocalDate } from '../../src/domain/time/localDate';
+import { createNutritionEntry, createPrescription } from './recordFactories';
 import type { ScenarioDay } from './scenarioDays';
 
 /** Days with vomiting and high output, on which the as-needed saline is given. */
@@ -34,7 +30,7 @@ function listPrescriptions(startDate: LocalDate): Prescription[] {
       product: 'Overnight feed',
       volumeMl: 300,
       kcal: 210,
-      weekdays: EVERY_WEEKDAY,
+      weekdays: WEEKDAYS,
       hoursStart: '21:00',
       hoursEnd: '07:00',
       startDate,
@@ -46,7 +42,7 @@ function listPrescriptions(startDate: LocalDate): Prescription[] {
       volumeMl: 160,
       kcal: 112,
       dosesPerDay: BOLUS_HOURS.length,
-      weekdays: EVERY_WEEKDAY,
+      weekdays: WEEKDAYS,
       startDate,
     }),
     createPrescription({

@@ -42,8 +42,6 @@ type Fields<Schema extends z.ZodType, Generated extends string> = Omit<
   Generated
 >;
 
-export const EVERY_WEEKDAY = [0, 1, 2, 3, 4, 5, 6];
-
 export function createEmptyDiary(
   profile: Fields<typeof profileSchema, 'id'>,
 ): DiaryRecords {

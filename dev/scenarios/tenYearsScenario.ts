@@ -1,6 +1,7 @@
 import type { DiaryRecords } from '../../src/domain/entities/diaryRecords';
 import type { IntakeOutput } from '../../src/domain/entities/intakeOutput';
 import type { Photo } from '../../src/domain/entities/photo';
+import { WEEKDAYS } from '../../src/domain/time/localDate';
 import type { ClockTime } from '../../src/domain/time/wallClock';
 import {
   createDoneOutcome,
@@ -13,7 +14,6 @@ import {
   createPrescription,
   createQolEntry,
   createWeightAndTemperature,
-  EVERY_WEEKDAY,
 } from './recordFactories';
 import {
   createScenarioDay,
@@ -83,7 +83,7 @@ export function generateTenYearsScenario(
     product: 'Lipid bag',
     volumeMl: 2000,
     kcal: 1600,
-    weekdays: EVERY_WEEKDAY,
+    weekdays: WEEKDAYS,
     hoursStart: '20:00',
     hoursEnd: '08:00',
     startDate: firstDay.date,
