@@ -119,6 +119,7 @@ describe('saving an entry unchanged', () => {
   it.each([
     ['a drink with a free-text type', { drinkType: 'Kefir', notes: 'Cold' }],
     ['a drink recorded abroad', { at: '2027-02-01T23:10:42-05:00' }],
+    ['a drink that is ahead of the clock', { at: '2027-02-10T18:00:00+01:00' }],
     ['an unmeasured stool', { kind: 'stool', volumeMl: null, bristol: 6 }],
     [
       'a weighed nappy',

@@ -112,5 +112,5 @@ export function createIntakeOutputFormSchema({
       const at = resolveDateTimeFields({ date, time }, initialAt);
       return intakeOutputSchema.parse({ ...fields, id, at });
     })
-    .check(createFutureLimitCheck('at', getCurrentTime));
+    .check(createFutureLimitCheck('at', getCurrentTime, initialAt));
 }

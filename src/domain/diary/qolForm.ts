@@ -14,12 +14,14 @@ export type QolFormOutput = QolRatings & {
   notes: string | null;
 };
 
+/** `storedDate` is null for a new entry. After travel west, it can be later than `today`. */
 export function createQolFormSchema(
   today: LocalDate,
+  storedDate: LocalDate | null,
 ): z.ZodType<QolFormOutput, QolFormValues> {
   return qolRatingsSchema.extend({
     date: localDateSchema.refine(
-      date => date <= today,
+      date => date <= today || date === storedDate,
       'validation.futureDate',
     ),
     notes: createTextField(longTextSchema.nullable()),

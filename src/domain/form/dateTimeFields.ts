@@ -27,13 +27,23 @@ export function resolveDateTimeFields(
   return resolveTimestamp(joinDateAndTime(date, time), original);
 }
 
-/** Reports an error on the `time` field when the timestamp at `key` exceeds the future limit. */
+/** An unchanged timestamp is never refused, even if the phone's clock has since been set back. */
+export function isChangedToFuture(
+  timestamp: Timestamp,
+  original: Timestamp | null,
+  now: Date,
+): boolean {
+  return timestamp !== original && exceedsFutureLimit(timestamp, now);
+}
+
+/** Reports an error on the `time` field when the timestamp at `key` is changed from `original` to the future. */
 export function createFutureLimitCheck<Key extends string>(
   key: Key,
   getCurrentTime: () => Date,
+  original: Timestamp | null = null,
 ): z.core.$ZodCheck<Record<NoInfer<Key>, Timestamp>> {
   return z.refine(
-    record => !exceedsFutureLimit(record[key], getCurrentTime()),
+    record => !isChangedToFuture(record[key], original, getCurrentTime()),
     { path: ['time'], error: 'validation.futureTime' },
   );
 }

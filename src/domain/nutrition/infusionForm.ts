@@ -21,5 +21,5 @@ export function createInfusionFormSchema(
 ): z.ZodType<ActiveInfusion, DateTimeFields> {
   return dateTimeFieldsSchema
     .transform(fields => changeInfusionStart(infusion, fields))
-    .check(createFutureLimitCheck('startAt', getCurrentTime));
+    .check(createFutureLimitCheck('startAt', getCurrentTime, infusion.startAt));
 }

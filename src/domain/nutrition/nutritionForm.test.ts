@@ -3,11 +3,13 @@ import { computeGivenEnergy, createNutritionFormSchema } from './nutritionForm';
 
 const draft = buildNutritionEntry({ prescribedKcal: 1600, kcal: 1600 });
 
-function parseForm(fields) {
+function parseForm(fields, options = {}) {
   return createNutritionFormSchema({
     draft,
+    storedDate: null,
     defaultProduct: 'Parenteral nutrition',
     getCurrentTime: () => new Date('2027-02-10T12:00:00+01:00'),
+    ...options,
   }).safeParse({
     product: 'Lipid bag',
     prescribedMl: '2000',
@@ -41,6 +43,25 @@ describe('the form schema', () => {
     expect(parseForm({ startTime: '12:05' }).data.startAt).toBe(
       '2027-02-10T12:05:00+01:00',
     );
+  });
+
+  it('rejects a stored entry that is moved to a future date', () => {
+    const { error } = parseForm(
+      { date: '2027-02-12' },
+      { storedDate: '2027-02-11' },
+    );
+
+    expect(error.issues).toMatchObject([{ message: 'validation.futureDate' }]);
+  });
+
+  it('accepts an unchanged start that is ahead of the clock', () => {
+    const startAt = '2027-02-10T15:00:00+01:00';
+    const { data } = parseForm(
+      { startTime: '15:00' },
+      { draft: { ...draft, startAt } },
+    );
+
+    expect(data.startAt).toBe('2027-02-10T15:00:00+01:00');
   });
 
   it('rejects an overnight end that is still in the future', () => {

@@ -3,13 +3,14 @@ import {
   type NutritionEntry,
   nutritionEntrySchema,
 } from '../entities/nutritionEntry';
+import { isChangedToFuture } from '../form/dateTimeFields';
 import {
   createDecimalField,
   createTextField,
   createWholeNumberField,
 } from '../form/formFields';
-import { toLocalDate } from '../time/localDate';
-import { compareTimestamps, exceedsFutureLimit } from '../time/timestamp';
+import { type LocalDate, toLocalDate } from '../time/localDate';
+import { compareTimestamps } from '../time/timestamp';
 import type { EntryDraft } from './entryDrafts';
 import { resolveEntryTimes } from './entryTimes';
 import { scaleEnergy } from './prescribedValues';
@@ -32,6 +33,8 @@ export type NutritionFormInput = z.input<typeof fieldsSchema>;
 
 type SchemaOptions = {
   draft: EntryDraft;
+  /** Null for a new entry. */
+  storedDate: LocalDate | null;
   /** Stored when the product is left empty. */
   defaultProduct: string;
   getCurrentTime(): Date;
@@ -82,6 +85,7 @@ function clearInfusionDetails(entry: NutritionEntry): NutritionEntry {
 /** Parses the form's fields into the entry to save. */
 export function createNutritionFormSchema({
   draft,
+  storedDate,
   defaultProduct,
   getCurrentTime,
 }: SchemaOptions): z.ZodType<NutritionEntry, NutritionFormInput> {
@@ -105,14 +109,14 @@ export function createNutritionFormSchema({
         message: string,
       ): void => context.addIssue({ code: 'custom', path: [name], message });
 
-      // After travel west, a past `startAt` can have tomorrow's date.
-      if (!startAt && date > toLocalDate(now)) {
+      // After travel west, a stored entry or a past `startAt` can have tomorrow's date.
+      if (!startAt && date !== storedDate && date > toLocalDate(now)) {
         addError('date', 'validation.futureDate');
       }
-      if (startAt && exceedsFutureLimit(startAt, now)) {
+      if (startAt && isChangedToFuture(startAt, draft.startAt, now)) {
         addError('startTime', 'validation.futureTime');
       }
-      if (endAt && exceedsFutureLimit(endAt, now)) {
+      if (endAt && isChangedToFuture(endAt, draft.endAt, now)) {
         addError('endTime', 'validation.futureTime');
       }
       if (startAt && endAt && compareTimestamps(startAt, endAt) > 0) {

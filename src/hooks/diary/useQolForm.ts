@@ -30,6 +30,7 @@ export function useQolForm({
   const { diary } = useServices();
   const { generateId } = useDependencies();
   const requestConfirmation = useConfirmation();
+  const today = useToday();
   const [id] = useState(() => storedEntry?.id ?? generateId());
 
   function confirmReplacement(entry: QolEntry): Promise<boolean> {
@@ -54,7 +55,7 @@ export function useQolForm({
   }
 
   return useAppForm({
-    schema: createQolFormSchema(useToday()),
+    schema: createQolFormSchema(today, storedEntry?.date ?? null),
     defaultValues: {
       fatigue: storedEntry?.fatigue,
       pain: storedEntry?.pain,

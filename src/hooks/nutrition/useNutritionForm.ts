@@ -9,6 +9,7 @@ import {
   createNutritionFormSchema,
   type NutritionFormInput,
 } from '../../domain/nutrition/nutritionForm';
+import type { LocalDate } from '../../domain/time/localDate';
 import type { Formatters } from '../../i18n/formatters';
 import { type AppForm, useAppForm } from '../useAppForm';
 import { useConfirmation } from '../useConfirmation';
@@ -18,6 +19,14 @@ import { usePrefill } from './usePrefill';
 import { useSaveEntry } from './useSaveEntry';
 
 export type NutritionAppForm = AppForm<NutritionFormInput, NutritionEntry>;
+
+type Options = {
+  draft: EntryDraft;
+  /** Null for a new entry. */
+  storedDate: LocalDate | null;
+  /** When set, Save first asks whether the entry is for another bag. */
+  possibleDuplicate: ActiveInfusion | null;
+};
 
 function toFormInput(
   draft: EntryDraft,
@@ -34,11 +43,11 @@ function toFormInput(
   };
 }
 
-/** With a `possibleDuplicate`, Save first asks whether the entry is for another bag. */
-export function useNutritionForm(
-  draft: EntryDraft,
-  possibleDuplicate: ActiveInfusion | null,
-): NutritionAppForm {
+export function useNutritionForm({
+  draft,
+  storedDate,
+  possibleDuplicate,
+}: Options): NutritionAppForm {
   const { t, format } = useLocalization();
   const { getCurrentTime } = useDependencies();
   const requestConfirmation = useConfirmation();
@@ -60,6 +69,7 @@ export function useNutritionForm(
   const form = useAppForm({
     schema: createNutritionFormSchema({
       draft,
+      storedDate,
       defaultProduct: t(`common.categories.${draft.type}`),
       getCurrentTime,
     }),

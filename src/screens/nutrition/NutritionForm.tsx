@@ -51,8 +51,16 @@ export function NutritionForm({
     selectDate,
     selectDraft,
   } = useEntryDrafts(source);
+  const isFinishing = initialDay.runningInfusions.some(
+    ({ id }) => id === draft.id,
+  );
+  const isNewEntry = !entry && !isFinishing;
   const possibleDuplicate = entry ? null : findPossibleDuplicate(draft, day);
-  const form = useNutritionForm(draft, possibleDuplicate);
+  const form = useNutritionForm({
+    draft,
+    storedDate: isNewEntry ? null : draft.date,
+    possibleDuplicate,
+  });
   const startInfusion = useStartInfusion(form.leaveForm);
   const deleteEntry = useUndoableDelete(entry, {
     deleteRecord: nutrition.deleteEntry,
@@ -62,10 +70,6 @@ export function NutritionForm({
   });
 
   const { type } = day;
-  const isFinishing = initialDay.runningInfusions.some(
-    ({ id }) => id === draft.id,
-  );
-  const isNewEntry = !entry && !isFinishing;
   const prescription = day.prescriptions.find(
     ({ id }) => id === draft.prescriptionId,
   );
