@@ -4,7 +4,7 @@ import {
   buildPrescription,
   buildProfile,
 } from '../../test/builders';
-import { buildReport } from '../../test/report/buildReport';
+import { buildReport, TODAY_ONLY } from '../../test/report/buildReport';
 import {
   buildFluidOn,
   buildInfusionOn,
@@ -12,7 +12,6 @@ import {
 } from '../../test/report/februaryRecords';
 
 const NO_EXCEPTIONS = 'None, against the ranges and targets set in the app.';
-const TODAY_ONLY = { range: { from: '2027-02-10', to: '2027-02-10' } };
 
 describe('out of range and exceptions', () => {
   it('lists a value of an archived parameter', async () => {
@@ -153,7 +152,7 @@ describe('more than five exceptions', () => {
     ),
   };
 
-  it('puts the five most recent on page one', async () => {
+  it('keeps an older kind on page one beside the most recent', async () => {
     const { pages } = await buildReport(records);
 
     expect(pages[0].match(/▼ [A-Z]\w+ \d+/g)).toEqual([
@@ -161,19 +160,21 @@ describe('more than five exceptions', () => {
       '▼ Urine 706',
       '▼ Urine 705',
       '▼ Urine 704',
-      '▼ Urine 703',
+      '▼ Weight 48',
     ]);
   });
 
   it('counts every kind on page one', async () => {
     const { pages } = await buildReport(records);
 
-    expect(pages[0]).toContain('In all: Urine (low) × 5, Weight (low) × 1.');
+    expect(pages[0]).toContain(
+      'A later page lists all 6: Urine (low) × 5, Weight (low) × 1.',
+    );
   });
 
-  it('lists the older ones on a later page', async () => {
+  it('lists the others on a later page', async () => {
     const { pages } = await buildReport(records);
 
-    expect(pages[1]).toContain('Mon 1 Feb ▼ Weight 48 kg');
+    expect(pages[1]).toContain('Wed 3 Feb ▼ Urine 703 mL');
   });
 });

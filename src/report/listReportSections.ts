@@ -3,11 +3,9 @@ import { html } from './document/html';
 import type { Section } from './layout/block.type';
 import type { ReportContext } from './reportContext';
 import { createAveragesSection } from './sections/averages';
+import { createBalanceTrendSection } from './sections/balanceTrend';
 import { createCollectionSections } from './sections/collections';
-import {
-  createBalanceTrendSection,
-  createDailyFluidsSection,
-} from './sections/dailyFluids';
+import { createDailyFluidsSection } from './sections/dailyFluids';
 import { createDailyNutritionSection } from './sections/dailyNutrition';
 import { createExceptionSections } from './sections/exceptions';
 import {
@@ -64,7 +62,7 @@ function listFullReportSections(context: ReportContext): SectionList {
   const summary = [
     createProfileHeader(context),
     createKeyFigures(context),
-    includesSection('outOfRange') && exceptions.recent,
+    includesSection('outOfRange') && exceptions.summary,
     includesSection('nutrition') && [
       prescriptions.current,
       prescriptions.upcoming,

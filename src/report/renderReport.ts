@@ -8,13 +8,11 @@ import { renderDocument } from './document/renderDocument';
 import { paginateSections } from './layout/paginateSections';
 import { PAGE_HEADER_HEIGHT_PX, REPORT_STYLESHEET } from './layout/stylesheet';
 import { createHeading } from './layout/textBlocks';
-import { truncateText } from './layout/textMetrics';
 import { listReportSections } from './listReportSections';
 import { createReportContext, type ReportContext } from './reportContext';
 
 /** Left free on each page, in case text wraps to more lines than estimated. */
 const RESERVED_HEIGHT_PX = 28;
-const MAX_PAGE_HEADER_ALIAS_LENGTH = 30;
 
 /** Printed pages get separated, so each one names the patient and the period. */
 function renderPages(pages: Html[][], context: ReportContext): Html[] {
@@ -22,7 +20,7 @@ function renderPages(pages: Html[][], context: ReportContext): Html[] {
   const origin = t('report.pdf.origin', { date: format.dateWithYear(today) });
   const identification = joinDetails([
     formatDateRange(range, context),
-    truncateText(profile.alias, MAX_PAGE_HEADER_ALIAS_LENGTH),
+    profile.alias,
   ]);
   return pages.map((content, index) => {
     const pageLabel = t('report.pdf.page', {

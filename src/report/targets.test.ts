@@ -1,5 +1,5 @@
 import { buildProfile } from '../../test/builders';
-import { buildReport } from '../../test/report/buildReport';
+import { buildReport, TODAY_ONLY } from '../../test/report/buildReport';
 import { buildFluidOn } from '../../test/report/februaryRecords';
 
 describe('nappies below the urine target', () => {
@@ -26,8 +26,17 @@ describe('nappies below the urine target', () => {
   it('are flagged in the daily table', async () => {
     const { rows } = await buildReport(records);
 
-    expect(rows).toContain('Mon 1 Feb | ▼ [200] | 2 | 350 | −350');
+    expect(rows).toContain('Mon 1 Feb | ▼ 200 | 2 | 350 | −350');
   });
+});
+
+it('prints the value of a target beside its line', async () => {
+  const { pages } = await buildReport({
+    profile: buildProfile({ minUrineMl: 800 }),
+    intakeOutputs: [buildFluidOn(1, 'urine', 1400)],
+  });
+
+  expect(pages[0]).toContain('Urine, mL 0 1,500 800');
 });
 
 it('says that a low total omits an unweighed nappy', async () => {
@@ -50,15 +59,15 @@ it('gives the part of a day’s drinks that the limit applies to', async () => {
     ],
   });
 
-  expect(text).toContain('Mon 1 Feb ▲ 1,600 [600]');
+  expect(text).toContain('Mon 1 Feb 1,600 ▲ 600');
 });
 
 it('marks today’s urine below the target as a day in progress', async () => {
-  const { rows } = await buildReport({
-    options: { range: { from: '2027-02-10', to: '2027-02-10' } },
+  const { text } = await buildReport({
+    options: TODAY_ONLY,
     profile: buildProfile({ minUrineMl: 800 }),
     intakeOutputs: [buildFluidOn(10, 'urine', 200)],
   });
 
-  expect(rows).toContain('Wed 10 Feb | 200 | −200 | Day in progress');
+  expect(text).toContain('Wed 10 Feb 200 ¶ −200 ¶ Day in progress.');
 });

@@ -131,6 +131,12 @@ describe('all entries', () => {
     ]);
   });
 
+  it('has only the header for a range without records', async () => {
+    const { text } = await exportCsv('allEntries');
+
+    expect(text).toMatch(/^\ufeffdate,time,type,[a-z_,]+,notes\r\n$/);
+  });
+
   it('keeps the date and offset of an entry recorded in another zone', async () => {
     const at = '2027-02-01T23:30:00-05:00';
 

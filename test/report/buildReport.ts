@@ -16,6 +16,9 @@ export const REPORT_OPTIONS = {
   questions: null,
 };
 
+/** Wednesday 10 February 2027 is today on the fake clock. */
+export const TODAY_ONLY = { range: { from: '2027-02-10', to: '2027-02-10' } };
+
 function extractText(markup) {
   return markup
     .replace(/<[^>]*>/g, ' ')

@@ -12,6 +12,7 @@ import type { LocalDate } from '../time/localDate';
 import { getDatePart } from '../time/wallClock';
 import type { ParameterSeries } from './parameterSeries';
 import type { ReportData } from './reportData';
+import { differsFromTotal, TARGET_KINDS } from './targetVolumes';
 
 export type ReportException = { date: LocalDate } & (
   | { kind: 'parameter'; flag: RangeFlag; parameter: Parameter; value: number }
@@ -35,8 +36,6 @@ export type ReportException = { date: LocalDate } & (
   | { kind: 'notRecorded'; prescription: Prescription }
 );
 
-const TARGETS = ['urine', 'stool', 'drink'] as const;
-
 /** The upper bound is the one above which saving asks for confirmation. */
 const USUAL_ADHERENCE_PERCENT = { low: 80, high: 120 };
 
@@ -57,17 +56,8 @@ function listParameterExceptions(
   });
 }
 
-/** True when nappies add to the volume that `target` is compared with. */
-export function includesNappyVolume(
-  { targets, totals }: DailySummary,
-  target: 'urine' | 'stool',
-): boolean {
-  const status = targets[target];
-  return status !== null && status.countedMl !== totals[target].volumeMl;
-}
-
 function listTargetExceptions(day: DailySummary): ReportException[] {
-  return TARGETS.flatMap(target => {
+  return TARGET_KINDS.flatMap(target => {
     const status = day.targets[target];
     if (!status?.flag || status.countedMl === null) {
       return [];
@@ -81,7 +71,7 @@ function listTargetExceptions(day: DailySummary): ReportException[] {
       countedMl,
       targetMl,
       unmeasuredCount,
-      includesNappies: target !== 'drink' && includesNappyVolume(day, target),
+      includesNappies: target !== 'drink' && differsFromTotal(day, target),
     };
   });
 }

@@ -64,6 +64,7 @@ export const charts = {
   },
   partialReasons: {
     runningInfusion: 'an infusion or feed is still running',
+    dueNutrition: 'an infusion or feed is still due',
     unrecordedNutrition: 'an infusion or feed is not recorded',
     noUrine: 'no urine recorded',
   },

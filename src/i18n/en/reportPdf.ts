@@ -15,8 +15,10 @@ export const reportPdf = {
     EN: 'EN',
     IV: 'IV',
   },
+  unrecordedCount_zero: 'none missing',
   unrecordedCount_one: '{{count}} not recorded',
   unrecordedCount_other: '{{count}} not recorded',
+  dayInProgress: 'Day in progress',
   metrics: {
     PN: 'Parenteral given',
     pnEnergy: 'Parenteral energy',
@@ -56,7 +58,7 @@ export const reportPdf = {
     },
     fraction: '{{part}} of {{total}}',
     weightChange: 'Weight change',
-    fromTo: 'from {{from}} to {{to}}',
+    firstWeight: 'from {{weight}} on {{date}}',
   },
   exceptions: {
     title: 'Out of range and exceptions',
@@ -90,7 +92,7 @@ export const reportPdf = {
     fever: 'Fever',
     none: 'None, against the ranges and targets set in the app.',
     summary:
-      'The {{shown}} most recent of {{total}}; the full list follows. In all: {{counts}}.',
+      'The most recent of each kind. A later page lists all {{total}}: {{counts}}.',
     includedSectionsOnly:
       'This covers only the sections chosen for this report.',
   },
@@ -120,6 +122,7 @@ export const reportPdf = {
     previousPeriod_one: 'Previous day',
     previousPeriod_other: 'Previous {{count}} days',
     weeklyMethod: 'PN per week adds up the Monday to Sunday averages.',
+    doseMethod: 'A day’s doses of one prescription count as one feed.',
     method:
       'An infusion counts on its start date. Days with no record, partial balances and the unfinished day (unless it is the only one) are left out; a day with no nutrition scheduled counts as 0. Balance is recorded intake minus recorded output.',
   },
@@ -157,17 +160,27 @@ export const reportPdf = {
     },
     totalIn: 'All intake\nmL',
     balance: 'Balance\nmL',
-    targetLegend:
-      '[600]: the volume compared with the target, which counts wet and mixed nappies as urine, counts stool-only nappies as stools, and leaves out rehydration solution.',
-    unfinished: 'Day in progress',
-    partial: 'Partial: {{reasons}}',
-    partialReasons: {
-      runningInfusion: 'infusion running',
-      unrecordedNutrition: 'nutrition not recorded',
-      noUrine: 'no urine recorded',
+    targetVolumes: {
+      drink: 'Of which\nnot ORS\nmL',
+      urine: 'Urine with\nnappies\nmL',
+      stool: 'Stools with\nnappies\nmL',
     },
-    legend:
-      'All intake adds infusions and feeds to drinks. – Nothing recorded. ▼ ▲ Outside the team’s target. 5 (3): five entries, three with a volume.',
+    balanceRemarks: {
+      unrecordedNutrition: 'Partial: nutrition not recorded.',
+      noUrine: 'Partial: no urine recorded.',
+      runningInfusion: 'Partial: infusion running.',
+      dueNutrition: 'Partial: nutrition still due.',
+      dayInProgress: 'Day in progress.',
+    },
+    legend: {
+      totalIn:
+        'All intake: drinks, infusions and feeds. A dash: nothing recorded.',
+      drink: 'ORS: oral rehydration solution.',
+      urine: 'Urine with nappies: adds wet and mixed nappies.',
+      stool: 'Stools with nappies: adds stool-only nappies.',
+      flag: '▼ ▲ Outside the team’s target.',
+      partlyMeasured: '5 (3): five entries, three with a volume.',
+    },
   },
   breakdowns: {
     drinksTitle: 'Drinks by type',

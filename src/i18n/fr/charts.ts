@@ -68,6 +68,7 @@ export const charts: Translation<typeof english> = {
   },
   partialReasons: {
     runningInfusion: 'une perfusion ou une nutrition est en cours',
+    dueNutrition: 'une perfusion ou une nutrition reste à passer',
     unrecordedNutrition: 'une perfusion ou une nutrition n’est pas notée',
     noUrine: 'urines non notées',
   },

@@ -18,8 +18,10 @@ export const reportPdf: Translation<typeof english> = {
     EN: 'NE',
     IV: 'IV',
   },
+  unrecordedCount_zero: 'aucune ne manque',
   unrecordedCount_one: '{{count}} non notée',
   unrecordedCount_other: '{{count}} non notées',
+  dayInProgress: 'Journée en cours',
   metrics: {
     PN: 'Parentérale reçue',
     pnEnergy: 'Énergie parentérale',
@@ -59,7 +61,7 @@ export const reportPdf: Translation<typeof english> = {
     },
     fraction: '{{part}} sur {{total}}',
     weightChange: 'Variation de poids',
-    fromTo: 'de {{from}} à {{to}}',
+    firstWeight: 'depuis le {{date}} ({{weight}})',
   },
   exceptions: {
     title: 'Valeurs hors seuils et écarts',
@@ -93,7 +95,7 @@ export const reportPdf: Translation<typeof english> = {
     fever: 'Fièvre',
     none: 'Aucun, d’après les seuils et objectifs définis dans l’application.',
     summary:
-      'Les {{shown}} plus récents sur {{total}}\u00a0; la liste complète suit. Au total\u00a0: {{counts}}.',
+      'Les plus récents de chaque type. Les {{total}} sont listés plus loin\u00a0: {{counts}}.',
     includedSectionsOnly:
       'Seules les rubriques choisies pour ce rapport sont prises en compte.',
   },
@@ -124,6 +126,8 @@ export const reportPdf: Translation<typeof english> = {
     previousPeriod_other: '{{count}} jours précédents',
     weeklyMethod:
       'NP par semaine\u00a0: somme des moyennes du lundi au dimanche.',
+    doseMethod:
+      'Les prises d’un même jour et d’une même prescription comptent pour une nutrition.',
     method:
       'Une perfusion compte à sa date de début. Les jours sans saisie, les bilans partiels et le jour en cours (sauf s’il est le seul) sont exclus\u00a0; un jour sans nutrition prévue compte pour 0. Bilan\u00a0: apports notés moins pertes notées.',
   },
@@ -161,17 +165,28 @@ export const reportPdf: Translation<typeof english> = {
     },
     totalIn: 'Total apports\nmL',
     balance: 'Bilan\nmL',
-    targetLegend:
-      '[600]\u00a0: volume comparé à l’objectif, qui compte les couches mouillées ou mixtes dans les urines, les couches avec selles dans les selles, et exclut la solution de réhydratation.',
-    unfinished: 'Journée en cours',
-    partial: 'Partiel\u00a0: {{reasons}}',
-    partialReasons: {
-      runningInfusion: 'perfusion en cours',
-      unrecordedNutrition: 'nutrition non notée',
-      noUrine: 'urines non notées',
+    targetVolumes: {
+      drink: 'Dont\nhors SRO\nmL',
+      urine: 'Urines et\ncouches\nmL',
+      stool: 'Selles et\ncouches\nmL',
     },
-    legend:
-      'Total apports\u00a0: boissons, perfusions et nutrition entérale. – Aucune saisie. ▼ ▲ Hors de l’objectif de l’équipe. 5 (3)\u00a0: cinq saisies, dont trois avec un volume.',
+    balanceRemarks: {
+      unrecordedNutrition: 'Partiel\u00a0: nutrition non notée.',
+      noUrine: 'Partiel\u00a0: urines non notées.',
+      runningInfusion: 'Partiel\u00a0: perfusion en cours.',
+      dueNutrition: 'Partiel\u00a0: nutrition à passer.',
+      dayInProgress: 'Journée en cours.',
+    },
+    legend: {
+      totalIn:
+        'Total apports\u00a0: boissons, perfusions et nutrition entérale. Tiret\u00a0: aucune saisie.',
+      drink: 'SRO\u00a0: solution de réhydratation orale.',
+      urine: 'Urines et couches\u00a0: avec les couches mouillées ou mixtes.',
+      stool:
+        'Selles et couches\u00a0: avec les couches qui ne contiennent que des selles.',
+      flag: '▼ ▲ Hors de l’objectif de l’équipe.',
+      partlyMeasured: '5 (3)\u00a0: cinq saisies, dont trois avec un volume.',
+    },
   },
   breakdowns: {
     drinksTitle: 'Boissons par type',

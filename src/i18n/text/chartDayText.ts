@@ -5,6 +5,7 @@ import {
   getTargetStatus,
   isEnergyMetric,
 } from '../../domain/charts/dayBar';
+import { listPartialReasonKeys } from '../../domain/charts/partialReasonKeys';
 import type { NutritionType } from '../../domain/entities/category';
 import type {
   Parameter,
@@ -83,7 +84,7 @@ function listNotes(
   const { t, format } = localization;
   const notes: string[] = [];
   const { entryCount: stoolCount, volumeMl: stoolMl } = day.totals.stool;
-  const partialReasons = day.balance?.partialReasons ?? [];
+  const partialReasons = listPartialReasonKeys(day);
   const countedMl = getTargetStatus(day, metric)?.countedMl ?? null;
 
   if (metric === 'balance' && partialReasons.length > 0) {

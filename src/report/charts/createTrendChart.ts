@@ -1,5 +1,4 @@
 import type { LocalDate } from '../../domain/time/localDate';
-import { VALUE_FRACTION_DIGITS } from '../../i18n/text/parameterText';
 import { html, type Html } from '../document/html';
 import { renderSvgElement } from '../document/svgElement';
 import type { Block } from '../layout/block.type';
@@ -8,20 +7,26 @@ import type { ReportContext } from '../reportContext';
 import { getDayCenter, type PlotFrame, renderPlot } from './renderPlot';
 import type { Trend } from './trend.type';
 
-const MIN_PLOT_HEIGHT_PX = 38;
-const MAX_PLOT_HEIGHT_PX = 72;
+type ChartOptions = {
+  /** A dashed line is drawn at the start of each of these dates. */
+  markedDates?: LocalDate[];
+  minPlotHeightPx?: number;
+};
+
+const DEFAULT_MIN_PLOT_HEIGHT_PX = 60;
+const MAX_PLOT_HEIGHT_PX = 84;
 const LABEL_WIDTH_PX = 116;
 const MAX_LABEL_LENGTH = 40;
 const VALUE_AXIS_WIDTH_PX = 50;
-const DATE_AXIS_HEIGHT_PX = 16;
+const DATE_AXIS_HEIGHT_PX = 18;
 const MAX_DATE_LABEL_COUNT = 7;
-/** Half the width of a date label, which is centred on the last day. */
+/** Fits the value of a reference line, and half of the last date label. */
 const RIGHT_INSET_PX = 30;
 
 /** Counts back from the last day, so that it always has a label. */
 function renderDateAxis(
   frame: PlotFrame,
-  { period: { days }, formatDate }: ReportContext,
+  { trendDays: days, formatDate }: ReportContext,
 ): Html {
   const step = Math.ceil(days.length / MAX_DATE_LABEL_COUNT);
   const labels = days.map(
@@ -41,7 +46,7 @@ function renderDateAxis(
 }
 
 function createPlotFrame(
-  { period, format, widthPx, getDayIndex }: ReportContext,
+  { trendDays, formatValue, widthPx, getDayIndex }: ReportContext,
   markedDates: LocalDate[],
   height: number,
 ): PlotFrame {
@@ -52,9 +57,9 @@ function createPlotFrame(
     height,
     left: VALUE_AXIS_WIDTH_PX,
     right,
-    dayWidth: (right - VALUE_AXIS_WIDTH_PX) / period.days.length,
+    dayWidth: (right - VALUE_AXIS_WIDTH_PX) / trendDays.length,
     markedDayIndexes: markedDates.map(getDayIndex),
-    formatValue: value => format.number(value, VALUE_FRACTION_DIGITS),
+    formatValue,
   };
 }
 
@@ -69,17 +74,20 @@ function renderLabelledPlot(trend: Trend, frame: PlotFrame): Html {
 export function createTrendChart(
   trends: Trend[],
   context: ReportContext,
-  markedDates: LocalDate[] = [],
+  {
+    markedDates = [],
+    minPlotHeightPx = DEFAULT_MIN_PLOT_HEIGHT_PX,
+  }: ChartOptions = {},
 ): Block | null {
   const plottedTrends = trends.filter(trend => trend.points.length > 0);
-  if (plottedTrends.length === 0 || context.period.days.length === 1) {
+  if (plottedTrends.length === 0 || context.trendDays.length === 1) {
     return null;
   }
 
   function renderChart(extraHeightPx: number): Html {
     const plotHeightPx = Math.min(
       MAX_PLOT_HEIGHT_PX,
-      MIN_PLOT_HEIGHT_PX + Math.floor(extraHeightPx / plottedTrends.length),
+      minPlotHeightPx + Math.floor(extraHeightPx / plottedTrends.length),
     );
     const frame = createPlotFrame(context, markedDates, plotHeightPx);
     return html`${plottedTrends.map(trend => renderLabelledPlot(trend, frame))}
@@ -87,7 +95,7 @@ export function createTrendChart(
   }
 
   return {
-    heightPx: plottedTrends.length * MIN_PLOT_HEIGHT_PX + DATE_AXIS_HEIGHT_PX,
+    heightPx: plottedTrends.length * minPlotHeightPx + DATE_AXIS_HEIGHT_PX,
     content: renderChart,
   };
 }

@@ -20,7 +20,7 @@ export type PlotFrame = {
 
 type ValueScale = ScaleLinear<number, number>;
 
-const TOP_INSET_PX = 9;
+const TOP_INSET_PX = 12;
 const BOTTOM_INSET_PX = 4;
 const MAX_BAR_WIDTH_PX = 22;
 /** A line with more points is drawn thinner. */
@@ -155,6 +155,24 @@ function renderLine(
   ];
 }
 
+function renderReferenceLine(
+  frame: PlotFrame,
+  scale: ValueScale,
+  value: number,
+): HtmlContent {
+  return [
+    renderHorizontalLine(frame, scale(value), {
+      stroke: PRINT_COLORS.text,
+      'stroke-dasharray': '1 2',
+    }),
+    renderSvgElement(
+      'text',
+      { x: frame.right + 3, y: scale(value) + 3 },
+      frame.formatValue(value),
+    ),
+  ];
+}
+
 function renderDayMark(
   { left, dayWidth, height }: PlotFrame,
   dayIndex: number,
@@ -177,12 +195,7 @@ export function renderPlot(trend: Trend, frame: PlotFrame): Html {
   return renderSvgElement('svg', { width: frame.width, height: frame.height }, [
     renderValueAxis(frame, scale),
     renderPoints(trend, frame, scale),
-    referenceValues.map(value =>
-      renderHorizontalLine(frame, scale(value), {
-        stroke: PRINT_COLORS.text,
-        'stroke-dasharray': '1 2',
-      }),
-    ),
+    referenceValues.map(value => renderReferenceLine(frame, scale, value)),
     frame.markedDayIndexes.map(dayIndex => renderDayMark(frame, dayIndex)),
   ]);
 }

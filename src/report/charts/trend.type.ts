@@ -1,5 +1,5 @@
 export type TrendPoint = {
-  /** The day's index in the report's range. */
+  /** The day's index in `trendDays`. */
   dayIndex: number;
   value: number;
   isFlagged?: boolean;

@@ -3,7 +3,7 @@ import { getLineAxisBounds } from '../../domain/charts/linePoints';
 import type { Parameter } from '../../domain/entities/parameter';
 import { getRangeFlag } from '../../domain/parameters/rangeFlag';
 import type { ParameterSeries } from '../../domain/report/parameterSeries';
-import { includesNappyVolume } from '../../domain/report/reportExceptions';
+import { differsFromTotal } from '../../domain/report/targetVolumes';
 import {
   type DailyMetric,
   getMetricValue,
@@ -64,15 +64,14 @@ function createVolumePoint(
 /** Has no points unless a volume of `metric` was recorded. */
 export function createVolumeTrend(
   metric: VolumeMetric,
-  { t, period: { days } }: ReportContext,
+  { t, trendDays: days }: ReportContext,
 ): Trend {
   const points = days.flatMap(
     (day, dayIndex) => createVolumePoint(day, dayIndex, metric) ?? [],
   );
   const target = isOutputTarget(metric) ? days[0]!.targets[metric] : null;
   const includesNappies =
-    isOutputTarget(metric) &&
-    days.some(day => includesNappyVolume(day, metric));
+    isOutputTarget(metric) && days.some(day => differsFromTotal(day, metric));
   const hasVolume =
     includesNappies || days.some(day => getMetricValue(day, metric) !== null);
   const name = t(`report.pdf.metrics.${metric}`);
@@ -85,12 +84,12 @@ export function createVolumeTrend(
   };
 }
 
-export function createQolTrend({ t, period }: ReportContext): Trend {
+export function createQolTrend({ t, trendDays }: ReportContext): Trend {
   return {
     label: t('report.pdf.qol.score'),
     shape: 'line',
     color: PRINT_COLORS.violet,
-    points: period.days.flatMap(({ qolEntry }, dayIndex) =>
+    points: trendDays.flatMap(({ qolEntry }, dayIndex) =>
       qolEntry ? { dayIndex, value: qolEntry.score } : [],
     ),
     axisValues: [0, 100],

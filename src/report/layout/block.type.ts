@@ -22,7 +22,7 @@ export type Section = {
   /** Null and false are skipped, and a section without content is omitted. */
   contents: (Block | Table | null | false)[];
   /** Follows the section's content on each of its pages. */
-  footnote?: Block | false;
+  footnote?: Block | null;
   /** No later section starts on the first page. */
   endsFirstPage?: boolean;
 };

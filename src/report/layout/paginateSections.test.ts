@@ -28,17 +28,24 @@ describe('paginateSections', () => {
   it('repeats the title, header and footnote of a split table', () => {
     const section = {
       title: 'Urine',
-      contents: [buildTable(9)],
+      contents: [buildTable(11)],
       footnote: buildBlock('legend'),
     };
 
     expect(listPageContents([section])).toEqual([
       ['Urine', 'header 1 2 3 4 5 6 7', 'legend'],
-      ['Urine continued', 'header 8 9', 'legend'],
+      ['Urine continued', 'header 8 9 10 11', 'legend'],
     ]);
   });
 
-  it('moves a table and its title rather than leave two rows behind', () => {
+  it('carries four rows over when only one does not fit', () => {
+    expect(listPageContents([{ contents: [buildTable(10)] }])).toEqual([
+      ['header 1 2 3 4 5 6'],
+      ['header 7 8 9 10'],
+    ]);
+  });
+
+  it('moves a table and its title to the next page when only two rows fit', () => {
     const sections = [
       { contents: [buildBlock('text', 60)] },
       { title: 'Urine', contents: [buildTable(5)] },

@@ -10,8 +10,7 @@ type PaginationOptions = {
 /** The smallest piece that pagination moves: a block, or one row of `table`. */
 type Item = (Block & { table?: undefined }) | (TableRow & { table: Table });
 
-/** A section starts on the next page when fewer of its table rows fit. */
-const MIN_LEADING_ROW_COUNT = 4;
+const MIN_PART_ROW_COUNT = 4;
 
 function listItems({ contents }: Section): Item[] {
   return contents.flatMap(content => {
@@ -38,17 +37,18 @@ function countFittingItems(items: Item[], availableHeightPx: number): number {
   return overflowIndex === -1 ? items.length : overflowIndex;
 }
 
-/** Moves the break before a table rather than after its first few rows. */
+/** Moves the break up until each part of a split table has `MIN_PART_ROW_COUNT` rows. */
 function findBreakIndex(items: Item[], availableHeightPx: number): number {
-  const breakIndex = countFittingItems(items, availableHeightPx);
-  const splitTable = items[breakIndex]?.table;
+  const fittingCount = countFittingItems(items, availableHeightPx);
+  const splitTable = items[fittingCount]?.table;
   if (!splitTable) {
-    return breakIndex;
+    return fittingCount;
   }
-  const firstRowIndex = items.findIndex(item => item.table === splitTable);
-  return breakIndex - firstRowIndex < MIN_LEADING_ROW_COUNT
-    ? firstRowIndex
-    : breakIndex;
+  const tables = items.map(item => item.table);
+  const startIndex = tables.indexOf(splitTable);
+  const endIndex = tables.lastIndexOf(splitTable) + 1;
+  const breakIndex = Math.min(fittingCount, endIndex - MIN_PART_ROW_COUNT);
+  return breakIndex - startIndex < MIN_PART_ROW_COUNT ? startIndex : breakIndex;
 }
 
 /** Merges the rows of each table into one block. */
@@ -108,11 +108,12 @@ export function paginateSections(
         : [];
       const availableHeightPx =
         pageHeightPx - sumHeights([...page, ...headings, ...footnotes]);
+      const breakIndex = findBreakIndex(items, availableHeightPx);
       // An empty page takes at least one item, even if it is too tall, so that the loop ends.
       const itemCount =
-        page.length === 0
+        page.length === 0 && breakIndex === 0
           ? Math.max(1, countFittingItems(items, availableHeightPx))
-          : findBreakIndex(items, availableHeightPx);
+          : breakIndex;
       if (itemCount > 0) {
         page.push(
           ...headings,

@@ -4,11 +4,13 @@ import { PRINT_COLORS } from '../document/renderDocument';
 export const BODY_FONT_SIZE_PX = 11;
 export const SMALL_FONT_SIZE_PX = 10;
 export const AXIS_FONT_SIZE_PX = 9;
+export const NAME_FONT_SIZE_PX = 16;
 export const LINE_HEIGHT_PX = 14;
-export const PAGE_HEADER_HEIGHT_PX = 20;
+export const NAME_LINE_HEIGHT_PX = 22;
+export const PAGE_HEADER_HEIGHT_PX = 22;
 export const HEADING_HEIGHT_PX = 34;
 export const BLOCK_GAP_PX = 6;
-export const CELL_PADDING_PX = 5;
+export const CELL_PADDING_PX = 4;
 /** The vertical padding and the border of a table row. */
 export const ROW_SPACING_PX = 5;
 export const PHOTO_HEIGHT_PX = 236;
@@ -24,6 +26,7 @@ export const REPORT_STYLESHEET = `
 
   .page + .page { page-break-before: always; }
   .page-header { display: flex; justify-content: space-between; gap: 16px; height: ${PAGE_HEADER_HEIGHT_PX}px; white-space: nowrap; }
+  .page-header p:first-child { overflow: hidden; text-overflow: ellipsis; }
 
   h2 { height: ${HEADING_HEIGHT_PX}px; padding-top: 12px; font-size: 13px; line-height: 17px; }
   h2 > span { display: block; padding-left: 8px; border-left: 4px solid ${brand}; }
@@ -41,14 +44,16 @@ export const REPORT_STYLESHEET = `
   .incomplete { font-style: italic; background: ${surface}; }
   .muted { color: ${muted}; }
 
-  .profile { display: flex; align-items: center; gap: 10px; padding-bottom: 8px; border-bottom: 2px solid ${rule}; }
+  .profile { display: flex; align-items: flex-start; gap: 10px; padding-bottom: 8px; border-bottom: 2px solid ${rule}; }
   .title { flex: 1; min-width: 0; white-space: nowrap; }
   .title h1 { font-size: 19px; line-height: 26px; }
   .patient { text-align: right; }
-  .patient strong { display: block; font-size: 16px; line-height: 26px; }
+  .patient strong { display: block; font-size: ${NAME_FONT_SIZE_PX}px; line-height: ${NAME_LINE_HEIGHT_PX}px; }
 
   .tiles { display: flex; gap: 8px; padding-top: 8px; }
-  .tile { flex: 1; padding-top: 4px; border: 1px solid ${rule}; border-radius: 10px; background: ${surface}; text-align: center; white-space: nowrap; }
+  .tile-rows { display: flex; flex-direction: column; gap: 8px; }
+  .tile-rows > div { display: flex; flex: 1; gap: 8px; }
+  .tile { display: flex; flex: 1; flex-direction: column; justify-content: center; padding: 0 4px; border: 1px solid ${rule}; border-radius: 10px; background: ${surface}; text-align: center; white-space: nowrap; }
   .tile strong { display: block; font-size: 15px; line-height: 20px; }
 
   .trend { display: flex; align-items: center; justify-content: flex-end; overflow: hidden; }

@@ -25,7 +25,15 @@ export function estimateSmallTextHeight(text: string, widthPx: number): number {
   );
 }
 
-export function createFootnote(text: string, widthPx: number): Block {
+/** Joins the sentences that are not false. Returns null when there is none. */
+export function createFootnote(
+  sentences: (string | false)[],
+  widthPx: number,
+): Block | null {
+  const text = sentences.filter(Boolean).join(' ');
+  if (text === '') {
+    return null;
+  }
   return {
     heightPx: BLOCK_GAP_PX + estimateSmallTextHeight(text, widthPx),
     content: html`<p class="small footnote">${text}</p>`,

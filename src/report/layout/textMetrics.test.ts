@@ -43,6 +43,10 @@ describe('truncateText', () => {
     expect(truncateText('a😟b', 2)).toBe('a😟…');
   });
 
+  it('ends after a whole word', () => {
+    expect(truncateText('jejunostomy, osteoporosis', 17)).toBe('jejunostomy…');
+  });
+
   it('joins lines', () => {
     expect(truncateText('first\n second', 20)).toBe('first second');
   });

@@ -73,10 +73,19 @@ export function wrapText(text: string, font: Font, widthPx: number): string[] {
   return packIntoLines(tokens, font, widthPx);
 }
 
-/** Returns `text` as one paragraph of at most `maxLength` characters, with an ellipsis if it was cut. */
+/**
+ * Returns `text` as one paragraph of at most `maxLength` characters. A longer one ends with an
+ * ellipsis, after a whole word if possible.
+ */
 export function truncateText(text: string, maxLength: number): string {
   const characters = [...text.replace(/\s*\n\s*/g, ' ')];
-  return characters.length > maxLength
-    ? `${characters.slice(0, maxLength).join('').trimEnd()}…`
-    : characters.join('');
+  if (characters.length <= maxLength) {
+    return characters.join('');
+  }
+  const spaceIndex = characters.lastIndexOf(' ', maxLength);
+  const endIndex = spaceIndex > maxLength / 2 ? spaceIndex : maxLength;
+  return `${characters
+    .slice(0, endIndex)
+    .join('')
+    .replace(/[\s,;.]+$/, '')}…`;
 }

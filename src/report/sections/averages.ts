@@ -1,4 +1,5 @@
 import type { ReportSection } from '../../domain/entities/report';
+import { hasSeveralDoses } from '../../domain/nutrition/doses';
 import { computeAverageWeeklyVolume } from '../../domain/report/weeklyVolume';
 import {
   type DailyMetric,
@@ -152,16 +153,21 @@ function listColumns(context: ReportContext): Column<AverageRow>[] {
 }
 
 export function createAveragesSection(context: ReportContext): Section {
-  const { t, period, includesSection, widthPx } = context;
-  const methods: string[] = [t('report.pdf.averages.method')];
-  if (includesSection('nutrition') && computeAverageWeeklyVolume(period)) {
-    methods.push(t('report.pdf.averages.weeklyMethod'));
-  }
+  const { t, period, prescriptions, includesSection, widthPx } = context;
+  const methods = [
+    t('report.pdf.averages.method'),
+    includesSection('nutrition') &&
+      !!computeAverageWeeklyVolume(period) &&
+      t('report.pdf.averages.weeklyMethod'),
+    includesSection('nutrition') &&
+      prescriptions.some(hasSeveralDoses) &&
+      t('report.pdf.averages.doseMethod'),
+  ];
   return {
     title: t('report.pdf.averages.title'),
     contents: [
       createTable(listAverageRows(context), listColumns(context), widthPx),
     ],
-    footnote: createFootnote(methods.join(' '), widthPx),
+    footnote: createFootnote(methods, widthPx),
   };
 }

@@ -16,11 +16,11 @@ export function createFlaggedCell(
     : text;
 }
 
-export function formatWholeNumber(
+export function formatOptionalValue(
   value: number | null,
-  { format }: ReportContext,
+  { formatValue }: ReportContext,
 ): string | null {
-  return value === null ? null : format.number(value, 0);
+  return value === null ? null : formatValue(value);
 }
 
 export function createDateColumn({

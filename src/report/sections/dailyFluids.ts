@@ -1,146 +1,127 @@
-import { getTargetStatus } from '../../domain/charts/dayBar';
 import type { IntakeOutputKind } from '../../domain/entities/category';
+import {
+  differsFromTotal,
+  TARGET_KINDS,
+} from '../../domain/report/targetVolumes';
 import type { DailySummary } from '../../domain/summary/dailySummary';
 import type { VolumeTotal } from '../../domain/summary/intakeOutputTotals';
-import { createTrendChart } from '../charts/createTrendChart';
-import { createVolumeTrend } from '../charts/trends';
-import type { Section } from '../layout/block.type';
+import type { TargetStatuses } from '../../domain/summary/targetStatus';
+import type { Block, Section } from '../layout/block.type';
 import { type Cell, type Column, createTable } from '../layout/createTable';
 import { createFootnote } from '../layout/textBlocks';
 import type { ReportContext } from '../reportContext';
+import { createBalanceColumn, listBalanceLegends } from './balanceColumn';
 import {
   createDateColumn,
   createFlaggedCell,
   dropLeadingDays,
-  formatWholeNumber,
+  formatOptionalValue,
 } from './commonColumns';
 
-/** `5 (3)` when only three of five entries have a volume. */
-function formatEntryCount({
-  entryCount,
-  measuredCount,
-}: VolumeTotal): string | null {
-  if (entryCount === 0) {
-    return null;
-  }
-  const isPartlyMeasured = measuredCount > 0 && measuredCount < entryCount;
-  return isPartlyMeasured
-    ? `${entryCount}\u00a0(${measuredCount})`
-    : `${entryCount}`;
+const COUNTED_KINDS = ['stool', 'nappy', 'vomit'] as const;
+
+function isPartlyMeasured({ entryCount, measuredCount }: VolumeTotal): boolean {
+  return measuredCount > 0 && measuredCount < entryCount;
 }
 
-/** `850 [600]` when the day's total is 850 mL and the target is compared with 600 mL. */
-function getVolumeCell(
-  day: DailySummary,
+/** `5 (3)` when only three of five entries have a volume. */
+function formatEntryCount(total: VolumeTotal): string | null {
+  if (total.entryCount === 0) {
+    return null;
+  }
+  return isPartlyMeasured(total)
+    ? `${total.entryCount}\u00a0(${total.measuredCount})`
+    : `${total.entryCount}`;
+}
+
+function createCountColumn(
+  kind: (typeof COUNTED_KINDS)[number],
+  { t }: ReportContext,
+): Column<DailySummary> {
+  return {
+    label: t(`report.pdf.fluids.counts.${kind}`),
+    getCell: ({ totals }) => formatEntryCount(totals[kind]),
+  };
+}
+
+function createVolumeColumn(
   kind: IntakeOutputKind,
   context: ReportContext,
-): Cell {
-  const target = getTargetStatus(day, kind);
-  const total = formatWholeNumber(day.totals[kind].volumeMl, context);
-  const counted = formatWholeNumber(target?.countedMl ?? null, context);
-  const text =
-    counted === null || counted === total
-      ? total
-      : `${total ?? ''} [${counted}]`.trim();
-  return createFlaggedCell(text, target?.flag);
-}
-
-function getBalanceCell(
-  { balance }: DailySummary,
-  { format }: ReportContext,
-): Cell {
-  return (
-    balance && {
-      text: format.signedNumber(balance.balanceMl),
-      style: balance.partialReasons.length > 0 ? 'incomplete' : 'strong',
-    }
-  );
-}
-
-function getRemarkCell(
-  { balance, isPastDay }: DailySummary,
-  { t }: ReportContext,
-): Cell {
-  if (balance === null) {
-    return null;
-  }
-  if (balance.partialReasons.length === 0) {
-    return isPastDay
-      ? null
-      : { text: t('report.pdf.fluids.unfinished'), style: 'incomplete' };
-  }
-  const reasons = balance.partialReasons.map(reason =>
-    t(`report.pdf.fluids.partialReasons.${reason}`),
-  );
+): Column<DailySummary> {
   return {
-    text: t('report.pdf.fluids.partial', { reasons: reasons.join(', ') }),
-    style: 'incomplete',
+    label: context.t(`report.pdf.fluids.volumes.${kind}`),
+    getCell: ({ totals }) =>
+      formatOptionalValue(totals[kind].volumeMl, context),
   };
+}
+
+/** Adds a second column when the target applies to another volume than the day's total. */
+function listTargetColumns(
+  kind: keyof TargetStatuses,
+  context: ReportContext,
+): Column<DailySummary>[] {
+  const { t, period } = context;
+  const totalColumn = createVolumeColumn(kind, context);
+  const hasTarget = period.days[0]!.targets[kind] !== null;
+  if (!hasTarget) {
+    return [totalColumn];
+  }
+  const getCell = ({ targets }: DailySummary): Cell => {
+    const { countedMl, flag } = targets[kind]!;
+    return createFlaggedCell(formatOptionalValue(countedMl, context), flag);
+  };
+  return period.days.some(day => differsFromTotal(day, kind))
+    ? [
+        totalColumn,
+        { label: t(`report.pdf.fluids.targetVolumes.${kind}`), getCell },
+      ]
+    : [{ ...totalColumn, getCell }];
 }
 
 function listColumns(context: ReportContext): Column<DailySummary>[] {
   const { t } = context;
-
-  function createVolumeColumn(kind: IntakeOutputKind): Column<DailySummary> {
-    return {
-      label: t(`report.pdf.fluids.volumes.${kind}`),
-      getCell: day => getVolumeCell(day, kind, context),
-    };
-  }
-
-  function createCountColumn(
-    kind: 'stool' | 'vomit' | 'nappy',
-  ): Column<DailySummary> {
-    return {
-      label: t(`report.pdf.fluids.counts.${kind}`),
-      getCell: ({ totals }) => formatEntryCount(totals[kind]),
-    };
-  }
-
   return [
     createDateColumn(context),
-    createVolumeColumn('drink'),
+    ...listTargetColumns('drink', context),
     {
       label: t('report.pdf.fluids.totalIn'),
       getCell: ({ balance }) =>
-        formatWholeNumber(balance?.inMl ?? null, context),
+        formatOptionalValue(balance?.inMl ?? null, context),
     },
-    createVolumeColumn('urine'),
-    createCountColumn('stool'),
-    createVolumeColumn('stool'),
-    createCountColumn('nappy'),
-    createVolumeColumn('nappy'),
-    createCountColumn('vomit'),
-    createVolumeColumn('vomit'),
-    {
-      label: t('report.pdf.fluids.balance'),
-      getCell: day => getBalanceCell(day, context),
-    },
-    {
-      label: '',
-      isText: true,
-      getCell: day => getRemarkCell(day, context),
-    },
+    ...listTargetColumns('urine', context),
+    createCountColumn('stool', context),
+    ...listTargetColumns('stool', context),
+    createCountColumn('nappy', context),
+    createVolumeColumn('nappy', context),
+    createCountColumn('vomit', context),
+    createVolumeColumn('vomit', context),
+    createBalanceColumn(context),
   ];
 }
 
-function hasFluidEntries(day: DailySummary): boolean {
+/** Explains only the marks and columns that the table has. */
+function createLegend(context: ReportContext): Block | null {
+  const { t, widthPx } = context;
+  const { days } = context.period;
+  const hasTargetColumn = (kind: keyof TargetStatuses): boolean =>
+    days.some(day => differsFromTotal(day, kind));
+  const sentences = [
+    ...listBalanceLegends(context),
+    t('report.pdf.fluids.legend.totalIn'),
+    ...TARGET_KINDS.filter(hasTargetColumn).map(kind =>
+      t(`report.pdf.fluids.legend.${kind}`),
+    ),
+    days.some(day => TARGET_KINDS.some(kind => day.targets[kind]?.flag)) &&
+      t('report.pdf.fluids.legend.flag'),
+    days.some(day =>
+      COUNTED_KINDS.some(kind => isPartlyMeasured(day.totals[kind])),
+    ) && t('report.pdf.fluids.legend.partlyMeasured'),
+  ];
+  return createFootnote(sentences, widthPx);
+}
+
+export function hasFluidEntries(day: DailySummary): boolean {
   return day.subtotals.length > 0;
-}
-
-export function createBalanceTrendSection(context: ReportContext): Section {
-  const { t, period, widthPx } = context;
-  const trends = [
-    createVolumeTrend('drink', context),
-    createVolumeTrend('balance', context),
-  ];
-  return {
-    title: t('report.pdf.metrics.balance'),
-    contents: [
-      period.days.some(hasFluidEntries) && createTrendChart(trends, context),
-    ],
-    footnote: createFootnote(t('report.pdf.trends.incomplete'), widthPx),
-  };
 }
 
 export function createDailyFluidsSection(context: ReportContext): Section {
@@ -149,16 +130,12 @@ export function createDailyFluidsSection(context: ReportContext): Section {
     period.days,
     day => hasFluidEntries(day) || day.balance !== null,
   );
-  const legends: string[] = [t('report.pdf.fluids.legend')];
-  if (days.some(day => Object.values(day.targets).some(Boolean))) {
-    legends.push(t('report.pdf.fluids.targetLegend'));
-  }
   return {
     title: t('report.pdf.fluids.title'),
     contents: [
       days.some(hasFluidEntries) &&
         createTable(days, listColumns(context), widthPx),
     ],
-    footnote: createFootnote(legends.join(' '), widthPx),
+    footnote: createLegend(context),
   };
 }

@@ -12,7 +12,7 @@ import type { ReportContext } from '../reportContext';
 import {
   createDateColumn,
   dropLeadingDays,
-  formatWholeNumber,
+  formatOptionalValue,
 } from './commonColumns';
 
 const STYLE_BY_STATE = {
@@ -40,7 +40,7 @@ function hasStartedType(
   );
 }
 
-/** The volume or the day's state, then any bag of that day that the volume leaves out. */
+/** The volume or the day's state, then why the volume may be incomplete. */
 function getGivenCell(
   day: DailySummary,
   type: NutritionType,
@@ -61,10 +61,11 @@ function getGivenCell(
     hasEntries &&
       runningCount > 0 &&
       t('report.pdf.nutrition.runningCount', { running: runningCount }),
+    hasEntries && !day.isPastDay && t('report.pdf.dayInProgress'),
   ].filter(Boolean);
   const text =
     state === 'recorded'
-      ? formatWholeNumber(givenMl, context)
+      ? formatOptionalValue(givenMl, context)
       : t(`charts.states.${state}`);
   return {
     text: [text, ...remarks].join('\n'),
@@ -76,7 +77,7 @@ function listTypeColumns(
   type: NutritionType,
   context: ReportContext,
 ): Column<DailySummary>[] {
-  const { t, format } = context;
+  const { t, formatPercent } = context;
   const labelValues = { type: t(`report.pdf.abbreviations.${type}`) };
   const givenColumn: Column<DailySummary> = {
     label: t('report.pdf.nutrition.given', labelValues),
@@ -89,7 +90,7 @@ function listTypeColumns(
     {
       label: t('report.pdf.nutrition.prescribed', labelValues),
       getCell: day =>
-        formatWholeNumber(day.nutrition[type].prescribedMl, context),
+        formatOptionalValue(day.nutrition[type].prescribedMl, context),
     },
     givenColumn,
     {
@@ -98,12 +99,13 @@ function listTypeColumns(
         const { adherencePercent } = day.nutrition[type];
         return adherencePercent === null
           ? null
-          : format.percent(adherencePercent);
+          : formatPercent(adherencePercent);
       },
     },
     {
       label: t('report.pdf.nutrition.energy', labelValues),
-      getCell: day => formatWholeNumber(day.nutrition[type].givenKcal, context),
+      getCell: day =>
+        formatOptionalValue(day.nutrition[type].givenKcal, context),
     },
   ];
 }
@@ -123,6 +125,6 @@ export function createDailyNutritionSection(context: ReportContext): Section {
   return {
     title: t('report.pdf.nutrition.title'),
     contents: [createTable(days, columns, widthPx)],
-    footnote: createFootnote(t('report.pdf.nutrition.legend'), widthPx),
+    footnote: createFootnote([t('report.pdf.nutrition.legend')], widthPx),
   };
 }

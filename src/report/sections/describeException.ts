@@ -132,7 +132,7 @@ export function describeException(
       });
       return {
         groupLabel: text,
-        finding: { text, style: 'incomplete' },
+        finding: { text, style: 'strong' },
         detail: joinDetails([product, schedule]),
       };
     }

@@ -10,7 +10,7 @@ import { describeException, type Description } from './describeException';
 
 type ExceptionRow = Description & { date: LocalDate };
 
-const RECENT_EXCEPTION_COUNT = 5;
+const SUMMARY_ROW_COUNT = 5;
 const SOURCE_SECTIONS = ['nutrition', 'fluids', 'parameters'] as const;
 
 function createExceptionTable(
@@ -37,21 +37,27 @@ function createExceptionTable(
   );
 }
 
-/** Tells the reader of page one what the older exceptions are. */
-function formatRowCounts(rows: ExceptionRow[], { t }: ReportContext): string {
-  const counts = [...groupByKey(rows, row => row.groupLabel)].map(
-    ([groupLabel, group]) => `${groupLabel}\u00a0×\u00a0${group.length}`,
+/** Takes the latest row of each kind first, so that a week of low urine cannot hide an earlier fever. */
+function selectSummaryRows(rows: ExceptionRow[]): ExceptionRow[] {
+  const groups = groupByKey(rows, row => row.groupLabel);
+  const latestRows = [...groups.values()].map(group => group[0]!);
+  const selectedRows = [...new Set([...latestRows, ...rows])].slice(
+    0,
+    Math.max(SUMMARY_ROW_COUNT, groups.size),
   );
-  return t('report.pdf.exceptions.summary', {
-    shown: RECENT_EXCEPTION_COUNT,
-    total: rows.length,
-    counts: counts.join(', '),
-  });
+  return rows.filter(row => selectedRows.includes(row));
 }
 
-/** `recent` is for page one. `all` is empty unless `recent` leaves some out. */
+/** `Urine (low) × 5, Weight (low) × 1` */
+function formatRowCounts(rows: ExceptionRow[]): string {
+  return [...groupByKey(rows, row => row.groupLabel)]
+    .map(([groupLabel, group]) => `${groupLabel}\u00a0×\u00a0${group.length}`)
+    .join(', ');
+}
+
+/** `summary` is for page one. `all` is empty unless `summary` leaves some out. */
 export function createExceptionSections(context: ReportContext): {
-  recent: Section;
+  summary: Section;
   all: Section;
 } {
   const { t, widthPx } = context;
@@ -59,27 +65,30 @@ export function createExceptionSections(context: ReportContext): {
     date: exception.date,
     ...describeException(exception, context),
   }));
-  const hasOlderRows = rows.length > RECENT_EXCEPTION_COUNT;
-  const remark = [
+  const summaryRows = selectSummaryRows(rows);
+  const hasMoreRows = rows.length > summaryRows.length;
+  const remarks = [
     rows.length === 0 && t('report.pdf.exceptions.none'),
-    hasOlderRows && formatRowCounts(rows, context),
+    hasMoreRows &&
+      t('report.pdf.exceptions.summary', {
+        total: rows.length,
+        counts: formatRowCounts(rows),
+      }),
     !SOURCE_SECTIONS.every(context.includesSection) &&
       t('report.pdf.exceptions.includedSectionsOnly'),
-  ]
-    .filter(Boolean)
-    .join(' ');
+  ];
 
   return {
-    recent: {
+    summary: {
       title: t('report.pdf.exceptions.title'),
       contents: [
-        createExceptionTable(rows.slice(0, RECENT_EXCEPTION_COUNT), context),
-        remark !== '' && createFootnote(remark, widthPx),
+        createExceptionTable(summaryRows, context),
+        createFootnote(remarks, widthPx),
       ],
     },
     all: {
       title: t('report.pdf.exceptions.fullListTitle'),
-      contents: [hasOlderRows && createExceptionTable(rows, context)],
+      contents: [hasMoreRows && createExceptionTable(rows, context)],
     },
   };
 }

@@ -7,14 +7,13 @@ import { computeMetricStatistics } from '../../domain/summary/metricStatistics';
 import { computePeriodAdherence } from '../../domain/summary/periodSummary';
 import { getDatePart } from '../../domain/time/wallClock';
 import { formatDateRange } from '../../i18n/text/reportText';
-import { html } from '../document/html';
-import type { Block, Section } from '../layout/block.type';
+import { html, type Html } from '../document/html';
+import type { Section } from '../layout/block.type';
 import type { ReportContext } from '../reportContext';
 
 type Tile = { label: string; value: string; caption: string };
 
 const TILE_ROW_HEIGHT_PX = 66;
-const MAX_TILES_PER_ROW = 4;
 
 /** Returns null when a weekly figure would be an extrapolation. */
 function createWeeklyVolumeTile(
@@ -71,10 +70,7 @@ function createVolumeTile(
   );
 }
 
-function listNutritionTiles(
-  type: 'PN' | 'EN',
-  context: ReportContext,
-): (Tile | null)[] {
+function listNutritionTiles(type: 'PN' | 'EN', context: ReportContext): Tile[] {
   const { t, format, period } = context;
   const { adherencePercent, recordedCount, unrecordedCount } =
     computePeriodAdherence(period, type);
@@ -101,7 +97,7 @@ function listNutritionTiles(
       }),
       caption: t('report.pdf.unrecordedCount', { count: unrecordedCount }),
     },
-  ];
+  ].filter(tile => tile !== null);
 }
 
 function createWeightTile({
@@ -116,49 +112,52 @@ function createWeightTile({
   }
   const first = values[0]!;
   const last = values[values.length - 1]!;
-  const lastWeight = format.quantity(last.value, 'kg');
   return first === last
     ? {
         label: t('parameters.presets.weight'),
-        value: lastWeight,
+        value: format.quantity(last.value, 'kg'),
         caption: formatDate(getDatePart(last.at)),
       }
     : {
         label: t('report.pdf.tiles.weightChange'),
         value: `${format.signedNumber(last.value - first.value)}\u00a0kg`,
-        caption: t('report.pdf.tiles.fromTo', {
-          from: format.number(first.value),
-          to: lastWeight,
+        caption: t('report.pdf.tiles.firstWeight', {
+          weight: format.quantity(first.value, 'kg'),
+          date: formatDate(getDatePart(first.at)),
         }),
       };
 }
 
-function createTileRow(tiles: Tile[]): Block {
-  const elements = tiles.map(
-    ({ label, value, caption }) =>
-      html`<div class="tile">
-        <p class="small strong">${label}</p>
-        <strong>${value}</strong>
-        <p class="small">${caption}</p>
-      </div>`,
-  );
-  return {
-    heightPx: TILE_ROW_HEIGHT_PX,
-    content: html`<div class="tiles" style="height: ${TILE_ROW_HEIGHT_PX}px">
-      ${elements}
-    </div>`,
-  };
+function renderTile({ label, value, caption }: Tile): Html {
+  return html`<div class="tile">
+    <p class="small strong">${label}</p>
+    <strong>${value}</strong>
+    <p class="small">${caption}</p>
+  </div>`;
 }
 
+function renderTileRows(rows: Tile[][]): Html {
+  const columnCount = Math.max(...rows.map(row => row.length));
+  return html`<div class="tile-rows" style="flex: ${columnCount}">
+    ${rows.map(row => html`<div>${row.map(renderTile)}</div>`)}
+  </div>`;
+}
+
+/** Each nutrition type has a row, and the weight tile spans the rows. */
 export function createKeyFigures(context: ReportContext): Section {
   const { includesSection } = context;
-  const tiles = [
-    ...(includesSection('nutrition') ? listNutritionTiles('PN', context) : []),
-    ...(includesSection('nutrition') ? listNutritionTiles('EN', context) : []),
-    includesSection('parameters') ? createWeightTile(context) : null,
-  ].filter(tile => tile !== null);
-  const splitIndex =
-    tiles.length > MAX_TILES_PER_ROW ? Math.floor(tiles.length / 2) : 0;
-  const rows = [tiles.slice(0, splitIndex), tiles.slice(splitIndex)];
-  return { contents: rows.map(row => row.length > 0 && createTileRow(row)) };
+  const types = includesSection('nutrition') ? (['PN', 'EN'] as const) : [];
+  const rows = types
+    .map(type => listNutritionTiles(type, context))
+    .filter(row => row.length > 0);
+  const weightTile = includesSection('parameters') && createWeightTile(context);
+  if (rows.length === 0 && !weightTile) {
+    return { contents: [] };
+  }
+  const heightPx = Math.max(1, rows.length) * TILE_ROW_HEIGHT_PX;
+  const content = html`<div class="tiles" style="height: ${heightPx}px">
+    ${rows.length > 0 && renderTileRows(rows)}
+    ${weightTile && renderTile(weightTile)}
+  </div>`;
+  return { contents: [{ heightPx, content }] };
 }

@@ -14,7 +14,6 @@ import { splitIntoChunks } from '../../helpers/array.helper';
 import {
   formatParameterBounds,
   getAverageFractionDigits,
-  VALUE_FRACTION_DIGITS,
 } from '../../i18n/text/parameterText';
 import { createTrendChart } from '../charts/createTrendChart';
 import { createParameterTrend, formatParameterLabel } from '../charts/trends';
@@ -29,7 +28,7 @@ type ValueRow = { date: LocalDate; values: (ParameterValue | undefined)[] };
 const PARAMETERS_PER_TABLE = 5;
 
 function createStatisticsTable(context: ReportContext): Table | null {
-  const { t, format, parameterSeries, widthPx } = context;
+  const { t, format, formatValue, parameterSeries, widthPx } = context;
   const rows = parameterSeries.map(({ parameter, values }) => ({
     ...computeParameterStatistics(values)!,
     parameter,
@@ -37,10 +36,7 @@ function createStatisticsTable(context: ReportContext): Table | null {
     latest: values[values.length - 1]!.value,
   }));
   const createValueCell = (value: number, parameter: Parameter): Cell =>
-    createFlaggedCell(
-      format.number(value, VALUE_FRACTION_DIGITS),
-      getRangeFlag(value, parameter),
-    );
+    createFlaggedCell(formatValue(value), getRangeFlag(value, parameter));
 
   return createTable(
     rows,
@@ -102,9 +98,9 @@ function listValueRows(
 function createTimedValueCell(
   { value, at }: ParameterValue,
   parameter: Parameter,
-  { format }: ReportContext,
+  { format, formatValue }: ReportContext,
 ): Cell {
-  const text = `${format.number(value, VALUE_FRACTION_DIGITS)} (${format.time(getTimePart(at))})`;
+  const text = `${formatValue(value)} (${format.time(getTimePart(at))})`;
   return createFlaggedCell(text, getRangeFlag(value, parameter));
 }
 

@@ -90,19 +90,17 @@ function createPhotoRow(
 
 export function createPhotoAppendix(context: ReportContext): Section {
   const { t, photos, embeddedPhotos, widthPx } = context;
+  const limitNotice =
+    photos.length > embeddedPhotos.length &&
+    t('report.pdf.photos.limit', {
+      shown: embeddedPhotos.length,
+      total: photos.length,
+    });
   return {
     title: t('report.pdf.photos.title'),
     contents: splitIntoChunks(embeddedPhotos, PHOTOS_PER_ROW).flatMap(row =>
       createPhotoRow(row, context),
     ),
-    footnote:
-      photos.length > embeddedPhotos.length &&
-      createFootnote(
-        t('report.pdf.photos.limit', {
-          shown: embeddedPhotos.length,
-          total: photos.length,
-        }),
-        widthPx,
-      ),
+    footnote: createFootnote([limitNotice], widthPx),
   };
 }

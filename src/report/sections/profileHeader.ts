@@ -9,6 +9,11 @@ import { formatDateRange, formatRangeLength } from '../../i18n/text/reportText';
 import { html } from '../document/html';
 import { LOGO } from '../document/logo';
 import type { Section } from '../layout/block.type';
+import {
+  LINE_HEIGHT_PX,
+  NAME_FONT_SIZE_PX,
+  NAME_LINE_HEIGHT_PX,
+} from '../layout/stylesheet';
 import { estimateSmallTextHeight } from '../layout/textBlocks';
 import { truncateText, wrapText } from '../layout/textMetrics';
 import type { ReportContext } from '../reportContext';
@@ -17,9 +22,9 @@ import type { ReportContext } from '../reportContext';
 export const MAX_HEADER_DIAGNOSIS_LENGTH = 160;
 
 /** The logo, the title and the gaps after them. */
-const TITLE_WIDTH_PX = 340;
-const NAME_LINE_HEIGHT_PX = 26;
-const NAME_FONT = { sizePx: 16, isBold: true };
+const TITLE_WIDTH_PX = 330;
+const TITLE_HEIGHT_PX = 40;
+const NAME_FONT = { sizePx: NAME_FONT_SIZE_PX, isBold: true };
 /** The padding and the border under the header. */
 const RULE_HEIGHT_PX = 10;
 
@@ -42,11 +47,11 @@ function formatAge(birthDate: LocalDate, { t, range }: ReportContext): string {
     : t('report.pdf.profile.years', { age: Math.floor(monthCount / 12) });
 }
 
-function listProfileLines(context: ReportContext): string[] {
+function listProfileLines(context: ReportContext, widthPx: number): string[] {
   const { t, format, profile, period } = context;
   const { birthDate, heightCm, diagnosis, doctorName } = profile;
   const { weightKg } = period.days[period.days.length - 1]!;
-  const details = joinDetails([
+  const measurements = joinDetails([
     birthDate &&
       t('report.pdf.profile.age', {
         age: formatAge(birthDate, context),
@@ -54,22 +59,27 @@ function listProfileLines(context: ReportContext): string[] {
       }),
     weightKg !== null && format.quantity(weightKg, 'kg'),
     heightCm !== null && format.quantity(heightCm, 'cm'),
-    doctorName && t('report.pdf.profile.doctor', { name: doctorName }),
   ]);
+  const doctor = doctorName
+    ? t('report.pdf.profile.doctor', { name: doctorName })
+    : '';
+  const details = joinDetails([measurements, doctor]);
+  const fitsOneLine =
+    estimateSmallTextHeight(details, widthPx) === LINE_HEIGHT_PX;
   return [
     truncateText(diagnosis ?? '', MAX_HEADER_DIAGNOSIS_LENGTH),
-    details,
+    ...(fitsOneLine ? [details] : [measurements, doctor]),
   ].filter(Boolean);
 }
 
 export function createProfileHeader(context: ReportContext): Section {
   const { t, profile, range } = context;
-  const lines = listProfileLines(context);
   const widthPx = context.widthPx - TITLE_WIDTH_PX;
-  const heightPx =
+  const lines = listProfileLines(context, widthPx);
+  const patientHeightPx =
     wrapText(profile.alias, NAME_FONT, widthPx).length * NAME_LINE_HEIGHT_PX +
-    estimateSmallTextHeight(lines.join('\n'), widthPx) +
-    RULE_HEIGHT_PX;
+    estimateSmallTextHeight(lines.join('\n'), widthPx);
+  const heightPx = Math.max(TITLE_HEIGHT_PX, patientHeightPx) + RULE_HEIGHT_PX;
   const subtitle = joinDetails([
     formatDateRange(range, context),
     formatRangeLength(range, context),

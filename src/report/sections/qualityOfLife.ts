@@ -27,6 +27,6 @@ export function createQolSection(context: ReportContext): Section {
       createTrendChart([createQolTrend(context)], context),
       createTable(entries, columns, widthPx),
     ],
-    footnote: createFootnote(t('report.pdf.qol.legend'), widthPx),
+    footnote: createFootnote([t('report.pdf.qol.legend')], widthPx),
   };
 }

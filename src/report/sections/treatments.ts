@@ -82,6 +82,6 @@ export function createTreatmentsSection(context: ReportContext): Section {
   return {
     title: t('report.sections.treatments'),
     contents: [table],
-    footnote: createFootnote(t('report.pdf.treatments.legend'), widthPx),
+    footnote: createFootnote([t('report.pdf.treatments.legend')], widthPx),
   };
 }

@@ -1,18 +1,16 @@
 import { isWeightSeries } from '../../domain/report/parameterSeries';
 import { addDaysToDate, type LocalDate } from '../../domain/time/localDate';
 import { createTrendChart } from '../charts/createTrendChart';
+import { createTrendLegend } from '../charts/createTrendLegend';
 import type { Trend } from '../charts/trend.type';
-import {
-  createParameterTrend,
-  createVolumeTrend,
-  DAY_MARKERS,
-} from '../charts/trends';
+import { createParameterTrend, createVolumeTrend } from '../charts/trends';
 import type { Section } from '../layout/block.type';
-import { createFootnote } from '../layout/textBlocks';
 import type { ReportContext } from '../reportContext';
 
 const NUTRITION_METRICS = ['PN', 'EN'] as const;
 const OUTPUT_METRICS = ['urine', 'stool', 'nappy'] as const;
+/** Lower than on later pages, so that the chart fits on page one. */
+const MIN_PLOT_HEIGHT_PX = 40;
 
 /** Returns the dates whose prescriptions differ from those of the day before. Entering the first one is no change. */
 function listPrescriptionChangeDates({
@@ -55,42 +53,20 @@ function listTrends(context: ReportContext): Trend[] {
   ];
 }
 
-/** Explains only the marks that the chart has. */
-function formatLegend(
-  trends: Trend[],
-  changeDates: LocalDate[],
-  { t, formatDate }: ReportContext,
-): string {
-  const points = trends.flatMap(trend => trend.points);
-  return [
-    changeDates.length > 0 &&
-      t('report.pdf.trends.changes', {
-        dates: changeDates.map(formatDate).join(', '),
-      }),
-    trends.some(
-      trend => trend.points.length > 0 && trend.referenceValues?.length,
-    ) && t('report.pdf.trends.limit'),
-    points.some(point => point.marker === DAY_MARKERS.skipped) &&
-      t('report.pdf.trends.skipped'),
-    points.some(point => point.marker === DAY_MARKERS.notRecorded) &&
-      t('report.pdf.trends.notRecorded'),
-    points.some(point => point.isIncomplete) &&
-      t('report.pdf.trends.incomplete'),
-  ]
-    .filter(Boolean)
-    .join(' ');
-}
-
 export function createTrendOverview(context: ReportContext): Section {
-  const { t, includesSection, widthPx } = context;
+  const { t, includesSection } = context;
   const trends = listTrends(context);
   const changeDates = includesSection('nutrition')
     ? listPrescriptionChangeDates(context)
     : [];
-  const legend = formatLegend(trends, changeDates, context);
   return {
     title: t('report.pdf.trends.title'),
-    contents: [createTrendChart(trends, context, changeDates)],
-    footnote: legend !== '' && createFootnote(legend, widthPx),
+    contents: [
+      createTrendChart(trends, context, {
+        markedDates: changeDates,
+        minPlotHeightPx: MIN_PLOT_HEIGHT_PX,
+      }),
+    ],
+    footnote: createTrendLegend(trends, context, changeDates),
   };
 }

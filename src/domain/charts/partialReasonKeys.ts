@@ -1,0 +1,12 @@
+import type { DailySummary } from '../summary/dailySummary';
+import type { PartialBalanceReason } from '../summary/fluidBalance';
+
+/** Returns why the day's balance is partial. Today's scheduled nutrition is due, not unrecorded. */
+export function listPartialReasonKeys({
+  balance,
+  isPastDay,
+}: DailySummary): (PartialBalanceReason | 'dueNutrition')[] {
+  return (balance?.partialReasons ?? []).map(reason =>
+    reason === 'unrecordedNutrition' && !isPastDay ? 'dueNutrition' : reason,
+  );
+}
