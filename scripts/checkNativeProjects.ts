@@ -72,10 +72,12 @@ function listCodegenNames(platform: Platform): string[] {
   });
 }
 
-function checkCodegen(platform: Platform): void {
-  const outputDirectory = mkdtempSync(
+/** Returns the paths of the generated files. */
+function runCodegen(platform: Platform): string[] {
+  const temporaryDirectory = mkdtempSync(
     path.join(tmpdir(), 'steadyline-codegen-'),
   );
+  const outputDirectory = path.join(temporaryDirectory, 'output');
   try {
     runNodeScript(
       'node_modules/react-native/scripts/generate-codegen-artifacts.js',
@@ -86,22 +88,25 @@ function checkCodegen(platform: Platform): void {
         // Otherwise React Native's own specs are written into node_modules.
         '--forceOutputPath',
       ],
+      // The script leaves a directory for each library in os.tmpdir(), which reads TEMP on Windows.
+      { TMPDIR: temporaryDirectory, TEMP: temporaryDirectory },
     );
-    const outputPaths = readdirSync(outputDirectory, {
-      recursive: true,
-      encoding: 'utf8',
-    });
-    const codegenNames = listCodegenNames(platform);
-    for (const codegenName of codegenNames) {
-      assert(
-        outputPaths.some(outputPath => outputPath.includes(codegenName)),
-        `Codegen wrote no ${platform} file for ${codegenName}.`,
-      );
-    }
-    console.log(`${platform}: ${codegenNames.length} codegen specs generated`);
+    return readdirSync(outputDirectory, { recursive: true, encoding: 'utf8' });
   } finally {
-    rmSync(outputDirectory, { recursive: true });
+    rmSync(temporaryDirectory, { recursive: true });
   }
+}
+
+function checkCodegen(platform: Platform): void {
+  const outputPaths = runCodegen(platform);
+  const codegenNames = listCodegenNames(platform);
+  for (const codegenName of codegenNames) {
+    assert(
+      outputPaths.some(outputPath => outputPath.includes(codegenName)),
+      `Codegen wrote no ${platform} file for ${codegenName}.`,
+    );
+  }
+  console.log(`${platform}: ${codegenNames.length} codegen specs generated`);
 }
 
 function checkXcodeProject(): void {
