@@ -5,6 +5,7 @@ import {
   pick,
   saveDocuments,
 } from '@react-native-documents/picker';
+import { getBaseName } from '../helpers/path.helper';
 import type { ExportFile } from '../types/files.type';
 import { convertPathToUri, convertUriToPath } from './fileUri';
 import { nativeFileSystem } from './nativeFileSystem';
@@ -48,7 +49,7 @@ export async function saveFile({
 }: ExportFile): Promise<'saved' | 'cancelled'> {
   const documents = await saveDocuments({
     sourceUris: [convertPathToUri(path)],
-    fileName: path.slice(path.lastIndexOf('/') + 1),
+    fileName: getBaseName(path),
     mimeType,
     // iOS moves the source file by default.
     copy: true,

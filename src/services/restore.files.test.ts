@@ -32,6 +32,10 @@ function buildManyPhotos(photoCount) {
   );
 }
 
+function encodeUtf16(text) {
+  return Buffer.from(`\ufeff${text}`, 'utf16le');
+}
+
 /** Overwrites the start of the first entry's data and leaves the archive's index intact. */
 function damageFirstEntry(bytes) {
   return bytes.fill(0xff, 41, 80);
@@ -77,6 +81,18 @@ describe('imports', () => {
       },
     ],
     ['by Windows', { ...FILES, 'photos/Thumbs.db': 'thumbnails' }],
+    [
+      'with backslashes',
+      { 'backup.json': JSON_TEXT, 'photos\\stoma.jpg': 'pixels of stoma' },
+    ],
+    [
+      'with backslashes inside one directory',
+      {
+        'backup\\photos\\': '',
+        'backup\\backup.json': JSON_TEXT,
+        'backup\\photos\\stoma.jpg': 'pixels of stoma',
+      },
+    ],
   ])('a backup re-zipped %s', async (_name, files) => {
     const app = await createDiary();
 
@@ -98,6 +114,7 @@ it.each([
     () => damageFirstEntry(zipFiles(FILES)),
   ],
   ['a PDF', 'foreignFile', () => '%PDF-1.7'],
+  ['a JPEG', 'foreignFile', () => Buffer.from('ffd8ffe000104a46494600', 'hex')],
   ['a JSON array', 'foreignFile', () => '[1, 2]'],
   [
     'the JSON of another app',
@@ -119,6 +136,13 @@ it.each([
     'Latin-1 text',
     'invalidEncoding',
     () => Buffer.from(JSON_TEXT.replace('Sam', 'Zoé'), 'latin1'),
+  ],
+  ['UTF-16LE text', 'invalidEncoding', () => encodeUtf16(JSON_TEXT)],
+  ['UTF-16BE text', 'invalidEncoding', () => encodeUtf16(JSON_TEXT).swap16()],
+  [
+    'UTF-16 text in a zip',
+    'invalidEncoding',
+    () => zipFiles({ 'backup.json': encodeUtf16(JSON_TEXT) }),
   ],
   [
     'version 2.0.0',

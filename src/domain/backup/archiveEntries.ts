@@ -1,4 +1,5 @@
 import { sumNumbers } from '../../helpers/array.helper';
+import { normalizeSeparators } from '../../helpers/path.helper';
 import type { ArchiveEntry } from '../../types/files.type';
 import { BackupError } from './backupError';
 import {
@@ -13,7 +14,7 @@ import {
 } from './backupLimits';
 
 function hasUnsafePath({ path }: ArchiveEntry): boolean {
-  return path.startsWith('/') || path.split(/[/\\]/).includes('..');
+  return path.startsWith('/') || path.split('/').includes('..');
 }
 
 function findJsonEntry(files: ArchiveEntry[]): ArchiveEntry {
@@ -34,7 +35,9 @@ function findJsonEntry(files: ArchiveEntry[]): ArchiveEntry {
  * of `backup.json`, which is inside a directory when the user re-zipped the backup.
  */
 export function validateArchiveEntries(entries: ArchiveEntry[]): string {
-  const files = entries.filter(entry => !entry.isDirectory);
+  const files = entries
+    .filter(entry => !entry.isDirectory)
+    .map(entry => ({ ...entry, path: normalizeSeparators(entry.path) }));
   const jsonEntry = findJsonEntry(files);
   if (files.some(hasUnsafePath)) {
     throw new BackupError({ cause: 'unsafePath' });

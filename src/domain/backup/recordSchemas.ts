@@ -70,7 +70,9 @@ const schemas = {
     value: z.number(),
   }),
   events: backupEventSchema,
-  eventOutcomes: eventOutcomeSchema,
+  eventOutcomes: eventOutcomeSchema.extend({
+    occurrenceAt: backupEventTimeSchema,
+  }),
   collectionPeriods: collectionPeriodSchema.extend({
     startAt: backupTimestampSchema,
   }),

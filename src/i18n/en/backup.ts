@@ -109,7 +109,7 @@ export const backup = {
     damagedFile:
       'The file is damaged or incomplete. Copy it to this phone again, or choose an earlier backup.',
     invalidEncoding:
-      'Its text is not saved as UTF-8, so accents would be lost. Choose the original backup.',
+      'Its text is not saved as UTF-8. If you edited it, save it again as UTF-8. Otherwise, choose the original backup.',
     invalidVersion: 'Its version is missing or unknown.',
     unknownVersion:
       'Its version, {{version}}, is unknown to this app. Update Steadyline, then try again.',

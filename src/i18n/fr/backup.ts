@@ -113,7 +113,7 @@ export const backup: Translation<typeof english> = {
     damagedFile:
       'Le fichier est abîmé ou incomplet. Copiez-le de nouveau sur ce téléphone, ou choisissez une sauvegarde précédente.',
     invalidEncoding:
-      'Son texte n’est pas enregistré en UTF-8 : les accents seraient perdus. Choisissez la sauvegarde d’origine.',
+      'Son texte n’est pas en UTF-8. Si vous l’avez modifié, enregistrez-le de nouveau en UTF-8. Sinon, choisissez la sauvegarde d’origine.',
     invalidVersion: 'Sa version est absente ou inconnue.',
     unknownVersion:
       'Sa version, {{version}}, est inconnue de cette application. Mettez Steadyline à jour, puis réessayez.',
