@@ -42,6 +42,17 @@ it.each([{ isPromptAccepted: false }, { hasPasscode: false }])(
   },
 );
 
+it('turns the app lock off again when the restore fails', async () => {
+  const app = await createDiary({ profile: null });
+  app.database.failStatements(/insert/);
+
+  await expect(
+    restoreBackup(app, buildBackupJson({ isAppLockEnabled: true })),
+  ).rejects.toThrow('Simulated');
+
+  expect(isAppLockEnabled(app)).toBe(false);
+});
+
 it('shows no prompt when the old phone had no app lock', async () => {
   const newPhone = await moveToNewPhone(await createDiary());
 

@@ -2,12 +2,11 @@ import {
   type DiaryContents,
   summarizeRecords,
 } from '../domain/backup/diaryContents';
-import type { DiaryRecords } from '../domain/entities/diaryRecords';
 import type { Timestamp } from '../domain/time/timestamp';
 import { ignoreProgress } from '../helpers/progress.helper';
 import type { ProgressListener } from '../types/files.type';
 import type { AppLockService } from './appLock.service';
-import { commitBackup } from './backup/commitBackup';
+import { createDiaryReplacer } from './backup/createDiaryReplacer';
 import { stageBackup, type StagedBackup } from './backup/stageBackup';
 import { discardPath } from './cleanup';
 import type { RemindersService } from './reminders.service';
@@ -42,49 +41,20 @@ export type RestoreService = {
   ): Promise<PreparedRestore>;
 };
 
-function hasReminders(records: DiaryRecords): boolean {
-  return (
-    [...records.events, ...records.prescriptions].some(
-      record => record.reminderMin !== null,
-    ) ||
-    records.activeInfusions.length > 0 ||
-    records.collectionPeriods.length > 0
-  );
-}
-
 export function createRestoreService(
   context: ServiceContext,
   storedFiles: StoredFilesService,
   reminders: RemindersService,
   appLock: AppLockService,
 ): RestoreService {
-  const { dependencies, preferences } = context;
-  const { fileSystem, photoRenderer } = dependencies;
-
-  /** The diary is already replaced, so no failure here may be reported as a failed restore. */
-  async function updateDeviceState({
-    exportedAt,
-    isAppLockEnabled,
-    records,
-  }: StagedBackup): Promise<void> {
-    // A backup can turn the lock on, but never off.
-    const needsAppLock =
-      isAppLockEnabled && !preferences.getPreferences().isAppLockEnabled;
-    await Promise.allSettled([
-      needsAppLock && appLock.setAppLockEnabled(true),
-      preferences.updatePreferences({
-        lastBackupAt: exportedAt,
-        backupPromptDismissedAt: null,
-      }),
-      fileSystem.clearTemporaryFiles(),
-      photoRenderer.clearCache(),
-      reminders.clearReminders(),
-    ]);
-    if (hasReminders(records)) {
-      await reminders.requestPermissionIfUndetermined();
-    }
-    await reminders.reconcileReminders();
-  }
+  const { dependencies } = context;
+  const { fileSystem } = dependencies;
+  const replaceDiary = createDiaryReplacer(
+    context,
+    storedFiles,
+    reminders,
+    appLock,
+  );
 
   function createPreparedRestore(
     backup: StagedBackup,
@@ -101,13 +71,10 @@ export function createRestoreService(
       },
       async replaceDiary(onProgress = ignoreProgress) {
         try {
-          await storedFiles.replaceFiles(importFile =>
-            commitBackup(context, backup, importFile, onProgress),
-          );
+          await replaceDiary(backup, onProgress);
         } finally {
           await discardPath(fileSystem, stagingDirectory);
         }
-        await updateDeviceState(backup);
       },
       discardFiles: () => discardPath(fileSystem, stagingDirectory),
     };

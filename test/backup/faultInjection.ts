@@ -100,31 +100,28 @@ async function runWithFault({ createApp, runAction, fault }, faultIndex) {
   };
 }
 
-/**
- * Injects `fault` at each operation of `runAction` in turn. Returns the distinct
- * outcomes, such as `rejected: old state`. A mixed state names its operation.
- */
-export async function listFaultOutcomes(scenario) {
-  const {
-    operationCount,
-    initialState: oldState,
-    finalState: newState,
-  } = await runWithFault(scenario, Infinity);
-  const stateNames = new Map([
-    [JSON.stringify(oldState), 'old state'],
-    [JSON.stringify(newState), 'new state'],
-  ]);
+/** Injects `fault` at each operation of `runAction` in turn. `faultlessRun` has none. */
+export async function runWithEachFault(scenario) {
+  const faultlessRun = await runWithFault(scenario, Infinity);
+  const runs = [];
+  for (let index = 0; index < faultlessRun.operationCount; index++) {
+    runs.push(await runWithFault(scenario, index));
+  }
+  return { faultlessRun, runs };
+}
 
-  const outcomes = new Set();
-  for (let faultIndex = 0; faultIndex < operationCount; faultIndex++) {
-    const { result, operation, finalState } = await runWithFault(
-      scenario,
-      faultIndex,
-    );
+/** Returns the distinct outcomes, such as `rejected: old state`. A mixed state names its operation. */
+export async function listFaultOutcomes(scenario) {
+  const { faultlessRun, runs } = await runWithEachFault(scenario);
+  const stateNames = new Map([
+    [JSON.stringify(faultlessRun.initialState), 'old state'],
+    [JSON.stringify(faultlessRun.finalState), 'new state'],
+  ]);
+  const outcomes = runs.map(({ result, operation, finalState }) => {
     const stateName =
       stateNames.get(JSON.stringify(finalState)) ??
       `mixed state after ${operation}`;
-    outcomes.add(`${result}: ${stateName}`);
-  }
-  return [...outcomes];
+    return `${result}: ${stateName}`;
+  });
+  return [...new Set(outcomes)];
 }

@@ -1,6 +1,6 @@
 import { buildEvent } from '../builders';
 import { writeFakeImage } from '../fakes/fakeImage';
-import { buildBackupZip } from './backupFiles';
+import { buildBackupJson, buildBackupZip } from './backupFiles';
 import { COMPLETE_DIARY } from './completeDiary';
 import {
   addReportAndSnooze,
@@ -9,7 +9,7 @@ import {
   createDiary,
   restoreBackup,
 } from './diaryState';
-import { listFaultOutcomes } from './faultInjection';
+import { listFaultOutcomes, runWithEachFault } from './faultInjection';
 
 const BACKUP = buildBackupZip({
   intakeOutputs: buildEntries(3),
@@ -61,5 +61,40 @@ describe.each([
     });
 
     expect(outcomes).toEqual(['killed: old state', 'killed: new state']);
+  });
+});
+
+describe('a restore on a new phone that is killed after its commit', () => {
+  async function listRestoredStates(overrides) {
+    const { runs } = await runWithEachFault({
+      async createApp() {
+        const app = await createDiary({ profile: null });
+        app.reminders.permissionStatus.notifications = 'undetermined';
+        return app;
+      },
+      runAction: app => restoreBackup(app, buildBackupJson(overrides)),
+      fault: 'kill',
+    });
+    return runs
+      .map(run => run.finalState)
+      .filter(state => 'profiles' in state.tables);
+  }
+
+  it('has the app lock on', async () => {
+    const states = await listRestoredStates({ isAppLockEnabled: true });
+
+    const lockStates = new Set(states.map(state => state.isAppLockEnabled));
+    expect([...lockStates]).toEqual([true]);
+  });
+
+  it('has its reminder scheduled', async () => {
+    const states = await listRestoredStates({
+      events: [
+        buildEvent({ at: '2027-02-11T20:00', repeat: 'none', reminderMin: 0 }),
+      ],
+    });
+
+    const counts = new Set(states.map(state => state.notificationIds.length));
+    expect([...counts]).toEqual([1]);
   });
 });
