@@ -127,6 +127,24 @@ defineScreenshots([
     runSteps: restoreBackup,
   },
   {
+    name: 'quarantine-confirmation',
+    options: { fail: 'start' },
+    runSteps: ({ pressControl, t }) =>
+      pressControl(t('backup.quarantine.start')),
+  },
+  {
+    name: 'quarantine-files',
+    options: { fail: 'start' },
+    isTall: true,
+    async runSteps(app) {
+      await app.pressControl(app.t('backup.quarantine.start'));
+      await app.setFaults({});
+      await app.pressControl(app.t('backup.quarantine.confirm'));
+      await restoreBackup(app, buildBackupJson({ exportedAt: EXPORTED_AT }));
+      await openBackup(app);
+    },
+  },
+  {
     name: 'erase',
     options: { scenario: 'adult' },
     isTall: true,

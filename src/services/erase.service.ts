@@ -4,15 +4,11 @@ import {
 } from '../storage/repositories/diaryRecords.repository';
 import { findProfile } from '../storage/repositories/profile.repository';
 import { ignoreCleanupError } from './cleanup';
+import { hasEraseStarted, setEraseStarted } from './eraseFlag';
+import { deleteQuarantinedFiles } from './quarantine';
 import type { RemindersService } from './reminders.service';
 import type { ServiceContext } from './serviceContext';
 import type { StoredFilesService } from './storedFiles.service';
-
-/**
- * Set before the records are deleted, and cleared with the other flags at the end.
- * This flag with no profile means that an erase committed but did not finish.
- */
-const ERASE_STARTED_FLAG = 'eraseStarted';
 
 export type EraseService = {
   /** Rejects only when the diary is unchanged. */
@@ -28,25 +24,22 @@ export function createEraseService(
 ): EraseService {
   const { fileSystem, flagStore, photoRenderer } = dependencies;
 
-  function markEraseStarted(): Promise<void> {
-    return flagStore.setFlag(ERASE_STARTED_FLAG, 'true');
-  }
-
   async function clearDeviceState(): Promise<void> {
     const results = await Promise.allSettled([
       reminders.clearReminders(),
       photoRenderer.clearCache(),
       fileSystem.clearTemporaryFiles(),
+      deleteQuarantinedFiles(fileSystem),
       database.runQuery(vacuumDatabase),
     ]);
     await preferences.resetPreferences();
     if (results.some(result => result.status === 'rejected')) {
-      await markEraseStarted();
+      await setEraseStarted(flagStore, true);
     }
   }
 
   async function clearDeviceStateIfErased(): Promise<void> {
-    const hasStarted = (await flagStore.getFlag(ERASE_STARTED_FLAG)) !== null;
+    const hasStarted = await hasEraseStarted(flagStore);
     if (hasStarted && (await database.runQuery(findProfile)) === null) {
       await clearDeviceState();
     }
@@ -55,7 +48,7 @@ export function createEraseService(
   return {
     // The flags go last, so that the app lock is never off while the records exist.
     async eraseAllData() {
-      await markEraseStarted();
+      await setEraseStarted(flagStore, true);
       await storedFiles.replaceFiles(() =>
         database.runTransaction(deleteAllRecords),
       );

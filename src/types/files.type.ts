@@ -21,7 +21,7 @@ export type FileSystem = {
   appendText(path: string, text: string): Promise<void>;
   /** `targetPath` must not exist, and its parent directory must. */
   copyFile(sourcePath: string, targetPath: string): Promise<void>;
-  /** `targetPath` must not exist, and its parent directory must. */
+  /** Also moves a directory. `targetPath` must not exist, and its parent directory must. */
   moveFile(sourcePath: string, targetPath: string): Promise<void>;
   /** Deletes a file or a directory tree. A missing path is not an error. */
   deletePath(path: string): Promise<void>;

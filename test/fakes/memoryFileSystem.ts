@@ -1,4 +1,7 @@
+import { getBaseName, getParentDirectory } from '../../src/helpers/path.helper';
 import type { FileSystem } from '../../src/types/files.type';
+
+export { getParentDirectory };
 
 export const DATA_DIRECTORY = '/data';
 const CACHE_DIRECTORY = '/cache';
@@ -27,14 +30,6 @@ type MemoryFileSystemOptions = {
   /** Awaited after each change. `entry` is undefined for a deleted path. */
   onChange?(path: string, entry: FileSystemEntry | undefined): Promise<void>;
 };
-
-export function getParentDirectory(path: string): string {
-  return path.slice(0, path.lastIndexOf('/'));
-}
-
-export function getBaseName(path: string): string {
-  return path.slice(path.lastIndexOf('/') + 1);
-}
 
 function concatenateChunks(chunks: Uint8Array[]): Uint8Array<ArrayBuffer> {
   const bytes = new Uint8Array(countBytes(chunks));
@@ -112,11 +107,27 @@ export function createMemoryFileSystem({
     await setEntry(targetPath, getChunks(sourcePath));
   }
 
+  async function moveFile(
+    sourcePath: string,
+    targetPath: string,
+  ): Promise<void> {
+    if (entries.get(sourcePath) === 'directory') {
+      await setEntry(targetPath, 'directory');
+      for (const name of await fileSystem.listDirectory(sourcePath)) {
+        await moveFile(`${sourcePath}/${name}`, `${targetPath}/${name}`);
+      }
+    } else {
+      await copyFile(sourcePath, targetPath);
+    }
+    await deleteEntries([sourcePath]);
+  }
+
   const fileSystem: MemoryFileSystem = {
     dataDirectory: DATA_DIRECTORY,
     cacheDirectory: CACHE_DIRECTORY,
     createDirectory,
     copyFile,
+    moveFile,
     listDirectory: async directory =>
       listDescendants(directory)
         .filter(path => getParentDirectory(path) === directory)
@@ -137,10 +148,6 @@ export function createMemoryFileSystem({
     async appendText(path, text) {
       const chunks = entries.has(path) ? getChunks(path) : [];
       await setEntry(path, [...chunks, textEncoder.encode(text)]);
-    },
-    async moveFile(sourcePath, targetPath) {
-      await copyFile(sourcePath, targetPath);
-      await deleteEntries([sourcePath]);
     },
     deletePath: path =>
       deleteEntries(

@@ -1,6 +1,5 @@
 import { useEffect, useState } from 'react';
-import { BackupError } from '../../domain/backup/backupError';
-import { describeRestoreError } from '../../i18n/text/backupText';
+import type { DiaryContents } from '../../domain/backup/diaryContents';
 import type { PreparedRestore } from '../../services/restore.service';
 import { useAction } from '../useAction';
 import { useDependencies } from '../useDependencies';
@@ -11,8 +10,12 @@ import { useProgress } from './useProgress';
 
 type RestoreState =
   | { status: 'idle' | 'checking' }
-  | { status: 'prepared'; preparedRestore: PreparedRestore }
-  | { status: 'failed'; title: string; message: string };
+  | {
+      status: 'prepared';
+      preparedRestore: PreparedRestore;
+      currentContents: DiaryContents;
+    }
+  | { status: 'failed'; error: unknown };
 
 type RestoreFlow = {
   state: RestoreState;
@@ -25,23 +28,14 @@ type RestoreFlow = {
 };
 
 export function useRestoreFlow(onRestored: () => void): RestoreFlow {
-  const localization = useLocalization();
-  const { t } = localization;
+  const { t } = useLocalization();
   const { documentPicker } = useDependencies();
-  const { restore, preferences } = useServices();
+  const { backup, restore, preferences } = useServices();
   const [state, setState] = useState<RestoreState>({ status: 'idle' });
   const [percentage, setProgress] = useProgress();
 
   function showFailure(error: unknown): void {
-    setState({
-      status: 'failed',
-      title: t(
-        error instanceof BackupError
-          ? 'backup.restore.refused'
-          : 'backup.restore.failed',
-      ),
-      message: describeRestoreError(error, localization),
-    });
+    setState({ status: 'failed', error });
   }
 
   const chooseAction = useAction(
@@ -52,8 +46,9 @@ export function useRestoreFlow(onRestored: () => void): RestoreFlow {
       }
       setProgress(0);
       setState({ status: 'checking' });
+      const currentContents = await backup.getDiaryContents();
       const preparedRestore = await restore.prepareRestore(path, setProgress);
-      setState({ status: 'prepared', preparedRestore });
+      setState({ status: 'prepared', preparedRestore, currentContents });
     },
     { onError: showFailure },
   );

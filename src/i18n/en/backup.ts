@@ -100,6 +100,22 @@ export const backup = {
     failed: 'Nothing was erased. Please try again.',
     erased: 'All data erased',
   },
+  quarantine: {
+    hint: 'If it still does not start, set this diary aside. You can then restore a backup.',
+    damaged:
+      'The diary on this phone is damaged and cannot be replaced. Set it aside, then restore your backup.',
+    start: 'Set this diary aside',
+    confirmTitle: 'Set this diary aside?',
+    confirmMessage:
+      'Steadyline will restart empty, without reminders, and will not open this diary again. Nothing is deleted: you can save its files and photos from Backup, in Settings.',
+    confirm: 'Set aside',
+    failed: 'The diary was not set aside',
+    keptTitle: 'A diary is set aside on this phone',
+    keptMessage:
+      'Backups leave it out. Save its files and photos to open them on a computer. They stay here until you erase all data.',
+    save: 'Save its files',
+    saved: 'Files saved',
+  },
   problems: {
     unexpected: 'Check that your phone has some free storage, then try again.',
     emptyFile:

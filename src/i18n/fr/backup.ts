@@ -103,6 +103,22 @@ export const backup: Translation<typeof english> = {
     failed: 'Rien n’a été effacé. Veuillez réessayer.',
     erased: 'Toutes les données sont effacées',
   },
+  quarantine: {
+    hint: 'Si le problème persiste, mettez ce journal de côté. Vous pourrez alors restaurer une sauvegarde.',
+    damaged:
+      'Le journal de ce téléphone est abîmé et ne peut pas être remplacé. Mettez-le de côté, puis restaurez votre sauvegarde.',
+    start: 'Mettre ce journal de côté',
+    confirmTitle: 'Mettre ce journal de côté ?',
+    confirmMessage:
+      'Steadyline redémarrera à vide, sans rappels, et n’ouvrira plus ce journal. Rien n’est supprimé : vous pourrez enregistrer ses fichiers et ses photos depuis Sauvegarde, dans les réglages.',
+    confirm: 'Mettre de côté',
+    failed: 'Le journal n’a pas été mis de côté',
+    keptTitle: 'Un journal est mis de côté sur ce téléphone',
+    keptMessage:
+      'Les sauvegardes l’excluent. Enregistrez ses fichiers et ses photos pour les ouvrir sur un ordinateur. Ils restent ici tant que vous n’effacez pas toutes les données.',
+    save: 'Enregistrer ses fichiers',
+    saved: 'Fichiers enregistrés',
+  },
   problems: {
     unexpected:
       'Vérifiez qu’il reste de la place sur votre téléphone, puis réessayez.',

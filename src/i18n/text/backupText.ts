@@ -89,13 +89,20 @@ export function formatBackupError(
   }
 }
 
-/** Also says what to do about an invalid record, which only an import can correct. */
 export function describeRestoreError(
   error: unknown,
   localization: Localization,
-): string {
+): { title: string; message: string } {
+  const { t } = localization;
   const cause = formatBackupError(error, localization);
-  return error instanceof BackupError && 'collection' in error.problem
-    ? `${cause} ${localization.t('backup.restore.recordAdvice')}`
-    : cause;
+  if (!(error instanceof BackupError)) {
+    return { title: t('backup.restore.failed'), message: cause };
+  }
+  const isRecordProblem = 'collection' in error.problem;
+  return {
+    title: t('backup.restore.refused'),
+    message: isRecordProblem
+      ? `${cause} ${t('backup.restore.recordAdvice')}`
+      : cause,
+  };
 }

@@ -13,6 +13,7 @@ import { useLocalization } from '../../hooks/useLocalization';
 import { useToday } from '../../hooks/useNow';
 import { usePreferences } from '../../hooks/usePreferences';
 import type { RootScreenProps } from '../../types/navigation.type';
+import { QuarantineSection } from './QuarantineSection';
 
 const ADVICE_ROWS = [
   { key: 'contents', icon: 'folder-zip-outline', tone: 'primary' },
@@ -65,6 +66,7 @@ export function BackupScreen({
           />
         ))}
       </ListCard>
+      <QuarantineSection />
     </StackScreen>
   );
 }

@@ -9,18 +9,21 @@ import { ListRow } from '../../components/ListRow';
 import { QueryView } from '../../components/QueryView';
 import { SectionTitle } from '../../components/SectionTitle';
 import { StackScreen } from '../../components/StackScreen';
-import { useDiaryContents } from '../../hooks/backup/useDiaryContents';
 import { useEraseData } from '../../hooks/backup/useEraseData';
 import { useSaveBackup } from '../../hooks/backup/useSaveBackup';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useToday } from '../../hooks/useNow';
 import { usePreferences } from '../../hooks/usePreferences';
+import { useServiceQuery } from '../../hooks/useServiceQuery';
+import { QuarantineSection } from './QuarantineSection';
 
 export function EraseDataScreen(): ReactElement {
   const { t } = useLocalization();
   const { lastBackupAt } = usePreferences();
   const today = useToday();
-  const contentsQuery = useDiaryContents();
+  const contentsQuery = useServiceQuery(['diaryContents'], ({ backup }) =>
+    backup.getDiaryContents(),
+  );
   const { saveBackup, isSaving, percentage, notice } = useSaveBackup();
   const { confirmAndErase, isErasing } = useEraseData();
   const title = t('settings.eraseData');
@@ -72,6 +75,7 @@ export function EraseDataScreen(): ReactElement {
           </DiaryContentsCard>
         )}
       </QueryView>
+      <QuarantineSection />
       <AppText variant="caption" tone="muted">
         {t('backup.erase.keptFiles')}
       </AppText>

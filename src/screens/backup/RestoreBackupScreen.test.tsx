@@ -169,3 +169,16 @@ it('says that nothing changed after a failed restore', async () => {
     screen.getByText('Nothing on this phone has changed.'),
   ).toBeOnTheScreen();
 });
+
+it('offers to quarantine a corrupt database', async () => {
+  const app = await openRestoreFromSettings();
+  app.database.setStatementListener(() => {
+    throw new Error('database disk image is malformed');
+  });
+
+  await chooseFile(app, BACKUP);
+
+  expect(
+    screen.getByRole('button', { name: 'Set this diary aside' }),
+  ).toBeOnTheScreen();
+});

@@ -2,15 +2,15 @@ import type { ReactElement } from 'react';
 import { useDispatch } from 'react-redux';
 import { BackupPreview } from '../../components/backup/BackupPreview';
 import { ProgressScreen } from '../../components/backup/ProgressScreen';
+import { QuarantineButton } from '../../components/backup/QuarantineButton';
 import { RestoreFailure } from '../../components/backup/RestoreFailure';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { QueryScreen } from '../../components/QueryScreen';
 import { StackScreen } from '../../components/StackScreen';
-import { useDiaryContents } from '../../hooks/backup/useDiaryContents';
 import { useRestoreFlow } from '../../hooks/backup/useRestoreFlow';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useOptionalProfile } from '../../hooks/useProfile';
+import { isCorruptionError } from '../../storage/isCorruptionError';
 import { setSelectedDate } from '../../store/selectedDate.slice';
 import type { RootScreenProps } from '../../types/navigation.type';
 
@@ -20,7 +20,6 @@ export function RestoreBackupScreen({
   const { t } = useLocalization();
   const dispatch = useDispatch();
   const profile = useOptionalProfile();
-  const contentsQuery = useDiaryContents();
   const {
     state,
     percentage,
@@ -58,7 +57,7 @@ export function RestoreBackupScreen({
   );
 
   if (state.status === 'prepared') {
-    const { preparedRestore } = state;
+    const { preparedRestore, currentContents: contents } = state;
     const footer = (
       <>
         <Button
@@ -70,30 +69,34 @@ export function RestoreBackupScreen({
       </>
     );
     return (
-      <QueryScreen title={title} query={contentsQuery}>
-        {contents => (
-          <StackScreen title={title} footer={footer}>
-            <BackupPreview
-              summary={preparedRestore.summary}
-              currentDiary={profile && { alias: profile.alias, contents }}
-            />
-          </StackScreen>
-        )}
-      </QueryScreen>
+      <StackScreen title={title} footer={footer}>
+        <BackupPreview
+          summary={preparedRestore.summary}
+          currentDiary={profile && { alias: profile.alias, contents }}
+        />
+      </StackScreen>
+    );
+  }
+
+  if (state.status === 'failed') {
+    const isCorrupt = isCorruptionError(state.error);
+    return (
+      <StackScreen
+        title={title}
+        footer={isCorrupt ? <QuarantineButton /> : chooseButton}
+      >
+        <RestoreFailure error={state.error} />
+      </StackScreen>
     );
   }
 
   return (
     <StackScreen title={title} footer={chooseButton}>
-      {state.status === 'failed' ? (
-        <RestoreFailure title={state.title} message={state.message} />
-      ) : (
-        <EmptyState
-          icon="backup-restore"
-          title={t('backup.restore.introTitle')}
-          message={t('backup.restore.introMessage')}
-        />
-      )}
+      <EmptyState
+        icon="backup-restore"
+        title={t('backup.restore.introTitle')}
+        message={t('backup.restore.introMessage')}
+      />
     </StackScreen>
   );
 }

@@ -1,0 +1,36 @@
+import { useState, type ReactElement } from 'react';
+import { AppText } from '../../components/AppText';
+import { QuarantineButton } from '../../components/backup/QuarantineButton';
+import { ErrorState } from '../../components/ErrorState';
+import { Screen } from '../../components/Screen';
+import { LocalizationContext } from '../../context/appContexts';
+import { ConfirmationProvider } from '../../context/ConfirmationProvider';
+import { useDependencies } from '../../hooks/useDependencies';
+import { createLocalization } from '../../i18n/localization';
+
+type Props = { onRetry(): void };
+
+export function StartupErrorScreen({ onRetry }: Props): ReactElement {
+  const { getLocaleSettings } = useDependencies();
+  const [localization] = useState(() =>
+    createLocalization('system', getLocaleSettings()),
+  );
+  const { t } = localization;
+  return (
+    <LocalizationContext value={localization}>
+      <ConfirmationProvider>
+        <Screen>
+          <ErrorState
+            title={t('common.errors.startTitle')}
+            message={t('common.errors.startMessage')}
+            onRetry={onRetry}
+          />
+          <AppText variant="caption" tone="muted" align="center">
+            {t('backup.quarantine.hint')}
+          </AppText>
+          <QuarantineButton />
+        </Screen>
+      </ConfirmationProvider>
+    </LocalizationContext>
+  );
+}
