@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
+import { listNativeLibraries } from './listNativeLibraries';
 import {
   listShippedPackages,
   type LicensedComponent,
@@ -80,7 +81,11 @@ function readLicenseText(filePath: string, textPattern: RegExp): string {
 }
 
 export function collectLicenses(): License[] {
-  const components = [...FONTS, ...listShippedPackages()];
+  const components = [
+    ...FONTS,
+    ...listNativeLibraries(),
+    ...listShippedPackages(),
+  ].sort((left, right) => left.name.localeCompare(right.name, 'en'));
   const knownIds = [PUBLIC_DOMAIN_ID, ...LICENSE_SOURCES.map(({ id }) => id)];
   for (const { name, licenseId } of components) {
     assert(

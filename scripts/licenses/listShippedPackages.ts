@@ -87,7 +87,7 @@ function describePackage(directory: string): LicensedComponent {
   };
 }
 
-/** Returns the direct and transitive runtime dependencies, by name. */
+/** Returns the direct and transitive runtime dependencies, one for each name. */
 export function listShippedPackages(): LicensedComponent[] {
   const directories = new Set(listDependencyDirectories('.'));
   // Iterating a Set also visits the entries that are added meanwhile.
@@ -99,7 +99,5 @@ export function listShippedPackages(): LicensedComponent[] {
   const packagesByName = new Map(
     [...directories].map(describePackage).map(entry => [entry.name, entry]),
   );
-  return [...packagesByName.values()].sort((left, right) =>
-    left.name.localeCompare(right.name, 'en'),
-  );
+  return [...packagesByName.values()];
 }
