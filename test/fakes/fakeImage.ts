@@ -1,5 +1,5 @@
+import { getParentDirectory } from '../../src/helpers/path.helper';
 import type { FileSystem } from '../../src/types/files.type';
-import { getParentDirectory } from './memoryFileSystem';
 
 export type ImageSize = { width: number; height: number };
 

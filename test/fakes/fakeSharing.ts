@@ -1,6 +1,6 @@
 import { getBaseName } from '../../src/helpers/path.helper';
 import type { ExportFile, Sharing } from '../../src/types/files.type';
-import { type MemoryFileSystem } from './memoryFileSystem';
+import type { MemoryFileSystem } from './memoryFileSystem';
 
 /** A file as it was when it left the app. */
 export type ExportedFile = ExportFile & {

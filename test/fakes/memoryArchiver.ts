@@ -1,7 +1,7 @@
 import { unzipSync, zipSync, type Zippable } from 'fflate';
 import { getParentDirectory } from '../../src/helpers/path.helper';
 import type { ArchiveEntry, Archiver } from '../../src/types/files.type';
-import { type MemoryFileSystem } from './memoryFileSystem';
+import type { MemoryFileSystem } from './memoryFileSystem';
 
 /** Reads and writes real zip archives in `fileSystem`. */
 export function createMemoryArchiver(fileSystem: MemoryFileSystem): Archiver {
