@@ -39,20 +39,18 @@ export type ReportException = { date: LocalDate } & (
 /** The upper bound is the one above which saving asks for confirmation. */
 const USUAL_ADHERENCE_PERCENT = { low: 80, high: 120 };
 
-/** Bounds are optional, so a fever that the app warned about is listed without one too. */
+/** A fever that the app warned about is a kind of its own, whatever the parameter's bounds. */
 function listParameterExceptions(
   { parameter, values }: ParameterSeries,
   profile: Profile,
 ): ReportException[] {
   return [...values].reverse().flatMap<ReportException>(({ at, value }) => {
     const measurement = { date: getDatePart(at), parameter, value };
-    const flag = getRangeFlag(value, parameter);
-    if (flag) {
-      return { ...measurement, kind: 'parameter', flag };
+    if (requiresFeverAlert(value, parameter, profile)) {
+      return { ...measurement, kind: 'fever' };
     }
-    return requiresFeverAlert(value, parameter, profile)
-      ? { ...measurement, kind: 'fever' }
-      : [];
+    const flag = getRangeFlag(value, parameter);
+    return flag ? { ...measurement, kind: 'parameter', flag } : [];
   });
 }
 

@@ -71,7 +71,7 @@ export function describeException(
       const label = t('report.pdf.exceptions.fever');
       return {
         groupLabel: label,
-        finding: { text, style: 'flagged' },
+        finding: createFlaggedCell(text, 'high'),
         detail: label,
       };
     }
