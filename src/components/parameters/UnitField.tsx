@@ -32,7 +32,7 @@ export function UnitField({
         control={control}
         name="unit"
         label={label}
-        placeholder={t('parameters.form.unitPlaceholder')}
+        hint={t('parameters.form.unitHint')}
         autoCapitalize="none"
         autoCorrect={false}
       />

@@ -7,10 +7,10 @@ it.each([
   [37.9, '°C', false],
   [100.4, '°F', true],
   [100.3, '°F', false],
-])('decides the alert for %d %s: %s', (value, unit, isExpected) => {
+])('for %d %s, requires a fever alert: %s', (value, unit, expectedResult) => {
   expect(
     requiresFeverAlert(value, { presetKey: 'temperature', unit }, pnUser),
-  ).toBe(isExpected);
+  ).toBe(expectedResult);
 });
 
 it('alerts for a custom parameter in degrees', () => {

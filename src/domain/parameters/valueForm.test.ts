@@ -52,6 +52,14 @@ it.each([
   ]);
 });
 
+it('keeps an unchanged time that is ahead of the phone’s clock', () => {
+  const editedValue = buildValueOf(weight, 52, '2027-02-10T13:00');
+
+  expect(parseForm(weight, { time: '13:00' }, { editedValue }).data.at).toBe(
+    '2027-02-10T13:00:00+01:00',
+  );
+});
+
 it('records the current instant in the hour that daylight saving repeats', () => {
   const now = '2027-10-31T02:15:00+01:00';
 

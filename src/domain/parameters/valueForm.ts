@@ -4,13 +4,13 @@ import {
   type ParameterValue,
   parameterValueSchema,
 } from '../entities/parameter';
-import { resolveDateTimeFields } from '../form/dateTimeFields';
-import { createDecimalField } from '../form/formFields';
 import {
-  exceedsFutureLimit,
-  toTimestamp,
-  type Timestamp,
-} from '../time/timestamp';
+  dateTimeFieldsSchema,
+  isChangedToFuture,
+  resolveDateTimeFields,
+} from '../form/dateTimeFields';
+import { createDecimalField } from '../form/formFields';
+import { toTimestamp, type Timestamp } from '../time/timestamp';
 import { findMeasurementError, roundMeasurement } from './measurementRules';
 
 type ValueFormContext = {
@@ -51,12 +51,10 @@ export function createValueFormSchema({
   editedValue,
   getCurrentTime,
 }: ValueFormContext): z.ZodType<ValueFormOutput, ValueFormInput> {
-  return z
-    .object({
+  return dateTimeFieldsSchema
+    .extend({
       parameterKey: z.string(),
       value: createDecimalField(parameterValueSchema.shape.value),
-      date: z.string(),
-      time: z.string(),
     })
     .transform(({ parameterKey, value, date, time }, { addIssue }) => {
       const addError = (field: keyof ValueFormInput, message: string): void =>
@@ -76,7 +74,7 @@ export function createValueFormSchema({
         { date, time },
         editedValue?.at ?? toTimestamp(now),
       );
-      if (exceedsFutureLimit(at, now)) {
+      if (isChangedToFuture(at, editedValue?.at ?? null, now)) {
         addError('time', 'validation.futureTime');
       }
       const isUnchanged = value === editedValue?.value;

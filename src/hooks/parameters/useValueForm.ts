@@ -62,7 +62,7 @@ export function useValueForm({
   const { generateId, getCurrentTime } = useDependencies();
   const service = useServices().parameters;
   const [id] = useState(() => editedValue?.id ?? generateId());
-  const [initialTime] = useState(
+  const [initialTimestamp] = useState(
     () => editedValue?.at ?? toTimestamp(getCurrentTime()),
   );
   const leaveActionRef = useRef<StackActionType>(StackActions.pop());
@@ -114,8 +114,8 @@ export function useValueForm({
     defaultValues: {
       parameterKey: initialParameter ? getParameterKey(initialParameter) : '',
       value: format.editableNumber(editedValue?.value),
-      date: editedValue || !date ? getDatePart(initialTime) : date,
-      time: getTimePart(initialTime),
+      date: editedValue || !date ? getDatePart(initialTimestamp) : date,
+      time: getTimePart(initialTimestamp),
     },
     async onSave(output) {
       const toast = await storeValue(output);

@@ -26,7 +26,7 @@ export const report = {
   },
   photoLimit: 'The {{limit}} most recent are included',
   questions: 'Questions for my team',
-  questionsPlaceholder: 'Optional. They go on the first page.',
+  questionsHint: 'Optional. They go on the first page.',
   createPdf: 'Create PDF',
   creating: 'Creating your report…',
   created: 'Your report is ready',

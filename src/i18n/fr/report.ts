@@ -28,7 +28,7 @@ export const report: Translation<typeof english> = {
   },
   photoLimit: 'Les {{limit}} plus récentes sont incluses',
   questions: 'Questions pour mon équipe',
-  questionsPlaceholder: 'Facultatif. Elles figurent en première page.',
+  questionsHint: 'Facultatif. Elles figurent en première page.',
   createPdf: 'Créer le PDF',
   creating: 'Création de votre rapport…',
   created: 'Votre rapport est prêt',

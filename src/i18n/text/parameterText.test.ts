@@ -42,7 +42,7 @@ it.each([
   [null, 70, 'up to 70\u00a0kg'],
   [-2, 2, '−2 to 2\u00a0kg'],
   [null, null, null],
-])('words the bounds %s and %s', (low, high, expectedText) => {
+])('formats the bounds %s and %s', (low, high, expectedText) => {
   expect(formatParameterBounds({ low, high, unit: 'kg' }, english)).toBe(
     expectedText,
   );

@@ -96,8 +96,11 @@ describe('archiving', () => {
     await pressButton('Archive');
   });
 
-  it('keeps the history and stops new values', () => {
+  it('keeps the history', () => {
     expect(queryRow('52.4 kg')).toBeOnTheScreen();
+  });
+
+  it('offers no new value', () => {
     expect(screen.queryByRole('button', { name: 'Add a value' })).toBeNull();
   });
 

@@ -101,7 +101,7 @@ describe("typing a preset's name", () => {
     ]);
   });
 
-  it('leaves nothing behind when the name goes on', async () => {
+  it('clears the preset’s defaults when the name is extended', async () => {
     const service = await openNewForm([weight]);
 
     await typeText('Name', 'Weight');
@@ -171,7 +171,7 @@ describe('changing the unit', () => {
     expect(screen.getByText(/^71\scm would read 71\sin\./)).toBeOnTheScreen();
   });
 
-  it('asks nothing without values', async () => {
+  it('needs no confirmation without values', async () => {
     const service = await openEditForm(waist);
 
     await typeText('Unit', 'in');

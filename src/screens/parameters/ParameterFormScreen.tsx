@@ -69,7 +69,7 @@ function ParameterForm({ title, ...options }: Props): ReactElement {
             control={control}
             name="name"
             label={t('parameters.form.name')}
-            placeholder={t('parameters.form.namePlaceholder')}
+            hint={presetKey ? undefined : t('parameters.form.nameHint')}
             onValueChange={applyName}
           />
         )}

@@ -147,12 +147,19 @@ describe('a converter that never settles', () => {
     expect(pdfConverter.requests).toHaveLength(1);
   });
 
-  it('times out without storing a report', async () => {
-    const { services } = await startConversion();
+  it('times out with an error', async () => {
+    await startConversion();
 
     await advanceTimers(45_000);
 
     expect(screen.getByText('The PDF could not be created')).toBeOnTheScreen();
+  });
+
+  it('stores no report', async () => {
+    const { services } = await startConversion();
+
+    await advanceTimers(45_000);
+
     expect(await services.reports.listReports()).toEqual([]);
   });
 
@@ -164,6 +171,15 @@ describe('a converter that never settles', () => {
     await pressButton('Retry');
 
     expect(pdfConverter.requests[1].html).toContain('One more night off?');
+  });
+
+  it('opens the report after a successful retry', async () => {
+    const { pdfConverter } = await startConversion();
+    await advanceTimers(45_000);
+    pdfConverter.behavior = 'succeed';
+
+    await pressButton('Retry');
+
     expect(screen.getByRole('button', { name: 'Share' })).toBeOnTheScreen();
   });
 });
@@ -208,7 +224,7 @@ describe('a created report', () => {
     expect(app.sharing.sharedFiles).toHaveLength(1);
   });
 
-  it('leaves the past reports when it is deleted', async () => {
+  it('is removed from the past reports when it is deleted', async () => {
     await createReport();
 
     await pressButton('Delete report');

@@ -92,7 +92,7 @@ function ReportForm({ lastAppointmentDate, pastReports }: Props): ReactElement {
           label={t('report.questions')}
           isLabelHidden
           multiline
-          placeholder={t('report.questionsPlaceholder')}
+          hint={t('report.questionsHint')}
           onValueChange={onQuestionsChange}
         />
       </FieldCard>
