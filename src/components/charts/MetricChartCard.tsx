@@ -8,11 +8,7 @@ import {
 } from '../../domain/charts/dayBar';
 import type { GuideTopic } from '../../domain/guide/guideTopics';
 import type { DailyMetric } from '../../domain/summary/dailyMetrics';
-import {
-  computeMetricStatistics,
-  countUnknownEnergyDays,
-  listZeroFilledDays,
-} from '../../domain/summary/metricStatistics';
+import { computeMetricStatistics } from '../../domain/summary/metricStatistics';
 import {
   computePeriodAdherence,
   type PeriodSummary,
@@ -20,19 +16,15 @@ import {
 import { useLocalization } from '../../hooks/useLocalization';
 import { useTheme } from '../../hooks/useTheme';
 import type { ChartDayText } from '../../i18n/text/chartDayText';
-import {
-  formatMetricNumber,
-  formatMetricPerKg,
-  getMetricUnit,
-} from '../../i18n/text/metricText';
+import { formatMetricNumber } from '../../i18n/text/metricText';
 import { Card } from '../Card';
 import { ChipGroup } from '../ChipGroup';
 import { AdherenceTiles } from './AdherenceTiles';
-import { ChartHeadline } from './ChartHeadline';
 import { ChartLegend } from './ChartLegend';
 import { getChartAppearance } from './chartTheme';
 import { DailyBarChart } from './DailyBarChart';
 import { listBarLegendItems } from './listBarLegendItems';
+import { MetricHeadline } from './MetricHeadline';
 import { StatisticTiles } from './StatisticTiles';
 
 const MAX_QOL_SCORE = 100;
@@ -69,8 +61,6 @@ export function MetricChartCard({
       : t(`common.categories.${group}`);
   const bars = period.days.map(day => createDayBar(day, metric));
   const statistics = computeMetricStatistics(period, metric);
-  const hasZeroFilledDays = listZeroFilledDays(period, metric).length > 0;
-  const unknownEnergyDayCount = countUnknownEnergyDays(period, metric);
   const nutritionType = getNutritionType(metric);
   const targetMl = getTargetStatus(period.days[0]!, metric)?.targetMl ?? null;
   const formatNumber = (value: number): string =>
@@ -78,33 +68,12 @@ export function MetricChartCard({
 
   return (
     <Card>
-      <ChartHeadline
-        title={t(metric === 'qol' ? 'charts.average' : 'charts.dailyAverage', {
-          name,
-        })}
-        average={
-          statistics && {
-            value: formatNumber(statistics.average),
-            unit: getMetricUnit(metric) || t('charts.perDay'),
-            dayCount: statistics.dayCount,
-            perKg: formatMetricPerKg(
-              statistics.averagePerKg,
-              metric,
-              localization,
-            ),
-          }
-        }
-        note={hasZeroFilledDays ? t('charts.zeroFilled') : undefined}
-        noAverageReason={
-          unknownEnergyDayCount > 0
-            ? t('charts.unknownEnergy', { count: unknownEnergyDayCount })
-            : undefined
-        }
-        onGuidePress={() =>
-          onGuidePress(
-            metric === 'balance' || metric === 'qol' ? metric : 'averages',
-          )
-        }
+      <MetricHeadline
+        name={name}
+        metric={metric}
+        period={period}
+        statistics={statistics}
+        onGuidePress={onGuidePress}
       />
       {availableMetrics.length > 1 && (
         <ChipGroup

@@ -25,7 +25,7 @@ it.each([
   );
 });
 
-it('frames a single value', () => {
+it('pads the axis around a single value', () => {
   expect(createParameterAxis([52.4], []).domain).toEqual([51, 54]);
 });
 

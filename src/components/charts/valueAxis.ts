@@ -26,7 +26,7 @@ export function createBarAxis(values: number[]): ValueAxis {
   );
 }
 
-/** Frames `values`, which must not be empty. It goes below zero only if a value does. */
+/** Spans `values`, which must not be empty. It goes below zero only if a value does. */
 function createLineAxis(values: number[]): ValueAxis {
   const [min, max] = getLineAxisBounds(values);
   const middle = (min + max) / 2;
@@ -40,7 +40,7 @@ function createLineAxis(values: number[]): ValueAxis {
 }
 
 /**
- * Frames the values and the bound nearest to them. The other bound is included only if it at most
+ * Spans the values and the bound nearest to them. The other bound is included only if it at most
  * triples the axis: a limit of 70 kg would otherwise flatten a fall from 52 to 48 kg.
  */
 export function createParameterAxis(

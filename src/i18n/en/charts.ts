@@ -15,6 +15,7 @@ export const charts = {
   zeroFilled: 'days off count as 0',
   unknownEnergy_one: 'Energy is unknown on {{count}} day',
   unknownEnergy_other: 'Energy is unknown on {{count}} days',
+  onlyPartialBalances: 'Every day’s balance is partial',
   noAverage: 'No average yet',
   guide: 'How this is calculated',
   adherenceGuide: 'About this percentage',

@@ -18,6 +18,7 @@ export const charts: Translation<typeof english> = {
   zeroFilled: 'jours de pause comptés à 0',
   unknownEnergy_one: 'Énergie inconnue sur {{count}} jour',
   unknownEnergy_other: 'Énergie inconnue sur {{count}} jours',
+  onlyPartialBalances: 'Tous les bilans sont partiels',
   noAverage: 'Pas encore de moyenne',
   guide: 'Comment ce chiffre est calculé',
   adherenceGuide: 'Comprendre ce pourcentage',

@@ -7,26 +7,17 @@ import {
 } from '../../domain/charts/dayBar';
 import { listPartialReasonKeys } from '../../domain/charts/partialReasonKeys';
 import type { NutritionType } from '../../domain/entities/category';
-import type {
-  Parameter,
-  ParameterValue,
-} from '../../domain/entities/parameter';
-import { listOutOfRangeValues } from '../../domain/parameters/parameterOverview';
 import { groupValuesByDate } from '../../domain/parameters/parameterStatistics';
-import {
-  getRangeFlag,
-  type RangeFlag,
-} from '../../domain/parameters/rangeFlag';
+import type { RangeFlag } from '../../domain/parameters/rangeFlag';
 import {
   type DailyMetric,
   getMetricValue,
 } from '../../domain/summary/dailyMetrics';
 import type { DailySummary } from '../../domain/summary/dailySummary';
 import type { LocalDate } from '../../domain/time/localDate';
-import { getTimePart } from '../../domain/time/wallClock';
 import type { Localization } from '../localization';
 import { formatMetricNumber, formatMetricValue } from './metricText';
-import { formatParameterValue } from './parameterText';
+import { describeParameterDay } from './parameterDayText';
 
 /** One day of a chart in words, for its tooltip and its row. */
 export type ChartDayText = {
@@ -145,44 +136,6 @@ function describeMetricDay(
   const hasEntry = day.subtotals.some(({ kind }) => kind === metric);
   const key = hasEntry ? 'notMeasured' : 'noEntry';
   return { ...common, notes, summary: localization.t(`charts.states.${key}`) };
-}
-
-/** Shows the latest out-of-range value, else the latest, and lists all values when there are several. */
-function describeParameterDay(
-  date: LocalDate,
-  values: ParameterValue[],
-  parameter: Parameter,
-  localization: Localization,
-): ChartDayText {
-  const { t, format } = localization;
-  const mainValue =
-    listOutOfRangeValues(values, parameter).at(-1) ?? values.at(-1);
-  if (!mainValue) {
-    return {
-      date,
-      summary: t('charts.states.noEntry'),
-      hasValue: false,
-      flag: null,
-      notes: [],
-    };
-  }
-
-  function formatTimedValue({ value, at }: ParameterValue): string {
-    const flag = getRangeFlag(value, parameter);
-    const text = t('charts.day.valueAt', {
-      value: formatParameterValue(value, parameter, localization),
-      time: format.time(getTimePart(at)),
-    });
-    return flag ? `${text} (${t(`common.${flag}`)})` : text;
-  }
-
-  return {
-    date,
-    summary: formatParameterValue(mainValue.value, parameter, localization),
-    hasValue: true,
-    flag: getRangeFlag(mainValue.value, parameter),
-    notes: values.length > 1 ? values.map(formatTimedValue) : [],
-  };
 }
 
 export function describeChartDays(

@@ -32,7 +32,7 @@ type Navigation = TabScreenProps<'Charts'>['navigation'];
 
 type Props = {
   data: ChartData;
-  /** A `DailyMetric` or a parameter id. */
+  /** A `DailyMetric` or a parameter's chart key. */
   selectionKey: string | undefined;
 };
 

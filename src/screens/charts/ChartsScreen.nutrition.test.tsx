@@ -22,7 +22,7 @@ beforeEach(() =>
   }),
 );
 
-it('words each state of a day differently', () => {
+it('labels each state of a day differently', () => {
   const labels = screen
     .getAllByHintText('Opens this day')
     .map(row => row.props.accessibilityLabel.replace(/\s/g, ' '));
@@ -51,10 +51,10 @@ it('counts the days off as 0 and says so', () => {
 });
 
 it('draws the volume given over the volume prescribed', () => {
-  const [given] = listMarks('bar-2027-02-04');
-  const [prescribed] = listMarks('background-bar-2027-02-04');
+  const [givenBar] = listMarks('bar-2027-02-04');
+  const [prescribedBar] = listMarks('background-bar-2027-02-04');
 
-  expect(given.height / prescribed.height).toBeCloseTo(0.9);
+  expect(givenBar.height / prescribedBar.height).toBeCloseTo(0.9);
 });
 
 it('charts the energy given against the energy prescribed', async () => {

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { ChartsSkeleton } from '../../components/charts/ChartsSkeleton';
 import { IconButton } from '../../components/IconButton';
 import { QueryView } from '../../components/QueryView';
 import { TabScreen } from '../../components/TabScreen';
@@ -35,7 +36,7 @@ export function ChartsScreen({
         />
       }
     >
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<ChartsSkeleton />}>
         {data => (
           <ChartsContent data={data} selectionKey={route.params?.metric} />
         )}
