@@ -51,7 +51,9 @@ export function createBrowserSystem(mediaAccess: MediaAccess): SystemActions {
         confirmLabel: 'OK',
       });
     },
-    // A desktop browser has no haptics.
+    // The preview has no haptics, speech or accessibility settings.
     playHapticFeedback: () => {},
+    announceMessage: () => {},
+    getAccessibleTimeoutMs: async timeoutMs => timeoutMs,
   };
 }

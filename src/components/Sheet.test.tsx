@@ -23,6 +23,20 @@ function OpenSheet({ followUp }) {
   );
 }
 
+it('announces its title once it is open', async () => {
+  const { system } = await renderScreens({ SheetScreen: () => <OpenSheet /> });
+
+  expect(system.announcements).toEqual(['Add a photo']);
+});
+
+it("closes on Android's back button", async () => {
+  await renderScreens({ SheetScreen: () => <OpenSheet /> });
+  fireEvent(screen.getByText('Add a photo'), 'requestClose');
+  await waitForIdle();
+
+  expect(screen.queryByText('Add a photo')).toBeNull();
+});
+
 it('runs a follow-up only after the sheet is hidden', async () => {
   const followUp = jest.fn();
   await renderScreens({ SheetScreen: () => <OpenSheet followUp={followUp} /> });

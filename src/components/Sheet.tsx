@@ -4,6 +4,7 @@ import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { TRANSITION_DURATION_MS } from '../constants/layout';
 import { AppLockedContext } from '../context/AppLockedContext';
+import { useDependencies } from '../hooks/useDependencies';
 import { createThemedStyles } from '../hooks/useTheme';
 import { SheetPanel } from './SheetPanel';
 
@@ -31,6 +32,7 @@ export function Sheet({
   children,
 }: Props): ReactElement | null {
   const styles = useStyles();
+  const { system } = useDependencies();
   const isAppLocked = useContext(AppLockedContext);
   const isIos = Platform.OS === 'ios';
   const followUpRef = useRef<() => void>(undefined);
@@ -67,6 +69,8 @@ export function Sheet({
       statusBarTranslucent
       onBackButtonPress={onClose}
       onModalWillShow={() => Keyboard.dismiss()}
+      // A screen reader starts on the backdrop's Close button, which does not say what opened.
+      onModalShow={() => system.announceMessage(title)}
       // On iOS, `onModalHide` precedes the native dismissal, until which no other modal can be presented.
       onModalHide={isIos ? undefined : handleModalHide}
       onDismiss={isIos ? handleModalHide : undefined}

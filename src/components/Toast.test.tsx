@@ -1,5 +1,4 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
 import { renderScreens } from '../../test/renderScreens';
 import {
   advanceTimers,
@@ -15,16 +14,15 @@ async function showUndoToast(undo = async () => {}) {
     const action = useAction(async () => ({ message: 'Drink added', undo }));
     return <Screen footer={<Button label="Add" onPress={action.run} />} />;
   }
-  await renderScreens({ ActionScreen });
+  const app = await renderScreens({ ActionScreen });
   await pressButton('Add');
+  return app;
 }
 
 it('announces the message to screen readers', async () => {
-  await showUndoToast();
+  const { system } = await showUndoToast();
 
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
-    'Drink added',
-  );
+  expect(system.announcements).toEqual(['Drink added']);
 });
 
 it('undoes once for a double tap', async () => {
@@ -57,6 +55,15 @@ it('hides after ten seconds', async () => {
   await advanceTimers(10_000);
 
   expect(screen.queryByText('Drink added')).toBeNull();
+});
+
+it('stays for the longer timeout of an accessibility setting', async () => {
+  const { system } = await showUndoToast();
+  jest.spyOn(system, 'getAccessibleTimeoutMs').mockResolvedValue(30_000);
+  await pressButton('Add');
+  await advanceTimers(20_000);
+
+  expect(screen.getByText('Drink added')).toBeOnTheScreen();
 });
 
 it('hides when its message is tapped', async () => {

@@ -9,11 +9,12 @@ import {
   type FieldValues,
   type UseFormReturn,
 } from 'react-hook-form';
-import { AccessibilityInfo, Keyboard } from 'react-native';
+import { Keyboard } from 'react-native';
 import { useDispatch } from 'react-redux';
 import type { z } from 'zod';
 import { addChangedForm, removeChangedForm } from '../store/changedForms.slice';
 import { useAction, type ActionResult } from './useAction';
+import { useDependencies } from './useDependencies';
 import { useDiscardGuard, type LeaveForm } from './useDiscardGuard';
 import { useLocalization } from './useLocalization';
 
@@ -89,6 +90,7 @@ export function useAppForm<Input extends FieldValues, Output>({
   confirmsDiscard = true,
 }: Options<Input, Output>): AppForm<Input, Output> {
   const { t } = useLocalization();
+  const { system } = useDependencies();
   const navigation = useNavigation();
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
   const form = useForm<Input, unknown, Output>({
@@ -118,9 +120,7 @@ export function useAppForm<Input extends FieldValues, Output>({
     {
       onError() {
         setHasSaveFailed(true);
-        AccessibilityInfo.announceForAccessibility(
-          t('common.errors.saveFailed'),
-        );
+        system.announceMessage(t('common.errors.saveFailed'));
       },
     },
   );

@@ -1,6 +1,6 @@
 import { reloadAppAsync } from 'expo';
 import { impactAsync } from 'expo-haptics';
-import { Linking } from 'react-native';
+import { AccessibilityInfo, Linking } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import { systemActions } from './systemActions';
 
@@ -47,4 +47,27 @@ it('plays a light impact', () => {
   systemActions.playHapticFeedback();
 
   expect(impactAsync).toHaveBeenCalledWith('light');
+});
+
+it('queues an announcement', () => {
+  systemActions.announceMessage('Saved');
+
+  expect(
+    AccessibilityInfo.announceForAccessibilityWithOptions,
+  ).toHaveBeenCalledWith('Saved', { queue: true });
+});
+
+it('triples a timeout while a screen reader is on', async () => {
+  AccessibilityInfo.isScreenReaderEnabled.mockResolvedValueOnce(true);
+  AccessibilityInfo.getRecommendedTimeoutMillis.mockImplementationOnce(
+    async timeoutMs => timeoutMs,
+  );
+
+  expect(await systemActions.getAccessibleTimeoutMs(10_000)).toBe(30_000);
+});
+
+it("follows Android's time to take action", async () => {
+  AccessibilityInfo.getRecommendedTimeoutMillis.mockResolvedValueOnce(120_000);
+
+  expect(await systemActions.getAccessibleTimeoutMs(10_000)).toBe(120_000);
 });

@@ -37,6 +37,10 @@ export type SystemActions = {
   /** Opens the dialler. Rejects on a device that cannot make calls. */
   dialPhoneNumber(phoneNumber: string): Promise<void>;
   playHapticFeedback(): void;
+  /** A screen reader speaks `message` after its current speech. */
+  announceMessage(message: string): void;
+  /** Extends `timeoutMs` for a user whose accessibility settings ask for more time. */
+  getAccessibleTimeoutMs(timeoutMs: number): Promise<number>;
 };
 
 export type DateTimePickerProps = {

@@ -7,6 +7,7 @@ export type FakeSystem = SystemActions & {
   hapticCount: number;
   canDial: boolean;
   dialedNumbers: string[];
+  announcements: string[];
 };
 
 export function createFakeSystem(): FakeSystem {
@@ -17,6 +18,7 @@ export function createFakeSystem(): FakeSystem {
     hapticCount: 0,
     canDial: true,
     dialedNumbers: [],
+    announcements: [],
     async hideSplashScreen() {
       fake.isSplashScreenHidden = true;
     },
@@ -35,6 +37,10 @@ export function createFakeSystem(): FakeSystem {
     playHapticFeedback() {
       fake.hapticCount += 1;
     },
+    announceMessage(message) {
+      fake.announcements.push(message);
+    },
+    getAccessibleTimeoutMs: async timeoutMs => timeoutMs,
   };
   return fake;
 }

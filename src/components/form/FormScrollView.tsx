@@ -5,7 +5,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
@@ -13,6 +13,7 @@ import {
 import { useReducedMotion } from 'react-native-reanimated';
 import { spacing } from '../../constants/layout';
 import { FieldErrorViewsContext } from '../../context/FieldErrorViewsContext';
+import { useDependencies } from '../../hooks/useDependencies';
 import { screenStyles } from '../Screen';
 
 /** Lets a collapsed section that holds an error expand before it is measured. */
@@ -48,6 +49,7 @@ export function FormScrollView({
   footerHeight,
   children,
 }: Props): ReactElement {
+  const { system } = useDependencies();
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<View>(null);
   const isMotionReduced = useReducedMotion();
@@ -59,7 +61,7 @@ export function FormScrollView({
         contentRef.current &&
         (await findTopmostError(errorViews, contentRef.current));
       if (error) {
-        AccessibilityInfo.announceForAccessibility(error.message);
+        system.announceMessage(error.message);
         scrollViewRef.current?.scrollTo({
           y: Math.max(0, error.top - ERROR_TOP_INSET),
           animated: !isMotionReduced,
@@ -67,7 +69,7 @@ export function FormScrollView({
       }
     }, LAYOUT_DELAY_MS);
     return () => clearTimeout(timeoutId);
-  }, [submitCount, errorViews, isMotionReduced]);
+  }, [submitCount, errorViews, isMotionReduced, system]);
 
   return (
     <KeyboardAwareScrollView

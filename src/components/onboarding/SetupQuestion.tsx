@@ -1,13 +1,15 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/layout';
+import { useDependencies } from '../../hooks/useDependencies';
 import { AppText } from '../AppText';
 
 type Props = { title: string; message: string };
 
 export function SetupQuestion({ title, message }: Props): ReactElement {
+  const { system } = useDependencies();
   // The steps share one screen, so a screen reader would not notice the change.
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useEffect(() => system.announceMessage(title), [system, title]);
 
   return (
     <View style={styles.question}>
