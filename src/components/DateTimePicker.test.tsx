@@ -46,6 +46,11 @@ it.each([
     { mode: 'date', value: '', minimumDate: '2027-03-01' },
     '2027-03-01',
   ],
+  [
+    'a value after the maximum date',
+    { mode: 'date', value: '2027-02-11', maximumDate: '2027-02-10' },
+    '2027-02-11',
+  ],
 ])('opens on %s', async (_description, props, expectedText) => {
   await openPicker(props);
 

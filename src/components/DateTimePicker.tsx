@@ -79,8 +79,9 @@ export function DateTimePicker({
   const { localeTag, format } = useLocalization();
   const { scheme, colors } = useTheme();
   const earliest = minimumDate ? parseLocalDate(minimumDate) : undefined;
+  // After travel westward, a stored date can be later than today.
   const latest = maximumDate
-    ? endOfDay(parseLocalDate(maximumDate))
+    ? endOfDay(parseLocalDate(value > maximumDate ? value : maximumDate))
     : undefined;
 
   function clampToLimits(date: Date): Date {

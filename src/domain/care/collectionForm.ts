@@ -29,5 +29,5 @@ export function createCollectionFormSchema(
 ): z.ZodType<CollectionPeriod, CollectionFormInput> {
   return fieldsSchema
     .transform(fields => applyCollectionFields(period, fields))
-    .check(createFutureLimitCheck('startAt', getCurrentTime));
+    .check(createFutureLimitCheck('startAt', getCurrentTime, period.startAt));
 }
