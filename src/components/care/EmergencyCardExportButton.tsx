@@ -23,6 +23,7 @@ export function EmergencyCardExportButton({ loadFile }: Props): ReactElement {
         variant="secondary"
         icon="share-variant-outline"
         label={t('care.emergency.pdfTitle')}
+        isBusy={fileExport.isSaving || fileExport.isSharing}
         onPress={() => setIsSheetVisible(true)}
       />
       <Sheet

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 import {
   type Appearance,
   CATEGORY_APPEARANCE,
@@ -6,6 +7,7 @@ import {
 import { useLocalization } from '../../hooks/useLocalization';
 import type {
   EmergencyCardText,
+  EmergencySection,
   EmergencySectionKey,
 } from '../../i18n/text/emergencyCardText';
 import { AppText } from '../AppText';
@@ -24,8 +26,31 @@ const SECTION_APPEARANCE: Record<EmergencySectionKey, Appearance> = {
 
 type Props = { text: EmergencyCardText };
 
-export function EmergencyCardView({ text }: Props): ReactElement {
+function SectionContent({ section }: { section: EmergencySection }): ReactNode {
   const { t } = useLocalization();
+  if (section.text === null) {
+    return (
+      <AppText variant="lead" tone="muted">
+        {t('care.emergency.notRecorded')}
+      </AppText>
+    );
+  }
+  if (section.items) {
+    return section.items.map(({ name, details }, index) => (
+      <View key={index} accessible>
+        <AppText variant="large">{name}</AppText>
+        <AppText variant="lead">{details}</AppText>
+      </View>
+    ));
+  }
+  return (
+    <AppText variant="large" selectable>
+      {section.text}
+    </AppText>
+  );
+}
+
+export function EmergencyCardView({ text }: Props): ReactElement {
   return (
     <>
       <SummaryCard accessible>
@@ -42,17 +67,7 @@ export function EmergencyCardView({ text }: Props): ReactElement {
           {...SECTION_APPEARANCE[section.key]}
           title={section.title}
         >
-          {section.text === null ? (
-            <AppText variant="lead" tone="muted">
-              {t('care.emergency.notRecorded')}
-            </AppText>
-          ) : (
-            section.text.split(/\n+/).map((paragraph, index) => (
-              <AppText key={index} variant="large" selectable>
-                {paragraph}
-              </AppText>
-            ))
-          )}
+          <SectionContent section={section} />
         </FieldCard>
       ))}
     </>

@@ -9,37 +9,52 @@ import {
   formatPrescriptionHours,
 } from './prescriptionText';
 
+const PROFILE_SECTION_KEYS = [
+  'teamPhone',
+  'allergies',
+  'teamInstructions',
+  'diagnosis',
+  'bowelAnatomy',
+  'lineAndTube',
+] as const;
+
 export type EmergencySectionKey =
-  | 'teamPhone'
-  | 'teamInstructions'
-  | 'allergies'
-  | 'diagnosis'
-  | 'bowelAnatomy'
-  | 'lineAndTube'
-  | 'prescriptions';
+  (typeof PROFILE_SECTION_KEYS)[number] | 'prescriptions';
+
+type SectionItem = { name: string; details: string };
+
+export type EmergencySection = {
+  key: EmergencySectionKey;
+  title: string;
+  /** Null when the user has not filled the section in. */
+  text: string | null;
+  /** The lines of `text`, for a section that is a list. */
+  items?: SectionItem[];
+};
 
 /** The card's content, shared by its screen and its PDF. */
 export type EmergencyCardText = {
   name: string;
   patientLines: string[];
-  /** `text` is null when the user has not filled the section in. */
-  sections: { key: EmergencySectionKey; title: string; text: string | null }[];
+  sections: EmergencySection[];
 };
 
-function formatPrescription(
+function describePrescription(
   prescription: Prescription,
   localization: Localization,
-): string {
+): SectionItem {
   const { t, format } = localization;
-  return joinDetails([
-    `${prescription.product} (${t(`common.categoriesShort.${prescription.type}`)})`,
-    t('care.emergency.dailyVolume', {
-      volume: format.volume(prescription.volumeMl),
-    }),
-    formatPrescriptionDoses(prescription, localization),
-    formatPrescriptionDays(prescription, localization),
-    formatPrescriptionHours(prescription, localization),
-  ]);
+  return {
+    name: `${prescription.product} (${t(`common.categoriesShort.${prescription.type}`)})`,
+    details: joinDetails([
+      t('care.emergency.dailyVolume', {
+        volume: format.volume(prescription.volumeMl),
+      }),
+      formatPrescriptionDoses(prescription, localization),
+      formatPrescriptionDays(prescription, localization),
+      formatPrescriptionHours(prescription, localization),
+    ]),
+  };
 }
 
 function listPatientLines(
@@ -63,26 +78,29 @@ export function describeEmergencyCard(
   card: EmergencyCard,
   localization: Localization,
 ): EmergencyCardText {
+  const { t } = localization;
   const { profile, activePrescriptions } = card;
-  const prescriptionLines = activePrescriptions.map(prescription =>
-    formatPrescription(prescription, localization),
+  const items = activePrescriptions.map(prescription =>
+    describePrescription(prescription, localization),
   );
-  const texts: [EmergencySectionKey, string | null][] = [
-    ['teamPhone', profile.teamPhone],
-    ['allergies', profile.allergies],
-    ['teamInstructions', profile.teamInstructions],
-    ['diagnosis', profile.diagnosis],
-    ['bowelAnatomy', profile.bowelAnatomy],
-    ['lineAndTube', profile.lineAndTube],
-    ['prescriptions', prescriptionLines.join('\n')],
-  ];
+  const itemLines = items.map(({ name, details }) =>
+    joinDetails([name, details]),
+  );
   return {
     name: profile.alias,
     patientLines: listPatientLines(card, localization),
-    sections: texts.map(([key, text]) => ({
-      key,
-      title: localization.t(`care.emergency.${key}`),
-      text: text || null,
-    })),
+    sections: [
+      ...PROFILE_SECTION_KEYS.map(key => ({
+        key,
+        title: t(`care.emergency.${key}`),
+        text: profile[key] || null,
+      })),
+      {
+        key: 'prescriptions',
+        title: t('care.emergency.prescriptions'),
+        text: itemLines.join('\n') || null,
+        items,
+      },
+    ],
   };
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
 import { CallTeamButton } from '../../components/care/CallTeamButton';
 import { EmergencyCardExportButton } from '../../components/care/EmergencyCardExportButton';
 import { EmergencyCardView } from '../../components/care/EmergencyCardView';
@@ -7,6 +8,7 @@ import { IconButton } from '../../components/IconButton';
 import { QueryView } from '../../components/QueryView';
 import { StackScreen } from '../../components/StackScreen';
 import { useLocalization } from '../../hooks/useLocalization';
+import { useProfile } from '../../hooks/useProfile';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { useServices } from '../../hooks/useServices';
 import { describeEmergencyCard } from '../../i18n/text/emergencyCardText';
@@ -18,6 +20,7 @@ export function EmergencyCardScreen({
   const localization = useLocalization();
   const { t } = localization;
   const { emergencyCard } = useServices();
+  const hasPhone = useProfile().teamPhone !== null;
   const cardQuery = useServiceQuery(['emergencyCard'], () =>
     emergencyCard.findCard(),
   );
@@ -35,21 +38,23 @@ export function EmergencyCardScreen({
     <StackScreen
       title={t('settings.emergencyCard')}
       headerAction={editButton}
-      footer={<CallTeamButton />}
+      footer={
+        hasPhone ? (
+          <CallTeamButton />
+        ) : (
+          <Button label={t('care.emergency.fillIn')} onPress={openForm} />
+        )
+      }
     >
       <QueryView query={cardQuery}>
         {card =>
           card && (
             <>
-              {card.profile.teamPhone === null && (
+              {!hasPhone && (
                 <Banner
                   variant="info"
                   title={t('care.emergency.incompleteTitle')}
                   message={t('care.emergency.incompleteMessage')}
-                  action={{
-                    label: t('care.emergency.fillIn'),
-                    onPress: openForm,
-                  }}
                 />
               )}
               <EmergencyCardView
