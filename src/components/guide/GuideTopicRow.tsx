@@ -6,6 +6,7 @@ import {
   CATEGORY_APPEARANCE,
 } from '../../constants/appearance';
 import type { GuideTopic } from '../../domain/guide/guideTopics';
+import { capitalizeText } from '../../helpers/text.helper';
 import { useLocalization } from '../../hooks/useLocalization';
 import { AppText } from '../AppText';
 import { COLLECTION_APPEARANCE } from '../care/collectionAppearance';
@@ -41,7 +42,7 @@ function BristolScale(): ReactNode {
         {type}
       </AppText>
       <AppText style={styles.bristolMeaning}>
-        {t(`diary.bristolMeanings.type${type}`)}
+        {capitalizeText(t(`diary.bristolMeanings.type${type}`))}
       </AppText>
     </View>
   ));

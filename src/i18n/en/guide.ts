@@ -1,5 +1,6 @@
 export const guide = {
   search: 'Search the guide',
+  searchPlaceholder: 'Search',
   groups: {
     terms: 'Words you will hear',
     figures: 'How figures are calculated',
@@ -20,7 +21,7 @@ export const guide = {
     },
     EN: {
       title: 'Enteral nutrition (EN)',
-      text: 'Liquid food that goes into the stomach or bowel through a feeding tube. It runs slowly from a pump, or is given in separate doses called boluses.',
+      text: 'Liquid food that goes into the stomach or bowel through a feeding tube or a gastrostomy button. It runs slowly from a pump, or is given in separate doses called boluses.',
     },
     centralLine: {
       title: 'Central line',

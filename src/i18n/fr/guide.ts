@@ -3,7 +3,8 @@ import type { Translation } from '../translation.type';
 
 export const guide: Translation<typeof english> = {
   search: 'Rechercher dans le guide',
-  groups: { terms: 'Les mots à connaître', figures: 'Le calcul des chiffres' },
+  searchPlaceholder: 'Rechercher',
+  groups: { terms: 'Les mots à connaître', figures: 'Comprendre les chiffres' },
   noResultTitle: 'Aucun résultat',
   noResultMessage:
     'Essayez un autre mot, ou demandez à votre équipe soignante.',
@@ -21,7 +22,7 @@ export const guide: Translation<typeof english> = {
     },
     EN: {
       title: 'Nutrition entérale (NE)',
-      text: 'Une alimentation liquide qui arrive dans l’estomac ou l’intestin par une sonde. Elle passe lentement avec une pompe, ou en plusieurs prises appelées bolus.',
+      text: 'Une alimentation liquide qui arrive dans l’estomac ou l’intestin par une sonde ou un bouton de gastrostomie. Elle passe lentement avec une pompe, ou en plusieurs prises appelées bolus.',
     },
     centralLine: {
       title: 'Cathéter central',
@@ -49,7 +50,7 @@ export const guide: Translation<typeof english> = {
     },
     averages: {
       title: 'Moyennes par jour',
-      text: 'La somme des jours qui ont une valeur, divisée par leur nombre. Un jour sans saisie est exclu\u00a0; un 0 noté compte. Les totaux d’aujourd’hui sont exclus tant que la journée n’est pas finie, sauf s’il n’y a aucun autre jour.\n\nPour la nutrition parentérale et entérale, un jour de pause compte pour 0\u00a0: 2\u00a0000\u00a0mL sur cinq nuits font 10\u00a0L par semaine.',
+      text: 'Le total de la période, divisé par le nombre de jours qui ont une valeur. Un jour sans saisie est exclu\u00a0; un 0 noté compte. Les totaux d’aujourd’hui sont exclus tant que la journée n’est pas finie, sauf s’il n’y a aucun autre jour.\n\nPour la nutrition parentérale et entérale, un jour de pause compte pour 0\u00a0: 2\u00a0000\u00a0mL sur cinq nuits font 10\u00a0L par semaine.',
     },
     perKg: {
       title: 'Chiffres par kg',
@@ -69,7 +70,7 @@ export const guide: Translation<typeof english> = {
     },
     collection: {
       title: 'Recueil de 24 ou 48\u00a0heures',
-      text: 'Le total de vos saisies, de l’heure de début jusqu’à juste avant la fin, quelle que soit la date. Un total de 48\u00a0heures est divisé par deux pour obtenir le chiffre par 24\u00a0heures, comparé à votre recueil précédent.',
+      text: 'Le total de vos saisies, de l’heure de début à l’heure de fin (non comprise), quelle que soit la date. Un total de 48\u00a0heures est divisé par deux pour obtenir le chiffre par 24\u00a0heures, comparé à votre recueil précédent.',
     },
   },
 };

@@ -29,6 +29,7 @@ export function GuideScreen({ route }: RootScreenProps<'Guide'>): ReactElement {
         topic !== linkedTopic && matchesGuideSearch(topic, searchText, t),
     ),
   })).filter(({ topics }) => topics.length > 0);
+  const hasSingleMatch = sections.flatMap(({ topics }) => topics).length === 1;
 
   return (
     <StackScreen title={t('settings.guide')}>
@@ -36,7 +37,7 @@ export function GuideScreen({ route }: RootScreenProps<'Guide'>): ReactElement {
         label={t('guide.search')}
         isLabelHidden
         icon="magnify"
-        placeholder={t('guide.search')}
+        placeholder={t('guide.searchPlaceholder')}
         returnKeyType="search"
         autoCorrect={false}
         value={searchText}
@@ -52,7 +53,11 @@ export function GuideScreen({ route }: RootScreenProps<'Guide'>): ReactElement {
           <SectionTitle title={t(`guide.groups.${group}`)} />
           <ListCard>
             {topics.map(topic => (
-              <GuideTopicRow key={topic} topic={topic} />
+              <GuideTopicRow
+                key={`${topic} ${hasSingleMatch}`}
+                topic={topic}
+                isInitiallyExpanded={hasSingleMatch}
+              />
             ))}
           </ListCard>
         </Fragment>
