@@ -70,8 +70,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   stretchedTarget: { flexGrow: 1 },
   stretchedPill: { paddingHorizontal: spacing.xs },
+  // An outline thickens the border without moving the label.
   selected: {
     borderColor: colors.brand,
+    outlineColor: colors.brand,
+    outlineStyle: 'solid',
+    outlineWidth: 1,
+    outlineOffset: -2,
     backgroundColor: colors.primarySurface,
   },
 }));

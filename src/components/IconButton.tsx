@@ -1,10 +1,15 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import type { IconName } from '../constants/appearance';
 import { radii } from '../constants/layout';
+import { MAX_BAR_FONT_SCALE } from '../constants/typography';
+import { clampNumber } from '../helpers/number.helper';
 import type { ForegroundTone } from '../hooks/useForegroundColor';
 import { createThemedStyles } from '../hooks/useTheme';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
+
+const ICON_SIZE = 22;
 
 type Props = {
   icon: IconName;
@@ -22,12 +27,15 @@ export function IconButton({
   ...touchableProps
 }: Props): ReactElement {
   const styles = useStyles();
+  // The icon is the button's only label, so it grows with the text.
+  const { fontScale } = useWindowDimensions();
+  const size = ICON_SIZE * clampNumber(fontScale, 1, MAX_BAR_FONT_SCALE);
   return (
     <Touchable
       {...touchableProps}
       style={[styles.button, variant === 'outlined' && styles.outlined]}
     >
-      <Icon name={icon} tone={tone} />
+      <Icon name={icon} tone={tone} size={size} />
     </Touchable>
   );
 }
