@@ -36,6 +36,11 @@ body,
   scrollbar-width: none;
 }
 
+/* On a phone, a multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 .camera-video {
   position: absolute;
   width: 100%;

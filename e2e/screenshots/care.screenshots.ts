@@ -20,6 +20,7 @@ const runningCollection = {
     ],
   },
 };
+const openTargets = pressFromSettings('settings.targets');
 const openCollections = pressFromSettings('settings.collection');
 const openCard = pressFromSettings('settings.emergencyCard');
 const openGuide = pressFromSettings('settings.guide');
@@ -28,10 +29,25 @@ defineScreenshots([
   {
     name: 'targets',
     options: adult,
-    runSteps: pressFromSettings('settings.targets'),
+    isTall: true,
+    runSteps: openTargets,
+  },
+  {
+    name: 'targets-error',
+    options: empty,
+    async runSteps(app) {
+      await openTargets(app);
+      await app.fillField(app.t('care.targets.minUrineMl'), '0,8');
+      await app.pressControl(app.t('common.save'));
+    },
   },
   { name: 'collections-empty', options: empty, runSteps: openCollections },
-  { name: 'collections-finished', options: adult, runSteps: openCollections },
+  {
+    name: 'collections-finished',
+    options: adult,
+    isTall: true,
+    runSteps: openCollections,
+  },
   {
     name: 'collections-nappies',
     options: {
@@ -48,6 +64,11 @@ defineScreenshots([
   {
     name: 'collections-running',
     options: runningCollection,
+    runSteps: openCollections,
+  },
+  {
+    name: 'collections-loading',
+    options: { ...empty, hang: 'read:collection_periods' },
     runSteps: openCollections,
   },
   {
@@ -70,6 +91,21 @@ defineScreenshots([
       'settings.emergencyCard',
       'care.emergency.edit',
     ),
+  },
+  {
+    name: 'emergency-card-form-error',
+    options: empty,
+    async runSteps(app) {
+      await openCard(app);
+      await app.pressControl(app.t('care.emergency.fillIn'));
+      await app.fillField(app.t('care.emergency.teamPhone'), '15/112');
+      await app.pressControl(app.t('common.save'));
+    },
+  },
+  {
+    name: 'emergency-card-error',
+    options: { ...adult, fail: 'read:prescriptions' },
+    runSteps: openCard,
   },
   {
     name: 'emergency-card-export',

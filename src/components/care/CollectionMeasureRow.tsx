@@ -16,7 +16,7 @@ type Props = {
   isRunning: boolean;
 };
 
-function describeComparison(
+function listComparisonLines(
   { totalMl, perDayMl, previousPerDayMl }: CollectionMeasure,
   durationHours: number,
   { t, format }: Localization,
@@ -53,7 +53,7 @@ export function CollectionMeasureRow({
   const volumeMl = isRunning ? measure.totalMl : measure.perDayMl;
   const details = isRunning
     ? []
-    : describeComparison(measure, durationHours, localization);
+    : listComparisonLines(measure, durationHours, localization);
   if (unmeasuredCount > 0) {
     details.push(t('care.collection.unmeasured', { count: unmeasuredCount }));
   } else if (volumeMl === null) {

@@ -32,6 +32,7 @@ export function AliasCard({
         label={t('settings.profile.alias')}
         autoCapitalize="words"
         autoCorrect={false}
+        returnKeyType={onSubmit ? 'next' : 'done'}
         onSubmitEditing={onSubmit}
       />
     </FieldCard>
@@ -109,6 +110,7 @@ export function MedicalCard({ control }: Props): ReactElement {
         control={control}
         name="diagnosis"
         label={t('settings.profile.diagnosis')}
+        multiline
       />
       <TextField
         control={control}

@@ -2,7 +2,8 @@ export const care = {
   targets: {
     title: 'Targets from your team',
     message:
-      'Enter only the figures your care team gave you, and leave the others empty. They show on Today, on charts and in the report.',
+      'Enter only the figures your care team gave you, and leave the others empty.',
+    note: 'Targets show on Today, on charts and in the report.',
     minUrineMl: 'Minimum urine a day',
     maxStoolMl: 'Maximum stool volume a day',
     maxOtherDrinksMl: 'Limit on drinks a day',

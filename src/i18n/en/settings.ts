@@ -1,7 +1,9 @@
 export const settings = {
   sections: { care: 'My care', phone: 'This phone', help: 'Help' },
   targets: 'Targets',
+  targetsHint: 'Urine, stools and drinks',
   collection: 'Collection',
+  collectionHint: 'Totals over 24 or 48 hours',
   emergencyCard: 'Emergency card',
   language: 'Language',
   appearance: 'Appearance',
@@ -19,7 +21,7 @@ export const settings = {
     saved: 'Profile saved',
     patient: 'Patient',
     alias: 'Name or alias',
-    body: 'Age and size',
+    body: 'Age, weight and height',
     birthDate: 'Date of birth',
     weight: 'Weight',
     weightHint: 'Also recorded as today’s weight',

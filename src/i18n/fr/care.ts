@@ -5,12 +5,13 @@ export const care: Translation<typeof english> = {
   targets: {
     title: 'Objectifs de votre équipe',
     message:
-      'Saisissez uniquement les chiffres donnés par votre équipe soignante et laissez les autres vides. Ils apparaissent dans votre journal, sur les courbes et dans le rapport.',
-    minUrineMl: 'Minimum d’urines par jour',
+      'Saisissez uniquement ceux qu’elle vous a donnés. Laissez les autres vides.',
+    note: 'Les objectifs apparaissent dans votre journal, sur les courbes et dans le rapport.',
+    minUrineMl: 'Volume minimal d’urines par jour',
     maxStoolMl: 'Volume maximal de selles par jour',
     maxOtherDrinksMl: 'Limite de boissons par jour',
     hints: {
-      minUrineMl: 'Une journée n’est signalée qu’une fois terminée.',
+      minUrineMl: 'Un volume bas n’est signalé qu’une fois la journée finie.',
       maxStoolMl: 'Débit de stomie compris.',
       maxOtherDrinksMl: 'La solution de réhydratation n’est pas comptée.',
     },
@@ -27,7 +28,7 @@ export const care: Translation<typeof english> = {
     hours: '{{hours}}\u00a0heures',
     startTitle: 'Début',
     formMessage:
-      'Notez urines, selles et boissons comme d’habitude. Tout compte, de l’heure de début jusqu’à juste avant la fin, et un rappel vous prévient quand c’est terminé.',
+      'Notez urines, selles et boissons comme d’habitude. Tout compte, de l’heure de début à l’heure de fin (non comprise). Un rappel vous prévient quand c’est terminé.',
     started: 'Recueil démarré',
     deleted: 'Recueil supprimé. Ses saisies sont conservées.',
     edit: 'Modifier le recueil',
@@ -35,13 +36,13 @@ export const care: Translation<typeof english> = {
     resultsReady: 'Terminé\u00a0: voir les totaux',
     nappies: {
       wet: 'Couches mouillées',
-      stool: 'Couches avec selles',
+      stool: 'Couches avec selles seules',
       mixed: 'Couches mixtes',
     },
     remaining: 'Encore {{duration}}',
     starts: 'Début\u00a0: {{time, uncapitalize}}',
     ends: 'Fin\u00a0: {{time, uncapitalize}}',
-    soFar: 'Pour l’instant',
+    soFar: 'Depuis le début',
     perDay: 'Par 24\u00a0heures',
     total: '{{volume}} en {{hours}}\u00a0heures',
     previous: 'La dernière fois\u00a0: {{volume}}',
@@ -58,7 +59,7 @@ export const care: Translation<typeof english> = {
     incompleteMessage:
       'Remplissez-la avec votre équipe soignante, pour pouvoir la montrer en cas d’urgence.',
     fillIn: 'Remplir la carte',
-    born: 'Naissance le {{date}}',
+    born: 'Né(e) le {{date}}',
     nutrition: {
       PN: 'Nutrition parentérale à domicile, par cathéter central',
       EN: 'Nutrition entérale à domicile, par sonde',
@@ -67,7 +68,7 @@ export const care: Translation<typeof english> = {
     patient: 'Informations médicales',
     teamPhone: 'Téléphone de l’équipe',
     teamInstructions: 'Consignes de l’équipe',
-    instructionsHint: 'Avec les mots de votre équipe.',
+    instructionsHint: 'Telles que votre équipe vous les a données.',
     allergies: 'Allergies',
     allergiesHint: 'S’il n’y en a pas, écrivez «\u00a0Aucune connue\u00a0».',
     diagnosis: 'Diagnostic',
@@ -81,12 +82,12 @@ export const care: Translation<typeof english> = {
     invalidPhone:
       'Saisissez un seul numéro, en chiffres. Indiquez un poste ou un second numéro dans les consignes.',
     textLength:
-      'Utilisez 400 caractères au plus, pour que la carte tienne sur une page',
+      '400 caractères au maximum, pour que la carte tienne sur une page',
     instructionsLength:
-      'Utilisez 1\u00a0500 caractères au plus, pour que la carte tienne sur une page',
+      '1\u00a0500 caractères au maximum, pour que la carte tienne sur une page',
     saved: 'Carte d’urgence enregistrée',
     call: 'Appeler mon équipe',
-    addPhone: 'Ajouter le numéro de l’équipe',
+    addPhone: 'Ajouter le numéro',
     callFailed:
       'Cet appareil n’a pas pu lancer l’appel. Composez le {{phone}}.',
     pdfTitle: 'PDF d’une page',

@@ -47,7 +47,7 @@ export const common: Translation<typeof english> = {
   form: {
     addNote: 'Ajouter une note',
     notSet: 'Non précisé',
-    clear: 'Effacer : {{label}}',
+    clear: 'Effacer\u00a0: {{label}}',
     otherZone:
       'Heure d’un autre fuseau\u00a0: {{recordedTime}} là-bas, soit {{localTime}} ici.',
     discardTitle: 'Abandonner la saisie\u00a0?',

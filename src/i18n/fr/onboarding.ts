@@ -20,25 +20,25 @@ export const onboarding: Translation<typeof english> = {
   stepPosition: '{{stepNumber}} sur {{stepCount}}',
   steps: {
     name: {
-      title: 'Pour qui est ce journal ?',
+      title: 'Pour qui est ce journal\u00a0?',
       message:
         'Un prénom ou un surnom suffit. Si vous aidez un proche, indiquez son nom.',
     },
     nutrition: {
-      title: 'Quelle est votre nutrition à domicile ?',
+      title: 'Quelle nutrition recevez-vous à domicile\u00a0?',
       message:
-        'Choisissez l’une ou les deux. Vous pourrez modifier ce choix dans les réglages.',
+        'Choisissez l’une, l’autre ou les deux. Vous pourrez modifier ce choix dans les réglages.',
     },
     details: {
-      title: 'Des détails pour vos rapports ?',
+      title: 'Des précisions pour vos rapports\u00a0?',
       message: 'Tout est facultatif. Vous pourrez compléter plus tard.',
     },
     categories: {
-      title: 'Que voulez-vous suivre ?',
-      message: 'Chaque élément aura sa carte dans votre journal.',
+      title: 'Que voulez-vous suivre\u00a0?',
+      message: 'Chaque catégorie aura sa carte dans votre journal.',
     },
     parameters: {
-      title: 'Prenez-vous ces mesures ?',
+      title: 'Prenez-vous ces mesures\u00a0?',
       message:
         'Choisissez celles que suit votre équipe. Vous pourrez en ajouter d’autres.',
     },

@@ -4,7 +4,9 @@ import type { Translation } from '../translation.type';
 export const settings: Translation<typeof english> = {
   sections: { care: 'Mes soins', phone: 'Ce téléphone', help: 'Aide' },
   targets: 'Objectifs',
+  targetsHint: 'Urines, selles et boissons',
   collection: 'Recueil',
+  collectionHint: 'Totaux sur 24 ou 48\u00a0heures',
   emergencyCard: 'Carte d’urgence',
   language: 'Langue',
   appearance: 'Apparence',
@@ -13,7 +15,7 @@ export const settings: Translation<typeof english> = {
   dark: 'Sombre',
   eraseData: 'Effacer toutes les données',
   storageNotice:
-    'Votre journal n’existe que sur ce téléphone. Les sauvegardes iCloud et Android ne l’incluent pas : pensez à le sauvegarder vous-même.',
+    'Votre journal n’existe que sur ce téléphone. Les sauvegardes iCloud et Android ne l’incluent pas\u00a0: pensez à le sauvegarder vous-même.',
   guide: 'Guide',
   about: 'À propos',
   profile: {

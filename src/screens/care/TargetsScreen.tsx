@@ -56,11 +56,14 @@ export function TargetsScreen(): ReactElement {
             label={t(`care.targets.${name}`)}
             isLabelHidden
             unit="mL"
-            placeholder={t('common.form.notSet')}
+            placeholder={t('common.optional')}
             hint={t(`care.targets.hints.${name}`)}
           />
         </FieldCard>
       ))}
+      <AppText variant="caption" tone="muted">
+        {t('care.targets.note')}
+      </AppText>
     </FormScreen>
   );
 }

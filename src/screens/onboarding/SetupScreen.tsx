@@ -105,7 +105,7 @@ export function SetupScreen(): ReactElement {
     setStepIndex(stepIndex + 1);
   }
 
-  /** The schema covers every step, so only this step's errors hold the user back. */
+  /** The schema covers every step, so only this step's errors block the next one. */
   function submitStep(): void {
     Keyboard.dismiss();
     void form.handleSubmit(openNextStep, errors => {

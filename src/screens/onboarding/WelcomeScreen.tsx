@@ -7,6 +7,7 @@ import { Logo } from '../../components/Logo';
 import { WelcomeArtwork } from '../../components/onboarding/WelcomeArtwork';
 import { Screen } from '../../components/Screen';
 import { spacing } from '../../constants/layout';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useLocalization } from '../../hooks/useLocalization';
 import type { RootScreenProps } from '../../types/navigation.type';
 
@@ -14,6 +15,7 @@ export function WelcomeScreen({
   navigation,
 }: RootScreenProps<'Welcome'>): ReactElement {
   const { t } = useLocalization();
+  const isCompact = useIsCompactLayout();
   const footer = (
     <>
       <Button
@@ -29,13 +31,17 @@ export function WelcomeScreen({
   );
 
   return (
-    <Screen footer={footer} isScrollable={false} extendsUnderStatusBar>
+    <Screen
+      footer={footer}
+      isScrollable={false}
+      extendsUnderStatusBar={!isCompact}
+    >
       <ScrollView
         tabIndex={0}
         bounces={false}
         contentContainerStyle={styles.content}
       >
-        <WelcomeArtwork />
+        {!isCompact && <WelcomeArtwork />}
         <View style={styles.introduction}>
           <View style={[styles.row, styles.brand]}>
             <Logo />

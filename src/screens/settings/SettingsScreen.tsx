@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
+import { AppText } from '../../components/AppText';
+import { COLLECTION_APPEARANCE } from '../../components/care/collectionAppearance';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { ProfileCard } from '../../components/profile/ProfileCard';
-import { AppText } from '../../components/AppText';
 import { SectionTitle } from '../../components/SectionTitle';
 import { StackScreen } from '../../components/StackScreen';
 import { useLatestWeight } from '../../hooks/useLatestWeight';
@@ -46,12 +47,13 @@ export function SettingsScreen({
           icon="bullseye-arrow"
           tone="blue"
           title={t('settings.targets')}
+          subtitle={t('settings.targetsHint')}
           onPress={() => navigation.navigate('Targets')}
         />
         <ListRow
-          icon="beaker-outline"
-          tone="amber"
+          {...COLLECTION_APPEARANCE}
           title={t('settings.collection')}
+          subtitle={t('settings.collectionHint')}
           onPress={() => navigation.navigate('Collections')}
         />
         <ListRow
