@@ -52,13 +52,20 @@ it('stores each toggled category', async () => {
   ]);
 });
 
-it('leaves a category on and shows an error when the write fails', async () => {
-  const { database } = await openSettingsRow('What I track');
-  database.failStatements(/^update/i);
-  await pressSwitch('Urine');
+describe('when hiding a category fails', () => {
+  beforeEach(async () => {
+    const { database } = await openSettingsRow('What I track');
+    database.failStatements(/^update/i);
+    await pressSwitch('Urine');
+  });
 
-  expect(screen.getByRole('switch', { name: 'Urine' })).toBeChecked();
-  expect(screen.getByRole('alert')).toHaveTextContent(
-    'That did not work. Please try again.',
-  );
+  it('leaves its switch on', () => {
+    expect(screen.getByRole('switch', { name: 'Urine' })).toBeChecked();
+  });
+
+  it('shows an error', () => {
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      'That did not work. Please try again.',
+    );
+  });
 });
