@@ -97,10 +97,11 @@ function CameraView(props: CameraViewProps): ReactElement | null {
 
 export const visionCamera: Camera = {
   async requestPermission() {
-    const status = VisionCamera.cameraPermissionStatus;
-    return status === 'not-determined'
-      ? VisionCamera.requestCameraPermission()
-      : status === 'authorized';
+    // `denied` is not final: on Android, the library also reports it after a dismissed prompt.
+    return (
+      VisionCamera.cameraPermissionStatus === 'authorized' ||
+      VisionCamera.requestCameraPermission()
+    );
   },
   CameraView,
 };
