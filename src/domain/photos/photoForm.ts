@@ -26,5 +26,5 @@ export function createPhotoFormSchema(
       caption,
       takenAt: resolveDateTimeFields(dateTime, initialTakenAt),
     }))
-    .check(createFutureLimitCheck('takenAt', getCurrentTime));
+    .check(createFutureLimitCheck('takenAt', getCurrentTime, initialTakenAt));
 }

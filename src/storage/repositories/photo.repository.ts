@@ -19,7 +19,12 @@ import type {
 import type { DateRange } from '../../domain/time/localDate';
 import { getDatePart } from '../../domain/time/wallClock';
 import type { Connection } from '../database';
-import { deleteRecord, isInRange, toEpochSeconds } from '../queryHelpers';
+import {
+  deleteRecord,
+  findTimestampedRecord,
+  isInRange,
+  toEpochSeconds,
+} from '../queryHelpers';
 import { photos } from '../schema/photos.schema';
 
 const { date: dateColumn, ...photoColumns } = getTableColumns(photos);
@@ -27,15 +32,11 @@ const { date: dateColumn, ...photoColumns } = getTableColumns(photos);
 const ASCENDING_ORDER = [dateColumn, toEpochSeconds(photos.takenAt), photos.id];
 const DESCENDING_ORDER = ASCENDING_ORDER.map(desc);
 
-export async function findPhoto(
+export function findPhoto(
   connection: Connection,
   id: string,
 ): Promise<Photo | null> {
-  const [photo] = await connection
-    .select(photoColumns)
-    .from(photos)
-    .where(eq(photos.id, id));
-  return photo ?? null;
+  return findTimestampedRecord(connection, photos, id);
 }
 
 /** Returns the newest photo first. */
