@@ -35,6 +35,15 @@ export function BackupPreview({ summary, currentDiary }: Props): ReactElement {
 
   return (
     <>
+      {currentDiary && (
+        <Banner
+          variant="danger"
+          title={t('backup.restore.replaces', { alias: currentDiary.alias })}
+          message={formatReplacementWarning(
+            currentDiary.contents.lastEntryDate,
+          )}
+        />
+      )}
       <SummaryCard accessible style={styles.card}>
         <Avatar name={alias} />
         <View style={styles.labels}>
@@ -53,15 +62,6 @@ export function BackupPreview({ summary, currentDiary }: Props): ReactElement {
             count: missingPhotoCount,
           })}
           message={t('backup.restore.missingPhotosDetail')}
-        />
-      )}
-      {currentDiary && (
-        <Banner
-          variant="danger"
-          title={t('backup.restore.replaces', { alias: currentDiary.alias })}
-          message={formatReplacementWarning(
-            currentDiary.contents.lastEntryDate,
-          )}
         />
       )}
       <SectionTitle title={t('backup.restore.holds')} />

@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/layout';
-import { MAX_BAR_FONT_SCALE } from '../../constants/typography';
+import {
+  MAX_BAR_FONT_SCALE,
+  MAX_HEADER_FONT_SCALE,
+} from '../../constants/typography';
 import type { Photo } from '../../domain/entities/photo';
 import { countDaysBetween } from '../../domain/time/localDate';
 import { getDatePart } from '../../domain/time/wallClock';
@@ -34,7 +37,7 @@ export function PhotoComparison({
       <AppText
         variant="heading"
         align="center"
-        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
       >
         {dayCount > 0
           ? t('photos.comparison.daysApart', { count: dayCount })

@@ -23,5 +23,5 @@ export const about = {
   },
   licensesTitle: 'Open-source licences',
   licenseText: 'Licence text',
-  componentSummary: '{{name}} and {{otherCount}} more',
+  componentCount: '{{componentCount}} components',
 } as const;

@@ -101,7 +101,7 @@ export const backup = {
     erased: 'All data erased',
   },
   quarantine: {
-    hint: 'If it still does not start, set this diary aside. You can then restore a backup.',
+    hint: 'If trying again does not help, set this diary aside. You can then restore a backup.',
     damaged:
       'The diary on this phone is damaged and cannot be replaced. Set it aside, then restore your backup.',
     start: 'Set this diary aside',

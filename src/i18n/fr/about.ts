@@ -25,5 +25,5 @@ export const about: Translation<typeof english> = {
   },
   licensesTitle: 'Licences libres',
   licenseText: 'Texte de la licence (en anglais)',
-  componentSummary: '{{name}} et {{otherCount}} de plus',
+  componentCount: '{{componentCount}} composants',
 };

@@ -26,11 +26,9 @@ export function AboutScreen({
   const { t } = useLocalization();
 
   function formatComponentSummary(components: { name: string }[]): string {
-    const name = components[0]?.name ?? '';
-    const otherCount = components.length - 1;
-    return otherCount > 0
-      ? t('about.componentSummary', { name, otherCount })
-      : name;
+    return components.length > 1
+      ? t('about.componentCount', { componentCount: components.length })
+      : (components[0]?.name ?? '');
   }
 
   return (

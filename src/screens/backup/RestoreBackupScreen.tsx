@@ -61,6 +61,7 @@ export function RestoreBackupScreen({
     const footer = (
       <>
         <Button
+          variant={profile ? 'danger' : 'primary'}
           label={t('backup.restore.confirm')}
           isDisabled={isChoosing}
           onPress={() => restoreBackup(preparedRestore)}
@@ -79,12 +80,14 @@ export function RestoreBackupScreen({
   }
 
   if (state.status === 'failed') {
-    const isCorrupt = isCorruptionError(state.error);
+    const footer = (
+      <>
+        {isCorruptionError(state.error) && <QuarantineButton />}
+        {chooseButton}
+      </>
+    );
     return (
-      <StackScreen
-        title={title}
-        footer={isCorrupt ? <QuarantineButton /> : chooseButton}
-      >
+      <StackScreen title={title} footer={footer}>
         <RestoreFailure error={state.error} />
       </StackScreen>
     );

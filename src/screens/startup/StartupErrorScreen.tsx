@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { AppText } from '../../components/AppText';
 import { QuarantineButton } from '../../components/backup/QuarantineButton';
-import { ErrorState } from '../../components/ErrorState';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { LocalizationContext } from '../../context/appContexts';
 import { ConfirmationProvider } from '../../context/ConfirmationProvider';
@@ -19,11 +20,12 @@ export function StartupErrorScreen({ onRetry }: Props): ReactElement {
   return (
     <LocalizationContext value={localization}>
       <ConfirmationProvider>
-        <Screen>
-          <ErrorState
+        <Screen footer={<Button label={t('common.retry')} onPress={onRetry} />}>
+          <EmptyState
+            icon="alert-circle-outline"
+            tone="danger"
             title={t('common.errors.startTitle')}
             message={t('common.errors.startMessage')}
-            onRetry={onRetry}
           />
           <AppText variant="caption" tone="muted" align="center">
             {t('backup.quarantine.hint')}
