@@ -6,6 +6,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { CATEGORY_APPEARANCE } from '../../constants/appearance';
 import { radii, spacing } from '../../constants/layout';
+import { MAX_FONT_SCALE } from '../../constants/typography';
 import type { BalanceSegment } from '../../domain/today/balanceSegments';
 import { useLocalization } from '../../hooks/useLocalization';
 import { createThemedStyles, useTheme } from '../../hooks/useTheme';
@@ -50,7 +51,7 @@ export function BalanceBar({
 }: Props): ReactElement {
   const { t, format } = useLocalization();
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const isInline = fontScale <= MAX_INLINE_FONT_SCALE;
   const total = totalMl === null ? null : format.volume(totalMl);
   const description = [

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/layout';
-import { MAX_BAR_FONT_SCALE } from '../../constants/typography';
+import { MAX_HEADER_FONT_SCALE } from '../../constants/typography';
 import { addDaysToDate, type LocalDate } from '../../domain/time/localDate';
 import { useLocalization } from '../../hooks/useLocalization';
 import { AppText } from '../AppText';
@@ -48,7 +48,7 @@ export function DateBar({
           variant="bodyStrong"
           numberOfLines={1}
           adjustsFontSizeToFit
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
         >
           {dateText}
         </AppText>

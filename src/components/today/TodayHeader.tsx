@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { MAX_BAR_FONT_SCALE } from '../../constants/typography';
+import { MAX_HEADER_FONT_SCALE } from '../../constants/typography';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useCurrentMinute } from '../../hooks/useNow';
 import { AppText } from '../AppText';
@@ -33,14 +33,14 @@ export function TodayHeader({
           tone="muted"
           numberOfLines={1}
           adjustsFontSizeToFit
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
         >
           {t(`common.greetings.${dayPeriod}`)}
         </AppText>
         <AppText
           variant="heading"
           numberOfLines={1}
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
         >
           {alias}
         </AppText>
