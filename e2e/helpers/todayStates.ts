@@ -61,18 +61,18 @@ export function createTodayState(
   };
 }
 
+const EVENING_INFUSION = buildActiveInfusion({
+  prescriptionId: 'lipid',
+  startAt: '2027-01-08T18:00:00+01:00',
+  expectedDurationMin: 720,
+});
+
 const NUTRITION_RECORDS = {
   'bag recorded': {},
   'bag due': { nutritionEntries: [buildBag('2027-01-07')] },
   'bag running': {
     nutritionEntries: [buildBag('2027-01-07')],
-    activeInfusions: [
-      buildActiveInfusion({
-        prescriptionId: 'lipid',
-        startAt: '2027-01-08T18:00:00+01:00',
-        expectedDurationMin: 720,
-      }),
-    ],
+    activeInfusions: [EVENING_INFUSION],
   },
   'overnight bag running': {
     nutritionEntries: [],
@@ -85,6 +85,10 @@ const NUTRITION_RECORDS = {
     ],
   },
   'yesterday not recorded': { nutritionEntries: [] },
+  'bag running and yesterday not recorded': {
+    nutritionEntries: [],
+    activeInfusions: [EVENING_INFUSION],
+  },
 };
 
 /** Each state has all three targets, which is its tallest layout. */
