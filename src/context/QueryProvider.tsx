@@ -1,9 +1,16 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import {
+  notifyManager,
+  QueryClient,
+  QueryClientProvider,
+} from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useAppForeground } from '../hooks/useAppForeground';
 import { useServices } from '../hooks/useServices';
 
 type Props = { children: ReactNode };
+
+// The default is `setTimeout`, which waits for the next frame on a phone.
+notifyManager.setScheduler(queueMicrotask);
 
 function createQueryClient(): QueryClient {
   return new QueryClient({

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { CATEGORY_APPEARANCE } from '../../constants/appearance';
 import type { EntryTemplate } from '../../domain/diary/quickAdd';
 import { isKnownDrinkType } from '../../domain/entities/intakeOutput';
+import { useAddToDayOverview } from '../../hooks/today/useDayOverview';
 import { useAction } from '../../hooks/useAction';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useServices } from '../../hooks/useServices';
@@ -27,9 +28,11 @@ function formatCaption(
 export function QuickAddButton({ template }: Props): ReactElement {
   const localization = useLocalization();
   const { diary } = useServices();
+  const addToDayOverview = useAddToDayOverview();
   const addAction = useAction(
     async () => {
       const entry = await diary.addFromTemplate(template);
+      addToDayOverview(entry);
       return {
         message: formatAddedMessage(entry, localization),
         undo: () => diary.deleteIntakeOutput(entry.id),

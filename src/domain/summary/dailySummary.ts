@@ -1,5 +1,6 @@
 import type { ActiveInfusion } from '../entities/activeInfusion';
 import type { NutritionType } from '../entities/category';
+import type { IntakeOutput } from '../entities/intakeOutput';
 import type { NutritionEntry } from '../entities/nutritionEntry';
 import type { Prescription } from '../entities/prescription';
 import type { QolEntry } from '../entities/qolEntry';
@@ -53,6 +54,20 @@ export type DailySummary = DayRecords & {
   targets: TargetStatuses;
 };
 
+/** Adds the figures that depend on `day.subtotals`. */
+function addFluidFigures(
+  day: Omit<DailySummary, 'totals' | 'balance' | 'targets'>,
+  targets: CareTargets,
+): DailySummary {
+  const totals = computeIntakeOutputTotals(day.subtotals);
+  return {
+    ...day,
+    totals,
+    balance: computeFluidBalance(Object.values(day.nutrition), totals),
+    targets: computeTargetStatuses(day.subtotals, targets, day.isPastDay),
+  };
+}
+
 /** The one source of daily figures for Today, Charts, the PDF and the CSV. */
 export function computeDailySummary(
   day: DayRecords,
@@ -79,19 +94,34 @@ export function computeDailySummary(
     EN: summarizeType('EN'),
     IV: summarizeType('IV'),
   };
-  const totals = computeIntakeOutputTotals(day.subtotals);
+  const prescriptions = listEffectivePrescriptions(
+    context.prescriptions,
+    day.date,
+    context.today,
+  );
 
-  return {
-    ...day,
-    isPastDay,
-    prescriptions: listEffectivePrescriptions(
-      context.prescriptions,
-      day.date,
-      context.today,
-    ),
-    nutrition,
-    totals,
-    balance: computeFluidBalance(Object.values(nutrition), totals),
-    targets: computeTargetStatuses(day.subtotals, context.targets, isPastDay),
+  return addFluidFigures(
+    { ...day, isPastDay, prescriptions, nutrition },
+    context.targets,
+  );
+}
+
+/** Returns `summary` with one more entry of its day counted. */
+export function addIntakeOutputToSummary(
+  summary: DailySummary,
+  { kind, drinkType, nappyContent, volumeMl }: IntakeOutput,
+  targets: CareTargets,
+): DailySummary {
+  const subtotal = {
+    kind,
+    drinkType,
+    nappyContent,
+    volumeMl,
+    entryCount: 1,
+    measuredCount: volumeMl === null ? 0 : 1,
   };
+  return addFluidFigures(
+    { ...summary, subtotals: [...summary.subtotals, subtotal] },
+    targets,
+  );
 }

@@ -5,13 +5,10 @@ import { QueryView } from '../../components/QueryView';
 import { EntryList } from '../../components/today/EntryList';
 import type { LocalDate } from '../../domain/time/localDate';
 import { listDayEntries } from '../../domain/today/dayEntries';
+import { useDayOverview } from '../../hooks/today/useDayOverview';
 import { useOpenEntryForm } from '../../hooks/today/useOpenEntryForm';
 import { useToday } from '../../hooks/useNow';
-import { useServiceQuery } from '../../hooks/useServiceQuery';
-import {
-  type DayOverview,
-  loadDayOverview,
-} from '../../services/loadDayOverview';
+import type { DayOverview } from '../../services/loadDayOverview';
 import { NutritionSection } from '../nutrition/NutritionSection';
 import { UnrecordedYesterdaySection } from '../nutrition/UnrecordedYesterdaySection';
 import { BalanceSection } from './BalanceSection';
@@ -63,13 +60,7 @@ const DayContent = memo(function DayContent({
 });
 
 export function DayOverviewSection(props: Props): ReactElement {
-  const { date } = props;
-  // At midnight a day becomes a past day, which changes its states and flags.
-  const today = useToday();
-  const query = useServiceQuery(['dayOverview', date, today], services =>
-    loadDayOverview(services, date),
-  );
-
+  const query = useDayOverview(props.date);
   return (
     <QueryView query={query} skeletonRowCount={6}>
       {overview => <DayContent {...props} overview={overview} />}

@@ -36,6 +36,28 @@ it('updates the total', async () => {
   expect(getCard('Drinks')).toHaveTextContent(/350 mL/);
 });
 
+it('updates the total before the day has reloaded', async () => {
+  const { database } = await renderApp({
+    intakeOutputs: [buildIntakeOutput({ volumeMl: 100 })],
+  });
+  database.setStatementListener(
+    sql => sql.startsWith('select') && new Promise(() => {}),
+  );
+  await pressButton(WATER_BUTTON);
+
+  expect(getCard('Drinks')).toHaveTextContent(/350 mL/);
+});
+
+it('keeps the total after a failed write', async () => {
+  const { database } = await renderApp({
+    intakeOutputs: [buildIntakeOutput({ volumeMl: 100 })],
+  });
+  database.failStatements(/insert/);
+  await pressButton(WATER_BUTTON);
+
+  expect(getCard('Drinks')).toHaveTextContent(/100 mL/);
+});
+
 it('records a stool without a volume or a type', async () => {
   const app = await renderApp();
   await pressButton('+1');
