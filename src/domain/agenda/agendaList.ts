@@ -1,5 +1,7 @@
+import { differenceInHours } from 'date-fns/differenceInHours';
 import type { AgendaEvent } from '../entities/event';
 import { addDaysToDate, type LocalDate, toLocalDate } from '../time/localDate';
+import { getDatePart, parseWallClockTime } from '../time/wallClock';
 import {
   compareOccurrences,
   createOccurrenceResolver,
@@ -11,6 +13,8 @@ import { generateOccurrenceTimes, listOccurrenceTimes } from './recurrence';
 
 /** A missed occurrence stays at the top of the list for this long, unless its series has a newer one. */
 const RECENTLY_MISSED_DAY_COUNT = 7;
+
+const CARRY_OVER_HOURS = 12;
 
 /** The first date whose records `listCurrentOccurrences` reads. */
 export function getListStartDate(today: LocalDate): LocalDate {
@@ -58,4 +62,24 @@ export function listCurrentOccurrences(
   }
 
   return events.flatMap(selectOccurrences).sort(compareOccurrences);
+}
+
+/**
+ * Splits what remains to do on Today. Last night's occurrences stay for `CARRY_OVER_HOURS`,
+ * or care given after midnight would be marked on tonight's and cancel its reminder.
+ */
+export function selectRemainingOccurrences(
+  occurrences: Occurrence[],
+  now: Date,
+): { fromYesterday: Occurrence[]; fromToday: Occurrence[] } {
+  const today = toLocalDate(now);
+  const planned = occurrences.filter(({ status }) => status === 'planned');
+  return {
+    fromYesterday: planned.filter(
+      ({ at }) =>
+        getDatePart(at) < today &&
+        differenceInHours(now, parseWallClockTime(at)) < CARRY_OVER_HOURS,
+    ),
+    fromToday: planned.filter(({ at }) => getDatePart(at) === today),
+  };
 }

@@ -17,6 +17,17 @@ it('marks an event of today done in one tap', async () => {
   ]);
 });
 
+it('marks last night’s event done after midnight', async () => {
+  const app = await renderApp({ now: '2027-02-10T00:20:00+01:00', events });
+
+  await pressCheckbox('Done: Line lock, Yesterday at 20:00');
+
+  expect(await listStatuses(app, '2027-02-09', '2027-02-10')).toEqual([
+    '2027-02-09T20:00 done',
+    '2027-02-10T20:00 planned',
+  ]);
+});
+
 it('disappears when nothing remains to do', async () => {
   await renderApp({ now, events });
 

@@ -3,27 +3,42 @@ import { OccurrenceCard } from '../../components/agenda/OccurrenceCard';
 import { Banner } from '../../components/Banner';
 import { RemindersOffBanner } from '../../components/reminders/RemindersOffBanner';
 import { SectionTitle } from '../../components/SectionTitle';
-import { type LocalDate, toLocalDate } from '../../domain/time/localDate';
+import { selectRemainingOccurrences } from '../../domain/agenda/agendaList';
+import type { Occurrence } from '../../domain/agenda/occurrences';
+import {
+  createRangeEndingOn,
+  type LocalDate,
+  toLocalDate,
+} from '../../domain/time/localDate';
 import { useOccurrences } from '../../hooks/agenda/useOccurrences';
 import { useHasBlockedReminder } from '../../hooks/reminders/useHasBlockedReminder';
 import { useLocalization } from '../../hooks/useLocalization';
-import { useCurrentMinute, useToday } from '../../hooks/useNow';
+import { useCurrentMinute } from '../../hooks/useNow';
 
 type Props = { date: LocalDate };
 
-/** What remains to do today, or every event of an earlier day. */
-function DayEvents({ date }: Props): ReactNode {
+/** What remains to do today, or every event of another day. */
+export function DayEventsSection({ date }: Props): ReactNode {
   const { t } = useLocalization();
   const now = useCurrentMinute();
+  const hasBlockedReminder = useHasBlockedReminder();
+  const isToday = date === toLocalDate(now);
   const {
     occurrences = [],
     isError,
     refetch,
-  } = useOccurrences({ from: date, to: date });
-  const isToday = date === toLocalDate(now);
-  const listedOccurrences = isToday
-    ? occurrences.filter(({ status }) => status === 'planned')
-    : occurrences;
+  } = useOccurrences(createRangeEndingOn(date, isToday ? 2 : 1));
+
+  function renderList(title: string, listed: Occurrence[]): ReactNode {
+    return (
+      listed.length > 0 && (
+        <>
+          <SectionTitle title={title} />
+          <OccurrenceCard occurrences={listed} now={now} />
+        </>
+      )
+    );
+  }
 
   if (isError) {
     return (
@@ -34,24 +49,15 @@ function DayEvents({ date }: Props): ReactNode {
       />
     );
   }
-  if (listedOccurrences.length === 0) {
-    return null;
+  if (!isToday) {
+    return renderList(t('agenda.events'), occurrences);
   }
+  const remaining = selectRemainingOccurrences(occurrences, now);
   return (
     <>
-      <SectionTitle title={t(isToday ? 'agenda.comingUp' : 'agenda.events')} />
-      <OccurrenceCard occurrences={listedOccurrences} now={now} />
-    </>
-  );
-}
-
-export function DayEventsSection({ date }: Props): ReactNode {
-  const isToday = useToday() === date;
-  const hasBlockedReminder = useHasBlockedReminder();
-  return (
-    <>
-      {isToday && hasBlockedReminder && <RemindersOffBanner />}
-      <DayEvents date={date} />
+      {hasBlockedReminder && <RemindersOffBanner />}
+      {renderList(t('common.yesterday'), remaining.fromYesterday)}
+      {renderList(t('agenda.comingUp'), remaining.fromToday)}
     </>
   );
 }
