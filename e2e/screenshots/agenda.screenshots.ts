@@ -24,22 +24,18 @@ async function openMonth(app: AppDriver): Promise<void> {
   await app.pressControl(app.t('agenda.views.month'));
 }
 
-async function openEventForm(app: AppDriver): Promise<void> {
-  await openAgenda(app);
-  await app.pressControl(app.t('agenda.addEvent'));
-}
-
-async function openOccurrence(app: AppDriver, title: string): Promise<void> {
-  await openAgenda(app);
-  await app.page.getByRole('button', { name: title }).first().click();
-}
-
 async function openReminderSettings({
   pressControl,
   t,
 }: AppDriver): Promise<void> {
   await pressControl(t('common.settings'));
   await pressControl(t('reminders.title'));
+}
+
+function scrollToText({ getText }: AppDriver, text: string): Promise<void> {
+  return getText(text).evaluate(element =>
+    element.scrollIntoView({ block: 'center' }),
+  );
 }
 
 defineScreenshots([
@@ -49,9 +45,7 @@ defineScreenshots([
     options: adult,
     async runSteps(app) {
       await openAgenda(app);
-      await app
-        .getText(app.t('agenda.history'))
-        .evaluate(heading => heading.scrollIntoView());
+      await scrollToText(app, app.t('agenda.history'));
     },
   },
   {
@@ -99,6 +93,20 @@ defineScreenshots([
   },
   { name: 'agenda-month', options: adult, runSteps: openMonth },
   {
+    name: 'agenda-month-error',
+    options: { ...adult, fail: 'read:event_outcomes' },
+    runSteps: openMonth,
+  },
+  {
+    name: 'agenda-month-loading',
+    options: adult,
+    async runSteps(app) {
+      await openAgenda(app);
+      await app.setFaults({ hang: 'read:event_outcomes' });
+      await app.pressControl(app.t('agenda.views.month'));
+    },
+  },
+  {
     name: 'agenda-month-empty-day',
     options: { scenario: 'empty', records: { events: [buildEvent()] } },
     async runSteps(app) {
@@ -109,84 +117,32 @@ defineScreenshots([
   {
     name: 'agenda-on-today',
     options: adult,
-    runSteps: ({ getText, t }) =>
-      getText(t('agenda.comingUp')).evaluate(heading =>
-        heading.scrollIntoView(),
-      ),
+    runSteps: app => scrollToText(app, app.t('agenda.comingUp')),
+  },
+  {
+    name: 'agenda-on-today-after-midnight',
+    options: {
+      scenario: 'empty',
+      time: '2027-01-09T00:20:00+01:00',
+      records: {
+        events: [buildEvent({ at: '2027-01-08T23:00', repeat: 'daily' })],
+      },
+    },
+    runSteps: app => scrollToText(app, app.t('agenda.comingUp')),
+  },
+  {
+    name: 'agenda-on-today-notifications-denied',
+    options: { ...adult, notifications: 'denied' },
+    runSteps: app => scrollToText(app, app.t('reminders.banners.offMessage')),
+  },
+  {
+    name: 'agenda-on-today-error',
+    options: { ...adult, fail: 'read:event_outcomes' },
+    runSteps: app => scrollToText(app, app.t('agenda.loadFailed')),
   },
   {
     name: 'agenda-on-today-scheduling-failed',
     options: { ...adult, fail: 'read:snoozes' },
-  },
-  { name: 'event-form', options: adult, isTall: true, runSteps: openEventForm },
-  {
-    name: 'event-form-suggestion',
-    options: adult,
-    isTall: true,
-    async runSteps(app) {
-      await openEventForm(app);
-      await app.pressControl(app.t('agenda.suggestions.dressing'));
-      await app.pressControl(app.t('reminders.offset.custom'));
-      await app.fillField(app.t('reminders.offset.minutes'), '120');
-    },
-  },
-  {
-    name: 'event-form-errors',
-    options: adult,
-    isTall: true,
-    async runSteps(app) {
-      await openEventForm(app);
-      await app.pressControl(app.t('agenda.form.repeatChoices.interval'));
-      await app.fillField(app.t('agenda.form.intervalDays'), '0');
-      await app.pressControl(app.t('common.save'));
-    },
-  },
-  {
-    name: 'event-form-edit-series',
-    options: adult,
-    async runSteps(app) {
-      await openOccurrence(app, 'Change dressing');
-      await app.pressControl(app.t('common.edit'));
-    },
-  },
-  {
-    name: 'occurrence-planned',
-    options: adult,
-    runSteps: app => openOccurrence(app, 'Change dressing'),
-  },
-  {
-    name: 'occurrence-appointment',
-    options: adult,
-    runSteps: app => openOccurrence(app, 'Nutrition clinic'),
-  },
-  {
-    name: 'occurrence-missed',
-    options: adult,
-    runSteps: app => openOccurrence(app, 'Blood test'),
-  },
-  {
-    name: 'occurrence-done',
-    options: adult,
-    async runSteps(app) {
-      await openOccurrence(app, 'Line lock');
-      await app.pressControl(app.t('agenda.markDone'));
-    },
-  },
-  {
-    name: 'occurrence-skipped',
-    options: adult,
-    async runSteps(app) {
-      await openOccurrence(app, 'Line lock');
-      await app.pressControl(app.t('agenda.skip'));
-    },
-  },
-  {
-    name: 'occurrence-delete-series',
-    options: adult,
-    async runSteps(app) {
-      await openOccurrence(app, 'Line lock');
-      await app.pressControl(app.t('common.delete'));
-    },
   },
   { name: 'reminder-settings', options: adult, runSteps: openReminderSettings },
   {

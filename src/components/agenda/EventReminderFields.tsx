@@ -5,12 +5,14 @@ import { previewReminders } from '../../domain/agenda/reminderPreview';
 import { toLocalDate } from '../../domain/time/localDate';
 import { toWallClockTime } from '../../domain/time/wallClock';
 import type { EventForm } from '../../hooks/agenda/useEventForm';
+import { useReminderStatus } from '../../hooks/reminders/useReminderStatus';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useNow } from '../../hooks/useNow';
 import { formatDayAndTime } from '../../i18n/text/agendaText';
 import { Banner } from '../Banner';
 import { FieldCard } from '../FieldCard';
 import { ReminderOffsetField } from '../reminders/ReminderOffsetField';
+import { RemindersOffBanner } from '../reminders/RemindersOffBanner';
 
 type Props = { form: EventForm };
 
@@ -20,6 +22,7 @@ export function EventReminderFields({
   const localization = useLocalization();
   const { t } = localization;
   const now = useNow();
+  const isDenied = useReminderStatus().permissions?.notifications === 'denied';
   const label = t('agenda.form.reminder');
   // The preview must not wait for a valid title.
   const values = eventFormSchema.safeParse({
@@ -42,6 +45,14 @@ export function EventReminderFields({
 
   return (
     <FieldCard icon="bell-outline" title={label}>
+      <ReminderOffsetField
+        control={control}
+        name="reminderMin"
+        label={t('agenda.form.reminderOffset')}
+        hint={
+          preview?.hasFirstPassed || isDenied ? undefined : nextReminderText
+        }
+      />
       {preview?.hasFirstPassed && (
         <Banner
           icon="bell-off-outline"
@@ -49,13 +60,7 @@ export function EventReminderFields({
           message={nextReminderText ?? t('agenda.form.noReminderSent')}
         />
       )}
-      <ReminderOffsetField
-        control={control}
-        name="reminderMin"
-        label={label}
-        isLabelHidden
-        hint={preview?.hasFirstPassed ? undefined : nextReminderText}
-      />
+      {preview?.nextTime && isDenied && <RemindersOffBanner />}
     </FieldCard>
   );
 }

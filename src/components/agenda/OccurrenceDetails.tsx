@@ -60,11 +60,19 @@ export function OccurrenceDetails({
             }
           />
         )}
-        <ListRow
-          icon={reminderMin === null ? 'bell-off-outline' : 'bell-outline'}
-          title={t('agenda.form.reminder')}
-          subtitle={formatReminderOffset(reminderMin, localization)}
-        />
+        {reminderMin === null ? (
+          <ListRow
+            icon="bell-off-outline"
+            tone="neutral"
+            title={t('reminders.offset.none')}
+          />
+        ) : (
+          <ListRow
+            icon="bell-outline"
+            title={t('agenda.form.reminder')}
+            subtitle={formatReminderOffset(reminderMin, localization)}
+          />
+        )}
       </ListCard>
       {!!notes && (
         <FieldCard icon="note-text-outline" title={t('common.notes')}>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { toWallClockTime } from '../../domain/time/wallClock';
+import { useHasBlockedReminder } from '../../hooks/reminders/useHasBlockedReminder';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useToday } from '../../hooks/useNow';
 import { formatDayAndTime } from '../../i18n/text/agendaText';
@@ -12,6 +13,7 @@ export function NextReminderRow({ reminder }: Props): ReactElement {
   const localization = useLocalization();
   const { t } = localization;
   const today = useToday();
+  const isBlocked = useHasBlockedReminder();
 
   if (!reminder) {
     return (
@@ -26,8 +28,8 @@ export function NextReminderRow({ reminder }: Props): ReactElement {
   const at = toWallClockTime(new Date(reminder.fireAt));
   return (
     <ListRow
-      icon="bell-ring-outline"
-      tone="amber"
+      icon={isBlocked ? 'bell-off-outline' : 'bell-ring-outline'}
+      tone={isBlocked ? 'neutral' : 'amber'}
       title={reminder.title}
       subtitle={formatDayAndTime(at, today, localization)}
     />

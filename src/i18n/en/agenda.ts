@@ -42,7 +42,7 @@ export const agenda = {
   skip: 'Skip this one',
   unskip: 'Put this one back',
   prepareReport: 'Prepare report',
-  prepareReportHint: 'A summary of your diary for your care team',
+  prepareReportHint: 'A summary for your care team',
   toasts: {
     done: 'Done: {{title}}',
     skipped: 'Skipped: {{title}}',
@@ -80,6 +80,7 @@ export const agenda = {
     endDate: 'End date',
     noEndDate: 'No end date',
     reminder: 'Reminder',
+    reminderOffset: 'How long before',
     nextReminder: 'Next reminder: {{when}}',
     reminderPassed: 'This reminder time has already passed',
     noReminderSent: 'You won’t be reminded of this event.',

@@ -34,7 +34,8 @@ export const reminders = {
   },
   banners: {
     offTitle: 'Reminders are off',
-    offMessage: 'Everything is saved, but this phone won’t alert you.',
+    offMessage:
+      'Everything you entered is saved, but this phone won’t alert you.',
     allow: 'Turn on reminders',
     inexactTitle: 'Reminders may be late',
     inexactMessage:
@@ -62,7 +63,7 @@ export const reminders = {
     sendTest: 'Send a test reminder',
     testSent: 'A test reminder will arrive in {{seconds}} seconds',
     notice:
-      'Reminders arrive while Steadyline is closed. Open the app after you change time zone, so that they follow the local time.',
+      'Reminders arrive while Steadyline is closed. After a change of time zone, they can come at the wrong time until you open the app.',
     batteryNotice:
       'If a reminder does not arrive, check that battery saving is not restricting Steadyline.',
   },

@@ -45,7 +45,7 @@ export const agenda: Translation<typeof english> = {
   skip: 'Sauter cette fois',
   unskip: 'Rétablir',
   prepareReport: 'Préparer le rapport',
-  prepareReportHint: 'Un résumé de votre journal pour votre équipe soignante',
+  prepareReportHint: 'Un résumé pour votre équipe soignante',
   toasts: {
     done: 'Fait : {{title}}',
     skipped: 'Sauté : {{title}}',
@@ -83,6 +83,7 @@ export const agenda: Translation<typeof english> = {
     endDate: 'Date de fin',
     noEndDate: 'Pas de date de fin',
     reminder: 'Rappel',
+    reminderOffset: 'Combien de temps avant',
     nextReminder: 'Prochain rappel\u00a0: {{when, uncapitalize}}',
     reminderPassed: 'L’heure de ce rappel est déjà passée',
     noReminderSent: 'Vous ne recevrez pas de rappel pour cet événement.',

@@ -41,7 +41,7 @@ export const reminders: Translation<typeof english> = {
   banners: {
     offTitle: 'Les rappels sont désactivés',
     offMessage:
-      'Tout est enregistré, mais ce téléphone ne vous préviendra pas.',
+      'Vos saisies sont enregistrées, mais ce téléphone ne vous préviendra pas.',
     allow: 'Activer les rappels',
     inexactTitle: 'Les rappels peuvent arriver en retard',
     inexactMessage:
@@ -69,7 +69,7 @@ export const reminders: Translation<typeof english> = {
     sendTest: 'Envoyer un rappel de test',
     testSent: 'Un rappel de test arrivera dans {{seconds}} secondes',
     notice:
-      'Les rappels arrivent même quand l’application est fermée. Ouvrez-la après un changement de fuseau horaire pour qu’ils suivent l’heure locale.',
+      'Les rappels arrivent même quand l’application est fermée. Après un changement de fuseau horaire, ils peuvent sonner à la mauvaise heure tant que vous ne l’avez pas ouverte.',
     batteryNotice:
       'Si un rappel n’arrive pas, vérifiez que l’économiseur de batterie ne limite pas Steadyline.',
   },

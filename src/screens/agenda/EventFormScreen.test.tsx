@@ -5,6 +5,7 @@ import {
 } from '../../../test/agenda/reminderDriver';
 import { renderApp } from '../../../test/renderApp';
 import {
+  foregroundApp,
   openTab,
   pickDate,
   pickTime,
@@ -109,6 +110,15 @@ it('says that a reminder time has passed', async () => {
   expect(
     screen.getByText('This reminder time has already passed'),
   ).toBeVisible();
+});
+
+it('promises no reminder while notifications are denied', async () => {
+  const app = await openForm();
+
+  app.reminders.permissionStatus.notifications = 'denied';
+  await foregroundApp();
+
+  expect(screen.queryByText(/^Next reminder/)).toBeNull();
 });
 
 it('shows the error of an empty title', async () => {

@@ -74,6 +74,7 @@ function OccurrenceView({ occurrence }: Props): ReactElement {
         {!hasOutcome(occurrence) && (
           <Button
             variant="secondary"
+            icon="debug-step-over"
             label={t('agenda.skip')}
             onPress={() => setOutcome('skipped')}
           />

@@ -23,7 +23,7 @@ export function ReminderSettingsScreen(): ReactElement {
   const hasNextReminderFired =
     nextReminder !== null && nextReminder.fireAt <= now.getTime();
 
-  // Delivering a notification does not run a reconciliation by itself.
+  // No delivery is reported for a reminder that is blocked or late.
   useEffect(() => {
     if (hasNextReminderFired) {
       void reminders.reconcileReminders();
