@@ -1,19 +1,17 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { Platform, View } from 'react-native';
-import { AppText } from '../components/AppText';
+import { View } from 'react-native';
 import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
 import type { IconName } from '../constants/appearance';
 import { radii } from '../constants/layout';
-import { MAX_BAR_FONT_SCALE } from '../constants/typography';
+import { useHasBlockedReminder } from '../hooks/reminders/useHasBlockedReminder';
 import { useLocalization } from '../hooks/useLocalization';
 import { createThemedStyles } from '../hooks/useTheme';
 import type { TabParamList } from '../types/navigation.type';
+import { TabButton, type TabWarning } from './TabButton';
 
 const ADD_BUTTON_SIZE = 60;
-// iOS has no accessibility trait for the `tab` role.
-const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 type Props = BottomTabBarProps & { onAddPress(): void };
 
@@ -25,6 +23,9 @@ export function TabBar({
 }: Props): ReactElement {
   const { t } = useLocalization();
   const styles = useStyles();
+  const agendaWarning: TabWarning | undefined = useHasBlockedReminder()
+    ? { icon: 'bell-off', message: t('reminders.banners.offTitle') }
+    : undefined;
 
   function openTab(name: keyof TabParamList): void {
     const target = state.routes.find(route => route.name === name)?.key;
@@ -33,29 +34,19 @@ export function TabBar({
     navigation.navigate(name, undefined, { merge: true });
   }
 
-  function renderTab(name: keyof TabParamList, icon: IconName): ReactElement {
-    const isSelected = state.routes[state.index]?.name === name;
-    const tone = isSelected ? 'primary' : 'muted';
-    const label = t(`common.tabs.${name}`);
+  function renderTab(
+    name: keyof TabParamList,
+    icon: IconName,
+    warning?: TabWarning,
+  ): ReactElement {
     return (
-      <Touchable
-        role={TAB_ROLE}
-        aria-selected={isSelected}
-        accessibilityLabel={label}
+      <TabButton
+        label={t(`common.tabs.${name}`)}
+        icon={icon}
+        isSelected={state.routes[state.index]?.name === name}
+        warning={warning}
         onPress={() => openTab(name)}
-        style={styles.tab}
-      >
-        <Icon name={icon} size={26} tone={tone} />
-        <AppText
-          variant="small"
-          tone={tone}
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        >
-          {label}
-        </AppText>
-      </Touchable>
+      />
     );
   }
 
@@ -63,7 +54,7 @@ export function TabBar({
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
         {renderTab('Today', 'view-dashboard-outline')}
-        {renderTab('Agenda', 'calendar-month-outline')}
+        {renderTab('Agenda', 'calendar-month-outline', agendaWarning)}
         <View style={styles.addButtonSlot} />
         {renderTab('Charts', 'chart-box-outline')}
         {renderTab('Photos', 'image-multiple-outline')}
@@ -86,15 +77,6 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     backgroundColor: colors.card,
   },
   tabs: { flexDirection: 'row' },
-  tab: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 1,
-    paddingHorizontal: 3,
-    paddingTop: 9,
-    paddingBottom: 5,
-  },
   addButtonSlot: { flex: 1 },
   addButton: {
     position: 'absolute',
