@@ -1,13 +1,11 @@
 import { subDays } from 'date-fns/subDays';
 import type { Photo } from '../src/domain/entities/photo';
 import { toTimestamp } from '../src/domain/time/timestamp';
+import { getParentDirectory } from '../src/helpers/path.helper';
 import { createPreferencesService } from '../src/services/preferences.service';
 import { openDatabase } from '../src/storage/database';
 import { replaceAllRecords } from '../src/storage/repositories/diaryRecords.repository';
-import {
-  getParentDirectory,
-  type MemoryFileSystem,
-} from '../test/fakes/memoryFileSystem';
+import type { MemoryFileSystem } from '../test/fakes/memoryFileSystem';
 import type { BrowserDevice } from './createBrowserDevice';
 import { drawSamplePhoto, SAMPLE_PHOTO_SIZE } from './drawSamplePhoto';
 import type { ScenarioName } from './previewOptions';

@@ -1,8 +1,6 @@
 import { getBaseName, getParentDirectory } from '../../src/helpers/path.helper';
 import type { FileSystem } from '../../src/types/files.type';
 
-export { getParentDirectory };
-
 export const DATA_DIRECTORY = '/data';
 const CACHE_DIRECTORY = '/cache';
 
