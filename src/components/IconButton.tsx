@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 import type { IconName } from '../constants/appearance';
 import { radii } from '../constants/layout';
-import { MAX_BAR_FONT_SCALE } from '../constants/typography';
-import { clampNumber } from '../helpers/number.helper';
 import type { ForegroundTone } from '../hooks/useForegroundColor';
+import { useIconScale } from '../hooks/useIconScale';
 import { createThemedStyles } from '../hooks/useTheme';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -27,9 +25,7 @@ export function IconButton({
   ...touchableProps
 }: Props): ReactElement {
   const styles = useStyles();
-  // The icon is the button's only label, so it grows with the text.
-  const { fontScale } = useWindowDimensions();
-  const size = ICON_SIZE * clampNumber(fontScale, 1, MAX_BAR_FONT_SCALE);
+  const size = ICON_SIZE * useIconScale();
   return (
     <Touchable
       {...touchableProps}
