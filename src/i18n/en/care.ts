@@ -24,7 +24,7 @@ export const care = {
     length: 'Length',
     hours: '{{hours}} hours',
     startTitle: 'Start',
-    formMessage:
+    instructions:
       'Record urine, stools and drinks as usual. Everything from the start time until just before the end counts, and a reminder tells you when it is over.',
     started: 'Collection started',
     deleted: 'Collection deleted. Its entries are kept.',
@@ -42,7 +42,7 @@ export const care = {
     soFar: 'So far',
     perDay: 'Per 24 hours',
     total: '{{volume}} in {{hours}} hours',
-    previous: 'Last time {{volume}}',
+    previous: 'Last time {{volume}} a day',
     comparedWith: 'Compared with the collection of {{date}}.',
     noVolume: 'No volume recorded',
     unmeasured_one: '{{count}} entry without a volume',

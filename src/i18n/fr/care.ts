@@ -27,7 +27,7 @@ export const care: Translation<typeof english> = {
     length: 'Durée',
     hours: '{{hours}}\u00a0heures',
     startTitle: 'Début',
-    formMessage:
+    instructions:
       'Notez urines, selles et boissons comme d’habitude. Tout compte, de l’heure de début à l’heure de fin (non comprise). Un rappel vous prévient quand c’est terminé.',
     started: 'Recueil démarré',
     deleted: 'Recueil supprimé. Ses saisies sont conservées.',
@@ -45,7 +45,7 @@ export const care: Translation<typeof english> = {
     soFar: 'Depuis le début',
     perDay: 'Par 24\u00a0heures',
     total: '{{volume}} en {{hours}}\u00a0heures',
-    previous: 'La dernière fois\u00a0: {{volume}}',
+    previous: 'Précédent\u00a0: {{volume}} par jour',
     comparedWith: 'Comparé au recueil du {{date}}.',
     noVolume: 'Aucun volume noté',
     unmeasured_one: '{{count}} saisie sans volume',

@@ -94,7 +94,7 @@ function CollectionForm({ storedPeriod }: Props): ReactElement {
         />
         <OtherZoneNote timestamp={draftPeriod.startAt} />
       </FieldCard>
-      <AppText tone="muted">{t('care.collection.formMessage')}</AppText>
+      <AppText tone="muted">{t('care.collection.instructions')}</AppText>
     </FormScreen>
   );
 }

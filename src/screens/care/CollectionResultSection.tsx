@@ -53,6 +53,11 @@ function CollectionResultView({
           />
         ))}
       </ListCard>
+      {isRunning && (
+        <AppText variant="caption" tone="muted">
+          {t('care.collection.instructions')}
+        </AppText>
+      )}
       {!isRunning && previousPeriod && (
         <AppText variant="caption" tone="muted">
           {t('care.collection.comparedWith', {
