@@ -39,7 +39,7 @@ export const useInputStyles = createThemedStyles(({ colors, tones }) => ({
   emptyInput: { fontFamily: textVariants.body.fontFamily },
   multilineInput: {
     ...textVariants.body,
-    minHeight: 92,
+    minHeight: 68,
     paddingVertical: CARD_PADDING,
     verticalAlign: 'top',
   },
