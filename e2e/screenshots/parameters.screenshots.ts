@@ -89,6 +89,11 @@ defineScreenshots([
   },
   { name: 'parameters-empty', options: withoutParameters, runSteps: openList },
   {
+    name: 'parameters-loading',
+    options: { ...adult, hang: 'read:parameter_values' },
+    runSteps: openList,
+  },
+  {
     name: 'parameters-error',
     options: { ...adult, fail: 'read:parameter_values' },
     runSteps: openList,

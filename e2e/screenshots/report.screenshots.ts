@@ -1,3 +1,4 @@
+import { DEFAULT_REPORT_SECTIONS } from '../../src/domain/report/reportOptions';
 import type { AppDriver } from '../helpers/appDriver';
 import { defineScreenshots } from './defineScreenshots';
 
@@ -48,6 +49,17 @@ defineScreenshots([
       await app.pressControl(new RegExp(`^${app.t('report.period.from')}, `));
       await app.fillPicker('2026-01-01');
       await app.pressControl(app.t('common.done'));
+    },
+  },
+  {
+    name: 'report-no-section',
+    options: { scenario: 'empty' },
+    async runSteps(app) {
+      await openReport(app);
+      for (const section of DEFAULT_REPORT_SECTIONS) {
+        await app.pressControl(app.t(`report.sections.${section}`));
+      }
+      await app.pressControl(app.t('report.createPdf'));
     },
   },
   {

@@ -11,7 +11,7 @@ const REFERENCE_LINE_DASHES = [5, 4];
 const BAR_STYLES = {
   solid: { fillOpacity: 1, strokeWidth: 0 },
   pale: { fillOpacity: 0.32, strokeWidth: 0 },
-  outlined: { fillOpacity: 0.12, strokeWidth: 1, strokeDasharray: [2, 2] },
+  outlined: { fillOpacity: 0.24, strokeWidth: 1, strokeDasharray: [2, 2] },
 };
 
 export type BarVariant = keyof typeof BAR_STYLES;

@@ -9,6 +9,7 @@ import {
 import { useLocalization } from '../../hooks/useLocalization';
 import type { ChartDayText } from '../../i18n/text/chartDayText';
 import { AppText } from '../AppText';
+import { Badge } from '../Badge';
 import { RangeFlagBadge } from '../RangeFlagBadge';
 import { Touchable } from '../Touchable';
 
@@ -17,9 +18,25 @@ const MIN_DATE_WIDTH = 100;
 
 type Props = { day: ChartDayText; onPress(): void };
 
+function DaySummary({ day }: Pick<Props, 'day'>): ReactElement {
+  const { summary, hasValue, flag, isUnrecorded } = day;
+  if (isUnrecorded) {
+    return <Badge label={summary} tone="amber" />;
+  }
+  return hasValue ? (
+    <AppText variant="bodyStrong" tone={flag ? 'danger' : 'default'} isTabular>
+      {summary}
+    </AppText>
+  ) : (
+    <AppText variant="caption" tone="muted">
+      {summary}
+    </AppText>
+  );
+}
+
 export function DayRow({ day, onPress }: Props): ReactElement {
   const { t, format } = useLocalization();
-  const { summary, hasValue, flag, notes } = day;
+  const { summary, flag, notes } = day;
   const flexBasis = MIN_DATE_WIDTH * useWindowDimensions().fontScale;
   const dateText = capitalizeText(format.longDate(day.date));
 
@@ -38,19 +55,7 @@ export function DayRow({ day, onPress }: Props): ReactElement {
       <View style={styles.line}>
         <AppText style={[styles.date, { flexBasis }]}>{dateText}</AppText>
         <View style={[styles.line, styles.value]}>
-          {hasValue ? (
-            <AppText
-              variant="bodyStrong"
-              tone={flag ? 'danger' : 'default'}
-              isTabular
-            >
-              {summary}
-            </AppText>
-          ) : (
-            <AppText variant="caption" tone="muted">
-              {summary}
-            </AppText>
-          )}
+          <DaySummary day={day} />
           {flag && <RangeFlagBadge flag={flag} />}
         </View>
       </View>

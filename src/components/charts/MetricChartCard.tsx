@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import type { MetricSelection } from '../../domain/charts/chartSelection';
 import {
-  createDayBar,
   getNutritionType,
   getTargetStatus,
   isEnergyMetric,
+  listDayBars,
 } from '../../domain/charts/dayBar';
 import type { GuideTopic } from '../../domain/guide/guideTopics';
 import type { DailyMetric } from '../../domain/summary/dailyMetrics';
@@ -59,7 +59,7 @@ export function MetricChartCard({
     group === 'balance'
       ? t('charts.fluidBalance')
       : t(`common.categories.${group}`);
-  const bars = period.days.map(day => createDayBar(day, metric));
+  const bars = listDayBars(period, metric);
   const statistics = computeMetricStatistics(period, metric);
   const nutritionType = getNutritionType(metric);
   const targetMl = getTargetStatus(period.days[0]!, metric)?.targetMl ?? null;
@@ -103,7 +103,7 @@ export function MetricChartCard({
         <StatisticTiles
           statistics={statistics}
           recordedDayCount={statistics.recordedDayCount}
-          rangeDayCount={days.length}
+          rangeDayCount={nutritionType ? null : days.length}
           formatNumber={formatNumber}
         />
       )}

@@ -32,6 +32,9 @@ function formatNoAverageReason(
   if (metric === 'balance') {
     return t('charts.onlyPartialBalances');
   }
+  if (metric === 'urine' || metric === 'stool') {
+    return t('charts.onlyNappies');
+  }
   const count = countUnknownEnergyDays(period, metric);
   return count > 0 ? t('charts.unknownEnergy', { count }) : undefined;
 }

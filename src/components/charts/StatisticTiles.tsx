@@ -6,7 +6,8 @@ import { StatTile, StatTileRow } from '../StatTile';
 type Props = {
   statistics: Statistics;
   recordedDayCount: number;
-  rangeDayCount: number;
+  /** Null for nutrition, whose days off would read as missing records. */
+  rangeDayCount: number | null;
   formatNumber(value: number): string;
 };
 
@@ -29,10 +30,14 @@ export function StatisticTiles({
       />
       <StatTile
         label={t('charts.tiles.recorded')}
-        value={t('charts.fraction', {
-          part: recordedDayCount,
-          total: rangeDayCount,
-        })}
+        value={
+          rangeDayCount === null
+            ? t('report.dayCount', { count: recordedDayCount })
+            : t('charts.fraction', {
+                part: recordedDayCount,
+                total: rangeDayCount,
+              })
+        }
       />
     </StatTileRow>
   );

@@ -6,7 +6,9 @@ import {
   getZeroFillType,
 } from '../summary/dailyMetrics';
 import type { DailySummary } from '../summary/dailySummary';
+import { listCountedDays } from '../summary/metricStatistics';
 import type { NutritionSummary } from '../summary/nutritionSummary';
+import type { PeriodSummary } from '../summary/periodSummary';
 import type { TargetStatus } from '../summary/targetStatus';
 import type { LocalDate } from '../time/localDate';
 
@@ -110,6 +112,21 @@ export function createDayBar(day: DailySummary, metric: DailyMetric): DayBar {
     isPartial: false,
     ...getBarParts(day, metric),
   };
+}
+
+/** Also marks today's bar as partial when the average leaves it out. */
+export function listDayBars(
+  period: PeriodSummary,
+  metric: DailyMetric,
+): DayBar[] {
+  const countsToday = listCountedDays(period, metric).some(
+    ({ day }) => !day.isPastDay,
+  );
+  return period.days.map(day => {
+    const bar = createDayBar(day, metric);
+    const isUnfinished = !day.isPastDay && !countsToday && bar.value !== null;
+    return isUnfinished ? { ...bar, isPartial: true } : bar;
+  });
 }
 
 export function isBarVisible({

@@ -16,6 +16,7 @@ export const charts = {
   unknownEnergy_one: 'Energy is unknown on {{count}} day',
   unknownEnergy_other: 'Energy is unknown on {{count}} days',
   onlyPartialBalances: 'Every day’s balance is partial',
+  onlyNappies: 'Nappies have their own average',
   noAverage: 'No average yet',
   guide: 'How this is calculated',
   adherenceGuide: 'About this percentage',
@@ -50,7 +51,7 @@ export const charts = {
       pale: 'Stool-only nappies',
       target: 'Your team’s target: up to {{volume}}',
     },
-    partial: 'Partial day, left out of the average',
+    partial: 'Incomplete, not in the average',
     outOfRange: 'Out of range',
   },
   states: {

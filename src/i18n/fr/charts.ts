@@ -19,6 +19,7 @@ export const charts: Translation<typeof english> = {
   unknownEnergy_one: 'Énergie inconnue sur {{count}} jour',
   unknownEnergy_other: 'Énergie inconnue sur {{count}} jours',
   onlyPartialBalances: 'Tous les bilans sont partiels',
+  onlyNappies: 'Les couches ont leur propre moyenne',
   noAverage: 'Pas encore de moyenne',
   guide: 'Comment ce chiffre est calculé',
   adherenceGuide: 'Comprendre ce pourcentage',
@@ -54,7 +55,7 @@ export const charts: Translation<typeof english> = {
       pale: 'Couches avec selles',
       target: 'Objectif de votre équipe : jusqu’à {{volume}}',
     },
-    partial: 'Bilan partiel, exclu de la moyenne',
+    partial: 'Incomplet, hors moyenne',
     outOfRange: 'Hors seuils',
   },
   states: {

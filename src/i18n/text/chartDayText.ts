@@ -26,6 +26,8 @@ export type ChartDayText = {
   summary: string;
   hasValue: boolean;
   flag: RangeFlag | null;
+  /** True for a past day whose scheduled nutrition has no entry. */
+  isUnrecorded?: boolean;
   notes: string[];
 };
 
@@ -113,6 +115,7 @@ function describeMetricDay(
     return {
       ...common,
       ...describeNutritionDay(day, metric, nutritionType, localization),
+      isUnrecorded: day.nutrition[nutritionType].state === 'notRecorded',
     };
   }
   const notes = listNotes(day, metric, localization);

@@ -85,6 +85,10 @@ export const ChartsContent = memo(function ChartsContent({
     selection.kind === 'metric'
       ? selection.availableMetrics.length === 0
       : selection.values.length === 0;
+  // A weekly weight would otherwise list six empty rows for each value.
+  const listedDays = days
+    .filter(day => selection.kind === 'metric' || day.hasValue)
+    .reverse();
 
   const selectChart = (metric: string): void =>
     navigation.setParams({ metric });
@@ -131,7 +135,7 @@ export const ChartsContent = memo(function ChartsContent({
   return (
     <VirtualizedListCard
       header={header}
-      items={isEmpty ? [] : [...days].reverse()}
+      items={isEmpty ? [] : listedDays}
       initialNumToRender={7}
       keyExtractor={({ date }) => date}
       renderRow={day => <DayLink day={day} />}

@@ -43,6 +43,10 @@ it('shows the unrecorded count beside the adherence of the period', () => {
   expect(screen.getByLabelText('Not recorded, 1')).toBeOnTheScreen();
 });
 
+it('does not compare the recorded days with the length of the range', () => {
+  expect(screen.getByLabelText('Recorded, 2 days')).toBeOnTheScreen();
+});
+
 it('counts the days off as 0 and says so', () => {
   expect(screen.getByText('360')).toBeOnTheScreen();
   expect(

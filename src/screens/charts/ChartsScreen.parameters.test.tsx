@@ -25,3 +25,12 @@ it('keeps the values of an archived parameter', async () => {
     screen.getByLabelText('Wednesday 10 February, 48 kg, Low'),
   ).toBeOnTheScreen();
 });
+
+it('lists only the days that have a value', async () => {
+  await renderWeekChart('Weight', {
+    parameters: [weight],
+    parameterValues: [buildValueOf(weight, 52)],
+  });
+
+  expect(screen.getAllByHintText('Opens this day')).toHaveLength(1);
+});
