@@ -1,4 +1,5 @@
 const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
+require('./skipWorkerTeardown');
 
 const DEFAULT_TIME_ZONE = 'Europe/Paris';
 
