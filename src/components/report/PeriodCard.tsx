@@ -36,7 +36,8 @@ export function PeriodCard({
 }: Props): ReactElement {
   const localization = useLocalization();
   const { t, format } = localization;
-  const isCustom = useWatch({ control, name: 'period' }) === 'custom';
+  const period = useWatch({ control, name: 'period' });
+  const isCustom = period === 'custom';
   const errorCode = findRangeError(range, today);
 
   const options: Option<ReportFormValues['period']>[] = [
@@ -54,10 +55,15 @@ export function PeriodCard({
     })),
     { value: 'custom', label: t('report.period.custom') },
   ];
+  // The last appointment can be a year ago.
+  const formatDate =
+    period === 'lastAppointment'
+      ? format.shortDateWithYear
+      : format.dayAndMonth;
   const caption = joinDetails([
     isCustom
       ? formatRangeLength(range, localization)
-      : formatDateRange(range, localization, format.dayAndMonth),
+      : formatDateRange(range, localization, formatDate),
     recordedDayCount === 0 && t('report.period.noEntries'),
     !!recordedDayCount &&
       t('report.period.recordedDays', { count: recordedDayCount }),

@@ -61,9 +61,9 @@ export const report = {
       dailyTotals: 'One row for each day',
       allEntries: 'One row for each entry, with its notes',
     },
-    scopeTitle: 'Everything in this period is included',
+    scopeTitle: 'A CSV file opens in a spreadsheet',
     scopeMessage:
-      'The Include switches apply only to the PDF. A CSV file opens in a spreadsheet.',
+      'It holds your diary for this period, without treatments or photos. The Include switches apply only to the PDF.',
   },
   fileNames: {
     report: 'report',

@@ -64,9 +64,9 @@ export const report: Translation<typeof english> = {
       dailyTotals: 'Une ligne par jour',
       allEntries: 'Une ligne par saisie, avec ses notes',
     },
-    scopeTitle: 'Toute la période est incluse',
+    scopeTitle: 'Un fichier CSV s’ouvre dans un tableur',
     scopeMessage:
-      'Les choix de la rubrique Inclure ne concernent que le PDF. Un fichier CSV s’ouvre dans un tableur.',
+      'Il contient vos saisies de la période, sans les soins ni les photos. La rubrique Inclure ne concerne que le PDF.',
   },
   fileNames: {
     report: 'rapport',

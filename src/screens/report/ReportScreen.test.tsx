@@ -43,7 +43,7 @@ describe('period', () => {
     await pressRadio('Since last appointment');
 
     expect(
-      screen.getByText('15 December to 10 February · no entries'),
+      screen.getByText('15 Dec 2026 to 10 Feb 2027 · no entries'),
     ).toBeOnTheScreen();
   });
 
