@@ -57,15 +57,17 @@ export function TargetRow({
             </AppText>
           </View>
         )}
-        {countedVolumeText !== null && (
-          <AppText variant="caption" tone="muted">
-            {countedVolumeText}
-          </AppText>
-        )}
-        <View style={[styles.chip, { backgroundColor }]}>
-          <AppText variant="small" tone={tone}>
-            {targetText}
-          </AppText>
+        <View style={styles.volumes}>
+          {countedVolumeText !== null && (
+            <AppText variant="caption" tone="muted">
+              {countedVolumeText}
+            </AppText>
+          )}
+          <View style={[styles.chip, { backgroundColor }]}>
+            <AppText variant="small" tone={tone}>
+              {targetText}
+            </AppText>
+          </View>
         </View>
       </ProgressRow>
     </View>
@@ -74,6 +76,15 @@ export function TargetRow({
 
 const styles = StyleSheet.create({
   flag: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  // One item, so that the volume and its target move below the bar together.
+  volumes: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: 4,
+  },
   // As tall as a caption, which keeps the quick-add buttons on screen.
   chip: {
     maxWidth: '100%',
