@@ -3,10 +3,13 @@ import { StyleSheet } from 'react-native';
 import type { IconName } from '../../constants/appearance';
 import { radii } from '../../constants/layout';
 import type { ToneName } from '../../constants/theme';
+import { useIconScale } from '../../hooks/useIconScale';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
+
+const ICON_SIZE = 22;
 
 type Props = {
   tone: ToneName;
@@ -32,9 +35,10 @@ export function CardButton({
   const { foreground, surface } = useTheme().tones[tone];
   const backgroundColor = isFilled ? foreground : surface;
   const contentTone = isFilled ? 'onPrimary' : tone;
+  const iconSize = ICON_SIZE * useIconScale();
   return (
     <Touchable {...touchableProps} style={[styles.button, { backgroundColor }]}>
-      {icon && <Icon name={icon} tone={contentTone} />}
+      {icon && <Icon name={icon} size={iconSize} tone={contentTone} />}
       {!!label && (
         <AppText variant="labelBold" tone={contentTone} align="center">
           {label}
