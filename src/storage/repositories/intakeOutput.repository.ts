@@ -3,6 +3,7 @@ import type { EntryTemplate } from '../../domain/diary/quickAdd';
 import type { IntakeOutput } from '../../domain/entities/intakeOutput';
 import type { DateRange } from '../../domain/time/localDate';
 import type { Connection } from '../database';
+import { listPlainRows } from '../listPlainRows';
 import {
   deleteRecord,
   findTimestampedRecord,
@@ -16,15 +17,16 @@ import { intakeOutputs } from '../schema/diary.schema';
 const { date: dateColumn, ...entryColumns } = getTableColumns(intakeOutputs);
 
 /** Returns the entries by date, then by instant. */
-export async function listIntakeOutputs(
+export function listIntakeOutputs(
   connection: Connection,
   range: DateRange,
 ): Promise<IntakeOutput[]> {
-  return connection
+  const query = connection
     .select(entryColumns)
     .from(intakeOutputs)
     .where(isInRange(dateColumn, range))
     .orderBy(dateColumn, toEpochSeconds(intakeOutputs.at), ROW_ID);
+  return listPlainRows(entryColumns, query);
 }
 
 /** Returns the distinct entries of `range`, most used first, then most recently used. */

@@ -7,30 +7,33 @@ import {
   toLocalDate,
 } from '../../domain/time/localDate';
 import type { Connection } from '../database';
+import { listPlainRows } from '../listPlainRows';
 import { isInRange, toEpochSeconds } from '../queryHelpers';
 import { intakeOutputs } from '../schema/diary.schema';
 
 /** Zone offsets span 26 hours, so an entry's own date is within two days of its date in any zone. */
 const ZONE_MARGIN_DAYS = 2;
 
-async function selectSubtotals(
+function selectSubtotals(
   connection: Connection,
   condition: SQL | undefined,
 ): Promise<DatedSubtotal[]> {
   const { date, kind, drinkType, nappyContent, volumeMl } = intakeOutputs;
-  return connection
-    .select({
-      date,
-      kind,
-      drinkType,
-      nappyContent,
-      entryCount: count(),
-      measuredCount: count(volumeMl),
-      volumeMl: sql<number | null>`sum(${volumeMl})`,
-    })
+  const fields = {
+    date,
+    kind,
+    drinkType,
+    nappyContent,
+    entryCount: count(),
+    measuredCount: count(volumeMl),
+    volumeMl: sql<number | null>`sum(${volumeMl})`,
+  };
+  const query = connection
+    .select(fields)
     .from(intakeOutputs)
     .where(condition)
     .groupBy(date, kind, drinkType, nappyContent);
+  return listPlainRows(fields, query);
 }
 
 export function listDailySubtotals(
