@@ -9,6 +9,10 @@ const NOON = '12:00';
 /** An entry or a running infusion. */
 type StartRecord = Pick<NutritionEntry, 'prescriptionId' | 'startAt'>;
 
+export function startsAfterNoon({ hoursStart }: Prescription): boolean {
+  return hoursStart !== null && hoursStart >= NOON;
+}
+
 function allowsEarlyStart(prescription: Prescription): boolean {
   const { hoursStart } = prescription;
   return (
@@ -33,14 +37,11 @@ export function isLateStart(
  * A late start counts on its own date, but does not replace the bag of that
  * date's evening. Returns every record when no prescription starts after noon.
  */
-export function omitLateStarts<Record extends StartRecord>(
-  records: Record[],
+export function omitLateStarts<Item extends StartRecord>(
+  records: Item[],
   prescriptions: Prescription[],
-): Record[] {
-  const hasEveningStart = prescriptions.some(
-    ({ hoursStart }) => hoursStart !== null && hoursStart >= NOON,
-  );
-  return hasEveningStart
+): Item[] {
+  return prescriptions.some(startsAfterNoon)
     ? records.filter(record => !isLateStart(record, prescriptions))
     : records;
 }

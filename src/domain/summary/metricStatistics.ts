@@ -1,4 +1,6 @@
 import { sumNumbers } from '../../helpers/array.helper';
+import type { NutritionType } from '../entities/category';
+import { startsAfterNoon } from '../nutrition/lateStart';
 import {
   type DailyMetric,
   getMetricValue,
@@ -32,28 +34,48 @@ export function computeStatistics(values: number[]): Statistics | null {
   };
 }
 
-function computePerKg(
-  value: number | null,
-  weightKg: number | null,
-): number | null {
-  return value === null || !weightKg ? null : value / weightKg;
+/** True when the only bag of `day` was connected after midnight, and is in the total of `nextDay`. */
+function isCountedOnNextDay(
+  day: DailySummary,
+  nextDay: DailySummary | undefined,
+  type: NutritionType,
+): boolean {
+  if (!nextDay?.isPastDay) {
+    return false;
+  }
+  const { state, unrecordedPrescriptions } = day.nutrition[type];
+  const { hasLateStart, runningCount } = nextDay.nutrition[type];
+  return (
+    state === 'notRecorded' &&
+    unrecordedPrescriptions.length === 1 &&
+    unrecordedPrescriptions.every(startsAfterNoon) &&
+    hasLateStart &&
+    runningCount === 0
+  );
 }
 
-/** Returns the days with no entry and nothing scheduled, from the type's first entry onward. */
+/** Returns the days without a value on which nothing was given, from the type's first entry onward. */
 export function listZeroFilledDays(
-  period: PeriodSummary,
+  { days, firstEntryDates }: PeriodSummary,
   metric: DailyMetric,
 ): DailySummary[] {
   const type = getZeroFillType(metric);
-  const firstEntryDate = type && period.firstEntryDates[type];
+  const firstEntryDate = type && firstEntryDates[type];
   if (!firstEntryDate) {
     return [];
   }
-  return period.days.filter(
-    day =>
+  return days.filter((day, index) => {
+    const { state } = day.nutrition[type];
+    const isNothingGiven =
+      state === 'notPrescribed' ||
+      state === 'skipped' ||
+      isCountedOnNextDay(day, days[index + 1], type);
+    return (
+      isNothingGiven &&
       day.date >= firstEntryDate &&
-      day.nutrition[type].state === 'notPrescribed',
-  );
+      getMetricValue(day, metric) === null
+    );
+  });
 }
 
 /** Counts the past days on which a volume was given whose energy is unknown. It is 0 for other metrics. */
@@ -114,7 +136,7 @@ export function computeMetricStatistics(
     return null;
   }
   const perKgValues = countedDays.map(({ day, value }) =>
-    computePerKg(value, day.weightKg),
+    day.weightKg ? value / day.weightKg : null,
   );
   const averagePerKg = perKgValues.every(value => value !== null)
     ? sumNumbers(perKgValues) / perKgValues.length

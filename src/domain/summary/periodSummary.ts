@@ -80,19 +80,22 @@ export function computePeriodSummary(
   return { range, days, firstEntryDates: records.firstEntryDates };
 }
 
-/** True for today between the first and the last dose of a prescription. */
-function hasDosesInProgress(day: DailySummary, type: NutritionType): boolean {
+/** True for today between a prescription's first entry, even a skipped one, and its last dose. */
+function hasDosesInProgress(
+  { isPastDay, prescriptions, nutritionEntries }: DailySummary,
+  type: NutritionType,
+): boolean {
   return (
-    !day.isPastDay &&
-    day.prescriptions
-      .filter(
-        prescription =>
-          prescription.type === type && hasSeveralDoses(prescription),
-      )
-      .map(prescription =>
-        computeDoseProgress(prescription, day.nutritionEntries),
-      )
-      .some(({ givenCount, nextDose }) => givenCount > 0 && nextDose !== null)
+    !isPastDay &&
+    prescriptions.some(
+      prescription =>
+        prescription.type === type &&
+        hasSeveralDoses(prescription) &&
+        nutritionEntries.some(
+          entry => entry.prescriptionId === prescription.id,
+        ) &&
+        computeDoseProgress(prescription, nutritionEntries).nextDose !== null,
+    )
   );
 }
 

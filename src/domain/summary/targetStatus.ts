@@ -3,7 +3,6 @@ import { getRangeFlag, type RangeFlag } from '../parameters/rangeFlag';
 import {
   type IntakeOutputSubtotal,
   sumVolumeTotals,
-  type VolumeTotal,
 } from './intakeOutputTotals';
 
 export type CareTargets = Pick<
@@ -42,56 +41,38 @@ function countsAsOtherDrink({
   return kind === 'drink' && drinkType !== 'rehydration';
 }
 
-function compareWithMinimum(
-  total: VolumeTotal,
-  targetMl: number | null,
-  isPastDay: boolean,
-): TargetStatus | null {
-  if (targetMl === null) {
-    return null;
-  }
-  const countedMl = total.volumeMl;
-  const flag =
-    isPastDay && countedMl !== null
-      ? getRangeFlag(countedMl, { low: targetMl, high: null })
-      : null;
-  return {
-    targetMl,
-    countedMl,
-    unmeasuredCount: total.entryCount - total.measuredCount,
-    flag,
-  };
-}
-
-function compareWithMaximum(
-  total: VolumeTotal,
-  targetMl: number | null,
-): TargetStatus | null {
-  if (targetMl === null) {
-    return null;
-  }
-  const countedMl = total.volumeMl;
-  return {
-    targetMl,
-    countedMl,
-    unmeasuredCount: total.entryCount - total.measuredCount,
-    flag: getRangeFlag(countedMl ?? 0, { low: null, high: targetMl }),
-  };
-}
-
 export function computeTargetStatuses(
   subtotals: IntakeOutputSubtotal[],
-  targets: CareTargets,
+  { minUrineMl, maxStoolMl, maxOtherDrinksMl }: CareTargets,
   isPastDay: boolean,
 ): TargetStatuses {
-  const urineTotal = sumVolumeTotals(subtotals.filter(countsAsUrine));
-  const stoolTotal = sumVolumeTotals(subtotals.filter(countsAsStool));
-  const otherDrinksTotal = sumVolumeTotals(
-    subtotals.filter(countsAsOtherDrink),
-  );
+  function computeStatus(
+    isCounted: (subtotal: IntakeOutputSubtotal) => boolean,
+    targetKind: 'minimum' | 'maximum',
+    targetMl: number | null,
+  ): TargetStatus | null {
+    if (targetMl === null) {
+      return null;
+    }
+    const { volumeMl, entryCount, measuredCount } = sumVolumeTotals(
+      subtotals.filter(isCounted),
+    );
+    const bounds = {
+      // The current day can still reach its minimum.
+      low: targetKind === 'minimum' && isPastDay ? targetMl : null,
+      high: targetKind === 'maximum' ? targetMl : null,
+    };
+    return {
+      targetMl,
+      countedMl: volumeMl,
+      unmeasuredCount: entryCount - measuredCount,
+      flag: volumeMl === null ? null : getRangeFlag(volumeMl, bounds),
+    };
+  }
+
   return {
-    urine: compareWithMinimum(urineTotal, targets.minUrineMl, isPastDay),
-    stool: compareWithMaximum(stoolTotal, targets.maxStoolMl),
-    drink: compareWithMaximum(otherDrinksTotal, targets.maxOtherDrinksMl),
+    urine: computeStatus(countsAsUrine, 'minimum', minUrineMl),
+    stool: computeStatus(countsAsStool, 'maximum', maxStoolMl),
+    drink: computeStatus(countsAsOtherDrink, 'maximum', maxOtherDrinksMl),
   };
 }
