@@ -1,29 +1,22 @@
-import type { ActiveInfusion } from '../domain/entities/activeInfusion';
 import type { Prescription } from '../domain/entities/prescription';
 import {
   getDefaultEffectiveDate,
   type PrescriptionRevision,
-  reassignEntry,
-  reassignRecord,
-  truncatePrescription,
 } from '../domain/prescriptions/prescriptionChange';
 import type { LocalDate } from '../domain/time/localDate';
-import { getDatePart } from '../domain/time/wallClock';
 import type { Connection } from '../storage/database';
-import {
-  listActiveInfusions,
-  upsertActiveInfusion,
-} from '../storage/repositories/activeInfusion.repository';
-import {
-  listPrescriptionEntries,
-  upsertNutritionEntry,
-} from '../storage/repositories/nutritionEntry.repository';
 import {
   deletePrescription,
   findPrescription,
   listPrescriptions,
   upsertPrescription,
 } from '../storage/repositories/prescription.repository';
+import {
+  type AppliedChange,
+  applyPrescriptionChange,
+  loadPrescriptionRecords,
+  revertPrescriptionChange,
+} from './applyPrescriptionChange';
 import { createReconcilingBinder } from './createReconcilingBinder';
 import type { RemindersService } from './reminders.service';
 import type { ServiceContext } from './serviceContext';
@@ -41,40 +34,12 @@ export type PrescriptionsService = {
   changePrescription(
     revision: PrescriptionRevision,
     effectiveDate: LocalDate,
-  ): Promise<void>;
+  ): Promise<AppliedChange>;
+  revertChange(change: AppliedChange): Promise<void>;
   endPrescription(prescription: Prescription): Promise<void>;
   /** Keeps the prescription's entries. */
   deletePrescription(id: string): Promise<void>;
 };
-
-async function listPrescriptionInfusions(
-  connection: Connection,
-  prescriptionId: string,
-  fromDate: LocalDate,
-): Promise<ActiveInfusion[]> {
-  return (await listActiveInfusions(connection)).filter(
-    infusion =>
-      infusion.prescriptionId === prescriptionId &&
-      getDatePart(infusion.startAt) >= fromDate,
-  );
-}
-
-/** A day whose records kept the old id would count both prescriptions. */
-async function reassignRecords(
-  connection: Connection,
-  revision: PrescriptionRevision,
-): Promise<void> {
-  const { id } = revision.before;
-  const { startDate } = revision.after;
-  const entries = await listPrescriptionEntries(connection, id, startDate);
-  for (const entry of entries) {
-    await upsertNutritionEntry(connection, reassignEntry(entry, revision));
-  }
-  const infusions = await listPrescriptionInfusions(connection, id, startDate);
-  for (const infusion of infusions) {
-    await upsertActiveInfusion(connection, reassignRecord(infusion, revision));
-  }
-}
 
 export function createPrescriptionsService(
   { database, dependencies, getToday }: ServiceContext,
@@ -82,46 +47,34 @@ export function createPrescriptionsService(
 ): PrescriptionsService {
   const bindWrite = createReconcilingBinder(database, reminders);
 
-  async function findDefaultEffectiveDate(
+  async function loadDefaultEffectiveDate(
     connection: Connection,
     prescription: Prescription,
   ): Promise<LocalDate> {
     const today = getToday();
-    const records = [
-      ...(await listPrescriptionEntries(connection, prescription.id, today)),
-      ...(await listPrescriptionInfusions(connection, prescription.id, today)),
-    ];
-    return getDefaultEffectiveDate(prescription, today, records.length > 0);
-  }
-
-  async function changePrescription(
-    connection: Connection,
-    { before, after }: PrescriptionRevision,
-    effectiveDate: LocalDate,
-  ): Promise<void> {
-    const { startDate } = after;
-    let revised = after;
-    if (effectiveDate > startDate) {
-      await upsertPrescription(
-        connection,
-        truncatePrescription({ ...before, startDate }, effectiveDate),
-      );
-      revised = {
-        ...after,
-        id: dependencies.generateId(),
-        startDate: effectiveDate,
-      };
-    }
-    await upsertPrescription(connection, revised);
-    await reassignRecords(connection, { before, after: revised });
+    const { entries, infusions } = await loadPrescriptionRecords(
+      connection,
+      prescription.id,
+      today,
+    );
+    const isUsedToday = entries.length > 0 || infusions.length > 0;
+    return getDefaultEffectiveDate(prescription, today, isUsedToday);
   }
 
   return {
     listPrescriptions: database.bindQuery(listPrescriptions),
     findPrescription: database.bindQuery(findPrescription),
-    getDefaultEffectiveDate: database.bindQuery(findDefaultEffectiveDate),
+    getDefaultEffectiveDate: database.bindQuery(loadDefaultEffectiveDate),
     savePrescription: bindWrite(upsertPrescription),
-    changePrescription: bindWrite(changePrescription),
+    changePrescription: bindWrite((connection, revision, effectiveDate) =>
+      applyPrescriptionChange(
+        connection,
+        revision,
+        effectiveDate,
+        dependencies.generateId(),
+      ),
+    ),
+    revertChange: bindWrite(revertPrescriptionChange),
     endPrescription: bindWrite((connection, prescription) =>
       upsertPrescription(connection, {
         ...prescription,

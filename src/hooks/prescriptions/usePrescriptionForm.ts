@@ -77,14 +77,17 @@ export function usePrescriptionForm(
     revision: PrescriptionRevision,
     effectiveDate: LocalDate,
   ): Promise<ActionResult> {
-    await prescriptions.changePrescription(revision, effectiveDate);
+    const change = await prescriptions.changePrescription(
+      revision,
+      effectiveDate,
+    );
     const message =
       effectiveDate === revision.after.startDate
         ? t('prescriptions.change.corrected')
         : t('prescriptions.change.saved', {
             date: format.dayAndMonth(effectiveDate),
           });
-    return { message };
+    return { message, undo: () => prescriptions.revertChange(change) };
   }
 
   async function askEffectiveDate(

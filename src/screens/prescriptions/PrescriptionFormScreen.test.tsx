@@ -164,13 +164,20 @@ describe('changing the volume', () => {
     ]);
   });
 
-  it('asks for the date again after Cancel', async () => {
+  it('is reverted by Undo', async () => {
     const app = await submitNewVolume();
+    await pressButton('Apply');
+    await pressButton('Undo');
+
+    expect(await listPrescriptions(app)).toEqual([overnightPrescription]);
+  });
+
+  it('asks for the date again after Cancel', async () => {
+    await submitNewVolume();
     await pressButton('Cancel');
     await pressButton('Save');
 
     expect(screen.getByRole('button', { name: 'Apply' })).toBeOnTheScreen();
-    expect(await listPrescriptions(app)).toEqual([overnightPrescription]);
   });
 
   it('can start tomorrow on a prescription that starts today', async () => {
