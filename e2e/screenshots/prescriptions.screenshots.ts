@@ -56,6 +56,15 @@ defineScreenshots([
     runSteps: app => openPrescription(app, 'Saline 0.9%'),
   },
   {
+    name: 'prescriptions-form-new',
+    options: { scenario: 'empty' },
+    isTall: true,
+    async runSteps(app) {
+      await openList(app);
+      await app.pressControl(app.t('prescriptions.add'));
+    },
+  },
+  {
     name: 'prescriptions-form-errors',
     options: { scenario: 'empty' },
     async runSteps(app) {

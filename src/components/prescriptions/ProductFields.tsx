@@ -9,9 +9,12 @@ import { FieldRow } from '../form/FieldRow';
 import { NumberField } from '../form/NumberField';
 import { TextField } from '../form/TextField';
 
-type Props = { form: PrescriptionAppForm };
+type Props = { form: PrescriptionAppForm; isNew: boolean };
 
-export function ProductFields({ form: { control } }: Props): ReactElement {
+export function ProductFields({
+  form: { control },
+  isNew,
+}: Props): ReactElement {
   const { t, format } = useLocalization();
   const [type, volumeText, doseCountText] = useWatch({
     control,
@@ -42,7 +45,9 @@ export function ProductFields({ form: { control } }: Props): ReactElement {
           name="product"
           label={productLabel}
           isLabelHidden
-          placeholder={t(`prescriptions.form.productPlaceholders.${type}`)}
+          hint={
+            isNew ? t(`prescriptions.form.productHints.${type}`) : undefined
+          }
         />
       </FieldCard>
       <FieldCard

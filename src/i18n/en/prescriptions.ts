@@ -32,10 +32,10 @@ export const prescriptions = {
     newTitle: 'New prescription',
     editTitle: 'Prescription',
     type: 'Type',
-    productPlaceholders: {
-      PN: 'Such as lipid bag',
-      EN: 'Such as overnight feed',
-      IV: 'Such as saline 0.9%',
+    productHints: {
+      PN: 'Such as “Lipid bag”.',
+      EN: 'Such as “Overnight feed”.',
+      IV: 'Such as “Saline 0.9%”.',
     },
     amounts: 'Total for one day',
     volume: 'Volume',

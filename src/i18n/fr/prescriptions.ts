@@ -35,10 +35,10 @@ export const prescriptions: Translation<typeof english> = {
     newTitle: 'Nouvelle prescription',
     editTitle: 'Prescription',
     type: 'Type',
-    productPlaceholders: {
-      PN: 'Ex. : poche avec lipides',
-      EN: 'Ex. : nutrition de nuit',
-      IV: 'Ex. : NaCl 0,9 %',
+    productHints: {
+      PN: 'Par exemple «\u00a0Poche avec lipides\u00a0».',
+      EN: 'Par exemple «\u00a0Nutrition de nuit\u00a0».',
+      IV: 'Par exemple «\u00a0NaCl 0,9\u00a0%\u00a0».',
     },
     amounts: 'Total pour une journée',
     volume: 'Volume',

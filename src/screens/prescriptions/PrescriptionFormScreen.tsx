@@ -108,7 +108,7 @@ function PrescriptionForm({ title, stored }: Props): ReactElement {
           onChange={changeType}
         />
       )}
-      <ProductFields form={form} />
+      <ProductFields form={form} isNew={!stored} />
       <ScheduleFields form={form} />
       {stored && getPrescriptionPhase(stored, today) === 'active' && (
         <Button
