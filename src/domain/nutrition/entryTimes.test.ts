@@ -62,6 +62,14 @@ it('keeps the end of an infusion longer than 24 hours', () => {
   );
 });
 
+it('keeps an overnight end on the next day when the start is cleared', () => {
+  const original = resolveTimes('2027-02-01', '20:00', '08:00');
+
+  expect(resolveTimes('2027-02-01', '', '08:00', original).endAt).toBe(
+    '2027-02-02T08:00:00+01:00',
+  );
+});
+
 it('moves both times with the date', () => {
   const original = resolveTimes('2027-02-01', '20:00', '08:00');
 

@@ -58,7 +58,7 @@ function computeTravelDayOffset(
   return [-1, 0].find(endsAfterStart) ?? 1;
 }
 
-/** Unchanged times keep their day offset, because a timer can run for more than 24 hours. */
+/** An unchanged end keeps its day unless the start moves, because a timer can run for more than 24 hours. */
 function computeEndDayOffset(
   { startTime, endTime }: EntryClockTimes,
   startAt: Timestamp | null,
@@ -66,10 +66,9 @@ function computeEndDayOffset(
 ): number {
   if (original?.endAt) {
     const originalTimes = toEntryClockTimes(original);
-    if (
-      originalTimes.startTime === startTime &&
-      originalTimes.endTime === endTime
-    ) {
+    const hasNewStart =
+      startTime !== '' && startTime !== originalTimes.startTime;
+    if (!hasNewStart && endTime === originalTimes.endTime) {
       return countDaysBetween(original.date, getDatePart(original.endAt));
     }
   }
