@@ -13,7 +13,7 @@ test('an overnight infusion survives a reload and counts on its start date', asy
   await page.clock.setSystemTime('2027-01-09T08:00:00+01:00');
   await page.reload();
   await waitForStart(page);
-  await expect(app.getText('Started 20:00')).toBeVisible();
+  await expect(app.getText('12 h so far')).toBeVisible();
 
   await app.pressControl('Finish infusion: Lipid bag');
   await expect(app.getText('12 h · counts on Friday')).toBeVisible();

@@ -74,6 +74,10 @@ export const PN_STATES = {
   morning: createPnDiary('07:55', runningSinceThursday),
   overdue: createPnDiary('14:20', runningSinceThursday),
   yesterday: createPnDiary('08:30', { nutritionEntries: [] }),
+  'running-and-yesterday': createPnDiary('23:15', {
+    nutritionEntries: [],
+    activeInfusions: [buildLipidInfusion('2027-01-08T20:00:00+01:00')],
+  }),
   late: createPnDiary('19:12', {
     nutritionEntries: [
       {

@@ -75,6 +75,15 @@ defineScreenshots([
     runSteps: app => openForm(app, 'qol'),
   },
   {
+    name: 'diary-qol-error',
+    options: { scenario: 'empty' },
+    async runSteps({ pressControl, setFaults, t }) {
+      await pressControl(t('common.addEntry'));
+      await setFaults({ fail: 'read:qol_entries' });
+      await pressControl(t('common.categoriesShort.qol'));
+    },
+  },
+  {
     name: 'diary-qol-new',
     options: { scenario: 'empty' },
     runSteps: app => openForm(app, 'qol'),

@@ -121,6 +121,20 @@ defineScreenshots([
     },
   },
   {
+    name: 'nutrition-form-day-error',
+    options: PN_STATES.yesterday,
+    async runSteps(app) {
+      await fillLastNight(app, '1800');
+      await app.setFaults({ fail: 'read:prescriptions' });
+      await app.page
+        .getByRole('radio', { name: app.t('common.today') })
+        .click();
+      await app
+        .getText(app.t('nutrition.form.dayLoadFailed'))
+        .scrollIntoViewIfNeeded();
+    },
+  },
+  {
     name: 'nutrition-form-edit',
     options: createPnDiary('19:12', {
       nutritionEntries: [

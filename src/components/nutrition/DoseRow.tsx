@@ -11,7 +11,7 @@ import { PlannedRow } from './PlannedRow';
 type Props = {
   prescription: Prescription;
   dayEntries: NutritionEntry[];
-  /** Omitted for a past day, because a dose is recorded at the current time. */
+  /** Omitted on any day but today, because a dose is recorded at the current time. */
   onAddDose?(prescription: Prescription): void;
 };
 

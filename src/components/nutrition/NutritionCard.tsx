@@ -9,6 +9,7 @@ import {
 import type { DailySummary } from '../../domain/summary/dailySummary';
 import { joinDetails } from '../../helpers/text.helper';
 import { useLocalization } from '../../hooks/useLocalization';
+import { useToday } from '../../hooks/useNow';
 import { AppText } from '../AppText';
 import { CategoryCard } from '../today/CategoryCard';
 import { DoseRow } from './DoseRow';
@@ -33,9 +34,11 @@ export function NutritionCard({
   onAddDose,
 }: Props): ReactElement {
   const { t, format } = useLocalization();
+  // These buttons record at the current time. After travel west, `day` can be tomorrow.
+  const hasOneTapButtons = useToday() === day.date;
   const { state, recordedCount } = day.nutrition[type];
   const boluses = listBolusPrescriptions(day, type);
-  const dueBags = listStartablePrescriptions(day, type);
+  const dueBags = hasOneTapButtons ? listStartablePrescriptions(day, type) : [];
   const plannedCount = boluses.length + dueBags.length;
 
   function formatBag({ product, hoursStart }: Prescription): string {
@@ -71,7 +74,7 @@ export function NutritionCard({
           key={prescription.id}
           prescription={prescription}
           dayEntries={day.nutritionEntries}
-          onAddDose={day.isPastDay ? undefined : onAddDose}
+          onAddDose={hasOneTapButtons ? onAddDose : undefined}
         />
       ))}
       {dueBags.map(prescription => (

@@ -7,11 +7,12 @@ type Props = {
   prescribedMl: number | null;
   /** The next dose of a bolus prescription. */
   doseMl: number | null;
+  canSkip: boolean;
   givenMl: number | null;
   onSelect(volumeMl: number): void;
 };
 
-/** `volumeMl` is null while there is no volume to take the portion of. */
+/** A null `volumeMl` disables the chip. */
 type Portion = {
   volumeMl: number | null;
   label: string;
@@ -25,6 +26,7 @@ function scaleVolume(volumeMl: number | null, fraction: number): number | null {
 export function PortionChips({
   prescribedMl,
   doseMl,
+  canSkip,
   givenMl,
   onSelect,
 }: Props): ReactElement {
@@ -33,7 +35,10 @@ export function PortionChips({
     volumeMl: scaleVolume(prescribedMl, 1),
     label: t('nutrition.form.portions.all'),
   };
-  const skipped = { volumeMl: 0, label: t('nutrition.skipped') };
+  const skipped = {
+    volumeMl: canSkip ? 0 : null,
+    label: t('nutrition.skipped'),
+  };
   const bagPortions: Portion[] = [
     all,
     {

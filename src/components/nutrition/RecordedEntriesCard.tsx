@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { NutritionEntry } from '../../domain/entities/nutritionEntry';
+import { sumGivenMl } from '../../domain/nutrition/doses';
 import { getTimePart } from '../../domain/time/wallClock';
-import { sumNumbers } from '../../helpers/array.helper';
 import { joinDetails } from '../../helpers/text.helper';
 import { useLocalization } from '../../hooks/useLocalization';
 import { CollapsibleRow } from '../CollapsibleRow';
@@ -24,9 +24,7 @@ export function RecordedEntriesCard({
   if (!firstEntry) {
     return null;
   }
-  const totalVolume = format.volume(
-    sumNumbers(entries.map(entry => entry.givenMl)),
-  );
+  const totalVolume = format.volume(sumGivenMl(entries));
   const labelProps = {
     icon: 'check',
     tone: 'blue',

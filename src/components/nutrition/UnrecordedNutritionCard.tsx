@@ -34,7 +34,7 @@ function describeState(
   }
   if (state === 'running') {
     return {
-      value: t('nutrition.timer.running.label'),
+      value: t('nutrition.card.running'),
       detail: t('nutrition.card.runningHint'),
     };
   }

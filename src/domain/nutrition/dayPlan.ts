@@ -5,19 +5,28 @@ import { isScheduledOn } from '../prescriptions/prescriptionSchedule';
 import type { DailySummary } from '../summary/dailySummary';
 import { hasSeveralDoses } from './doses';
 
-/** Returns the bags and continuous feeds that can be started now, earliest first. */
+/** Returns the bags and continuous feeds that are neither recorded nor running, earliest first. */
 export function listStartablePrescriptions(
   day: DailySummary,
   type: NutritionType,
 ): Prescription[] {
-  if (day.isPastDay) {
-    return [];
-  }
   return day.nutrition[type].unrecordedPrescriptions
     .filter(prescription => !hasSeveralDoses(prescription))
     .sort((left, right) =>
       (left.hoursStart ?? '').localeCompare(right.hoursStart ?? ''),
     );
+}
+
+/** Returns the unrecorded prescriptions of `day`, without a bag that started late and so counts on `nextDay`. */
+export function listMissingPrescriptions(
+  day: DailySummary,
+  nextDay: DailySummary,
+  type: NutritionType,
+): Prescription[] {
+  const { unrecordedPrescriptions } = day.nutrition[type];
+  return nextDay.nutrition[type].hasLateStart
+    ? unrecordedPrescriptions.filter(hasSeveralDoses)
+    : unrecordedPrescriptions;
 }
 
 export function listBolusPrescriptions(
@@ -46,7 +55,6 @@ export function isCoveredByTimers(
     infusion => infusion.type === type,
   ).length;
   return (
-    !day.isPastDay &&
     timerCount > 0 &&
     recordedCount === 0 &&
     listBolusPrescriptions(day, type).length === 0 &&

@@ -33,8 +33,18 @@ function listDoses({ volumeMl, kcal, dosesPerDay }: Prescription): Dose[] {
   }));
 }
 
-function sumGivenMl(doses: Dose[]): number {
+export function sumGivenMl(doses: Dose[]): number {
   return sumNumbers(doses.map(dose => dose.givenMl));
+}
+
+/** Returns none for a null `prescriptionId`, because entries without a prescription are unrelated. */
+export function filterByPrescription(
+  entries: NutritionEntry[],
+  prescriptionId: string | null,
+): NutritionEntry[] {
+  return entries.filter(
+    entry => prescriptionId !== null && entry.prescriptionId === prescriptionId,
+  );
 }
 
 /**
@@ -46,8 +56,8 @@ export function computeDoseProgress(
   dayEntries: NutritionEntry[],
 ): DoseProgress {
   const doses = listDoses(prescription);
-  const givenEntries = dayEntries.filter(
-    entry => entry.prescriptionId === prescription.id && entry.givenMl > 0,
+  const givenEntries = filterByPrescription(dayEntries, prescription.id).filter(
+    entry => entry.givenMl > 0,
   );
   const coveredDoses = doses.filter(
     (_, index) =>

@@ -3,11 +3,7 @@ import {
   buildNutritionEntry,
   buildPrescription,
 } from '../../../test/builders';
-import {
-  findPossibleDuplicate,
-  listExistingEntryDrafts,
-  listNewEntryDrafts,
-} from './entryDrafts';
+import { listExistingEntryDrafts, listNewEntryDrafts } from './entryDrafts';
 
 const lipid = buildPrescription({
   id: 'lipid',
@@ -147,6 +143,19 @@ describe('listExistingEntryDrafts', () => {
     expect(draft.prescribedMl).toBe(2500);
   });
 
+  it('defaults to the same bag as prescribed on the date that the entry moves to', () => {
+    const day = buildWednesday({
+      date: '2027-02-09',
+      prescriptions: [{ ...lipid, id: 'previous', volumeMl: 1500 }],
+    });
+
+    expect(listExistingEntryDrafts(entry, day)[0]).toMatchObject({
+      prescriptionId: 'previous',
+      prescribedMl: 1500,
+      givenMl: 800,
+    });
+  });
+
   it('keeps the given volume for another bag', () => {
     const day = buildWednesday({ prescriptions: [mondayBag] });
 
@@ -167,32 +176,5 @@ describe('listExistingEntryDrafts', () => {
       givenMl: 1000,
       kcal: 500,
     });
-  });
-});
-
-describe('findPossibleDuplicate', () => {
-  const infusion = buildActiveInfusion({ id: 'timer' });
-  const day = buildWednesday({
-    prescriptions: [lipid, bolus],
-    runningInfusions: [infusion],
-  });
-
-  it('returns an infusion that the draft does not finish', () => {
-    expect(findPossibleDuplicate(buildNutritionEntry(), day)).toBe(infusion);
-  });
-
-  it('returns null when the draft finishes an infusion', () => {
-    expect(
-      findPossibleDuplicate(buildNutritionEntry({ id: 'timer' }), day),
-    ).toBeNull();
-  });
-
-  it('returns null for a bolus dose', () => {
-    expect(
-      findPossibleDuplicate(
-        buildNutritionEntry({ prescriptionId: 'bolus' }),
-        day,
-      ),
-    ).toBeNull();
   });
 });

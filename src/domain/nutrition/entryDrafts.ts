@@ -115,41 +115,44 @@ export function listNewEntryDrafts(
   ]);
 }
 
-/**
- * Returns `entry` with its copied values, then `entry` as each of the other bags.
- * A stored given volume is kept. That of a running bag is a prefill, and follows the bag.
- */
-export function listExistingEntryDrafts(
-  entry: NutritionEntry,
-  { prescriptions, runningInfusions }: NutritionDayRecords,
-): EntryDraft[] {
-  const isRunning = runningInfusions.some(({ id }) => id === entry.id);
-  return removeDuplicateDrafts([
-    entry,
-    ...prescriptions.map(prescription => {
-      const givenMl = isRunning ? prescription.volumeMl : entry.givenMl;
-      return {
-        ...entry,
-        ...copyPrescribedValues(prescription),
-        givenMl,
-        kcal: scaleEnergy(prescription, givenMl),
-      };
-    }),
-    { ...entry, ...NO_PRESCRIPTION },
-  ]);
+/** True when `entry` is moved to a date on which its prescription is not effective. */
+function isMovedOutOfPrescription(
+  { date, prescriptionId }: NutritionEntry,
+  day: NutritionDayRecords,
+): boolean {
+  return (
+    date !== day.date &&
+    prescriptionId !== null &&
+    !day.prescriptions.some(({ id }) => id === prescriptionId)
+  );
 }
 
 /**
- * Returns a running infusion that the new entry `draft` does not finish, and so
- * may duplicate. A dose of a bolus prescription is never the bag that is running.
+ * Returns `entry` with its copied values, then `entry` as each of the other bags. Moved across
+ * a prescription change, it defaults to the same product as prescribed on its new date.
  */
-export function findPossibleDuplicate(
-  draft: EntryDraft,
-  { runningInfusions, prescriptions }: NutritionDayRecords,
-): ActiveInfusion | null {
-  const finishesInfusion = runningInfusions.some(({ id }) => id === draft.id);
-  const isDose = prescriptions
-    .filter(hasSeveralDoses)
-    .some(({ id }) => id === draft.prescriptionId);
-  return finishesInfusion || isDose ? null : (runningInfusions[0] ?? null);
+export function listExistingEntryDrafts(
+  entry: NutritionEntry,
+  day: NutritionDayRecords,
+): EntryDraft[] {
+  const isRunning = day.runningInfusions.some(({ id }) => id === entry.id);
+  const prescribedDrafts = day.prescriptions.map(prescription => {
+    // The given volume of a running bag is only a prefill, so it follows the bag.
+    const givenMl = isRunning ? prescription.volumeMl : entry.givenMl;
+    return {
+      ...entry,
+      ...copyPrescribedValues(prescription),
+      givenMl,
+      kcal: scaleEnergy(prescription, givenMl),
+    };
+  });
+  const sameProductDrafts = isMovedOutOfPrescription(entry, day)
+    ? prescribedDrafts.filter(({ product }) => product === entry.product)
+    : [];
+  return removeDuplicateDrafts([
+    ...sameProductDrafts,
+    entry,
+    ...prescribedDrafts,
+    { ...entry, ...NO_PRESCRIPTION },
+  ]);
 }

@@ -1,11 +1,13 @@
-import { sumNumbers } from '../../helpers/array.helper';
 import type { NutritionEntry } from '../entities/nutritionEntry';
+import { filterByPrescription, sumGivenMl } from './doses';
+import type { NutritionDayRecords } from './entryDrafts';
+import { isLateStart } from './lateStart';
 
 const CONFIRMATION_THRESHOLD_PERCENT = 120;
 
 export type ExcessVolume = {
-  /** `day` when the volumes total several entries of one prescription. */
-  scope: 'entry' | 'day';
+  /** Except for `entry`, the volumes total several entries of one prescription. */
+  scope: 'entry' | 'day' | 'dayWithLateStart';
   givenMl: number;
   prescribedMl: number;
 };
@@ -18,26 +20,30 @@ export function isExcessVolume(givenMl: number, prescribedMl: number): boolean {
   );
 }
 
-/** Returns the volumes to confirm before `entry` is saved. `dayEntries` may hold its stored version. */
+/** Returns the volumes to confirm before `entry` is saved. `day` may hold its stored version. */
 export function findExcessVolume(
   entry: NutritionEntry,
-  dayEntries: NutritionEntry[],
+  day: NutritionDayRecords,
 ): ExcessVolume | null {
   const { id, prescriptionId, givenMl, prescribedMl } = entry;
   if (isExcessVolume(givenMl, prescribedMl)) {
     return { scope: 'entry', givenMl, prescribedMl };
   }
-  if (prescriptionId === null || givenMl === 0) {
-    return null;
-  }
-  const entries = dayEntries
-    .filter(other => other.prescriptionId === prescriptionId && other.id !== id)
+  const entries = filterByPrescription(day.entries, prescriptionId)
+    .filter(other => other.id !== id)
     .concat(entry);
   const dayVolumes = {
-    givenMl: sumNumbers(entries.map(other => other.givenMl)),
+    givenMl: sumGivenMl(entries),
     prescribedMl: Math.max(...entries.map(other => other.prescribedMl)),
   };
-  return isExcessVolume(dayVolumes.givenMl, dayVolumes.prescribedMl)
-    ? { scope: 'day', ...dayVolumes }
-    : null;
+  if (
+    givenMl === 0 ||
+    !isExcessVolume(dayVolumes.givenMl, dayVolumes.prescribedMl)
+  ) {
+    return null;
+  }
+  const hasLateStart = entries.some(other =>
+    isLateStart(other, day.prescriptions),
+  );
+  return { scope: hasLateStart ? 'dayWithLateStart' : 'day', ...dayVolumes };
 }

@@ -59,9 +59,10 @@ export function useIntakeOutputForm({
     const message = storedEntry
       ? t('common.saved')
       : formatAddedMessage(entry, localization);
-    return entryDate === date
-      ? message
-      : joinDetails([message, format.longDate(entryDate)]);
+    return joinDetails([
+      message,
+      entryDate !== date && format.longDate(entryDate),
+    ]);
   }
 
   return useAppForm({

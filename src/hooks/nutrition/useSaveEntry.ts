@@ -1,8 +1,10 @@
 import type { NutritionEntry } from '../../domain/entities/nutritionEntry';
 import { findExcessVolume } from '../../domain/nutrition/excessVolume';
+import { joinDetails } from '../../helpers/text.helper';
 import type { ActionResult } from '../useAction';
 import { useConfirmation } from '../useConfirmation';
 import { useLocalization } from '../useLocalization';
+import { useSelectedDate } from '../useSelectedDate';
 import { useServices } from '../useServices';
 
 /** Returns the function that confirms an excess volume, saves the entry and offers undo. */
@@ -12,10 +14,11 @@ export function useSaveEntry(): (
   const { t, format } = useLocalization();
   const { nutrition, infusions } = useServices();
   const requestConfirmation = useConfirmation();
+  const { selectedDate } = useSelectedDate();
 
   async function confirmVolume(entry: NutritionEntry): Promise<boolean> {
-    const { entries } = await nutrition.getDayRecords(entry.type, entry.date);
-    const excess = findExcessVolume(entry, entries);
+    const day = await nutrition.getDayRecords(entry.type, entry.date);
+    const excess = findExcessVolume(entry, day);
     if (!excess) {
       return true;
     }
@@ -29,6 +32,20 @@ export function useSaveEntry(): (
       confirmLabel: t('nutrition.excess.confirm'),
       cancelLabel: t('nutrition.excess.change'),
     });
+  }
+
+  /** Names the entry's day when Today shows another one, whose totals do not change. */
+  function formatSavedMessage({
+    product,
+    givenMl,
+    date,
+  }: NutritionEntry): string {
+    return joinDetails([
+      givenMl === 0
+        ? t('nutrition.recordedAsSkipped', { product })
+        : t('nutrition.recorded', { product, volume: format.volume(givenMl) }),
+      date !== selectedDate && format.longDate(date),
+    ]);
   }
 
   return async entry => {
@@ -48,11 +65,6 @@ export function useSaveEntry(): (
       }
     }
 
-    const { product, givenMl } = entry;
-    const message =
-      givenMl === 0
-        ? t('nutrition.recordedAsSkipped', { product })
-        : t('nutrition.recorded', { product, volume: format.volume(givenMl) });
-    return { message, undo: undoSave };
+    return { message: formatSavedMessage(entry), undo: undoSave };
   };
 }

@@ -97,7 +97,7 @@ describe('a new drink of 330 mL', () => {
     ]);
   });
 
-  it('is not discarded without a question', async () => {
+  it('is not discarded without confirmation', async () => {
     await pressButton('Back');
 
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
@@ -164,12 +164,18 @@ describe('a drink of 1 February 14:30, opened on 5 February', () => {
     ]);
   });
 
-  it('changes the totals of both days when its date changes', async () => {
+  it('leaves the total of its previous date', async () => {
     await pickDate('Date', '2027-02-02');
     await pressButton('Save');
-    expect(getCard('Drinks')).toHaveTextContent(/Add a drink/);
 
+    expect(getCard('Drinks')).toHaveTextContent(/Add a drink/);
+  });
+
+  it('is in the total of its new date', async () => {
+    await pickDate('Date', '2027-02-02');
+    await pressButton('Save');
     await pressButton('Next day');
+
     expect(getCard('Drinks')).toHaveTextContent(/250 mL/);
   });
 });

@@ -1,4 +1,9 @@
-import { buildNutritionEntry, buildQolEntry } from '../../../test/builders';
+import { screen } from '@testing-library/react-native';
+import {
+  buildNutritionEntry,
+  buildPrescription,
+  buildQolEntry,
+} from '../../../test/builders';
 import { listStoredNutritionEntries } from '../../../test/nutrition/nutritionFixtures';
 import { renderApp } from '../../../test/renderApp';
 import { openEntry, selectRatings } from '../../../test/today/todayDriver';
@@ -36,4 +41,13 @@ it('saves an edit of an untimed nutrition entry dated tomorrow', async () => {
   expect(await listStoredNutritionEntries(app, TOMORROW)).toMatchObject([
     { givenMl: 1800 },
   ]);
+});
+
+it('offers no Start for tomorrow’s bag', async () => {
+  await openTomorrow({
+    prescriptions: [buildPrescription()],
+    qolEntries: [buildQolEntry({ date: TOMORROW })],
+  });
+
+  expect(screen.queryByRole('button', { name: /^Start: / })).toBeNull();
 });

@@ -5,13 +5,8 @@ import {
   listStoredNutritionEntries,
   overnightPrescription,
 } from '../../../test/nutrition/nutritionFixtures';
-import { renderApp } from '../../../test/renderApp';
-import {
-  pickDate,
-  pressButton,
-  pressRadio,
-  typeText,
-} from '../../../test/userActions';
+import { openPnForm } from '../../../test/nutrition/openPnForm';
+import { pressButton, pressRadio, typeText } from '../../../test/userActions';
 
 const aqueous = buildPrescription({
   id: 'aqueous',
@@ -21,13 +16,11 @@ const aqueous = buildPrescription({
   weekdays: [4],
 });
 
-async function openForm(options = {}) {
-  const app = await renderApp({
+function openForm(options = {}) {
+  return openPnForm({
     prescriptions: [overnightPrescription, aqueous],
     ...options,
   });
-  await pressButton('Parenteral nutrition');
-  return app;
 }
 
 describe('the bag', () => {
@@ -101,6 +94,21 @@ describe('the volume', () => {
     ]);
   });
 
+  it('has the percentage of the day’s total for a second half bag', async () => {
+    await openForm({
+      nutritionEntries: [buildOvernightEntry({ givenMl: 1000 })],
+    });
+    await pressRadio('Half');
+
+    expect(screen.getByText('100%')).toBeOnTheScreen();
+  });
+
+  it('cannot be skipped for a bag that is already recorded', async () => {
+    await openForm({ nutritionEntries: [buildOvernightEntry()] });
+
+    expect(screen.getByRole('radio', { name: 'Skipped' })).toBeDisabled();
+  });
+
   it('does not overwrite a typed energy', async () => {
     await openForm();
     await pressButton('Energy, rate and notes');
@@ -108,61 +116,5 @@ describe('the volume', () => {
     await typeText('Given', '1800');
 
     expect(screen.getByLabelText('Energy')).toHaveDisplayValue('1234');
-  });
-});
-
-describe('the date', () => {
-  const changedOnTenth = [
-    { ...overnightPrescription, endDate: '2027-02-09' },
-    buildPrescription({ volumeMl: 1500, startDate: '2027-02-10' }),
-  ];
-
-  it('selects the prescription that was effective then', async () => {
-    await openForm({ prescriptions: changedOnTenth });
-    expect(screen.getByLabelText('Prescribed')).toHaveDisplayValue('1500');
-
-    await pickDate('Date', '2027-02-02');
-    expect(screen.getByLabelText('Prescribed')).toHaveDisplayValue('2000');
-  });
-
-  it('keeps a typed volume when it changes', async () => {
-    await openForm({ prescriptions: changedOnTenth });
-    await typeText('Given', '1800');
-    await pressRadio('Last night');
-
-    expect(screen.getByLabelText('Given')).toHaveDisplayValue('1800');
-  });
-
-  it('becomes yesterday, with the prescribed hours, for "Last night"', async () => {
-    const app = await openForm();
-    await pressRadio('Last night');
-    await pressButton('Save');
-
-    expect(await listStoredNutritionEntries(app, '2027-02-09')).toMatchObject([
-      {
-        startAt: '2027-02-09T20:00:00+01:00',
-        endAt: '2027-02-10T08:00:00+01:00',
-      },
-    ]);
-  });
-
-  it('has no "Last night" once yesterday is recorded', async () => {
-    await openForm({
-      nutritionEntries: [buildOvernightEntry({ date: '2027-02-09' })],
-    });
-
-    expect(screen.queryByRole('radio', { name: 'Last night' })).toBeNull();
-  });
-
-  it.each([
-    ['2027-10-31T12:00:00+01:00', '13 h'],
-    ['2027-03-28T12:00:00+02:00', '11 h'],
-  ])('gives the night before %s a duration of %s', async (now, duration) => {
-    await openForm({ now });
-    await pressRadio('Last night');
-
-    expect(
-      screen.getByText(`${duration} · counts on Saturday`),
-    ).toBeOnTheScreen();
   });
 });

@@ -1,11 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import {
   buildOvernightEntry,
-  getNutritionCard,
   listStoredNutritionEntries,
   overnightPrescription,
 } from '../../../test/nutrition/nutritionFixtures';
-import { renderApp } from '../../../test/renderApp';
+import { openPnForm } from '../../../test/nutrition/openPnForm';
+import { delayInserts } from '../../../test/today/todayDriver';
 import {
   advanceTimers,
   pickDate,
@@ -15,23 +15,13 @@ import {
   waitForIdle,
 } from '../../../test/userActions';
 
-async function openForm(options = {}) {
-  const app = await renderApp({
-    prescriptions: [overnightPrescription],
-    ...options,
-  });
-  fireEvent.press(getNutritionCard());
-  await waitForIdle();
-  return app;
-}
-
 describe('a new entry', () => {
   it.each([
     ['1,5', 'Enter a whole number, such as 250'],
     ['-20', 'Enter a whole number, such as 250'],
     ['5001', 'Enter a volume from 0 to 5,000 mL'],
   ])('is not saved with a volume of %s', async (text, expectedError) => {
-    const app = await openForm();
+    const app = await openPnForm();
     await typeText('Given', text);
     await pressButton('Save');
 
@@ -40,15 +30,15 @@ describe('a new entry', () => {
   });
 
   it('shows an error for a start in the future', async () => {
-    await openForm();
+    await openPnForm();
     await pickTime('Start', '20:00');
     await pressButton('Save');
 
     expect(screen.getByText('This time is in the future')).toBeOnTheScreen();
   });
 
-  it('clears that error when the date moves to the past', async () => {
-    await openForm();
+  it('clears the future-time error when the date moves to the past', async () => {
+    await openPnForm();
     await pickTime('Start', '20:00');
     await pressButton('Save');
     await pickDate('Date', '2027-02-09');
@@ -57,15 +47,8 @@ describe('a new entry', () => {
   });
 
   it('is stored once for two taps during a slow write', async () => {
-    const app = await openForm();
-    const { saveEntry } = app.services.nutrition;
-    jest
-      .spyOn(app.services.nutrition, 'saveEntry')
-      .mockImplementation(async entry => {
-        await new Promise(resolve => setTimeout(resolve, 500));
-        return saveEntry(entry);
-      });
-
+    const app = await openPnForm();
+    delayInserts(app, 500);
     fireEvent.press(screen.getByRole('button', { name: 'Save' }));
     await advanceTimers(80);
     await pressButton('Save');
@@ -75,7 +58,7 @@ describe('a new entry', () => {
   });
 
   it('keeps its values when the write fails', async () => {
-    const { database } = await openForm();
+    const { database } = await openPnForm();
     database.failStatements(/^insert/);
     await typeText('Given', '1800');
     await pressButton('Save');
@@ -85,7 +68,7 @@ describe('a new entry', () => {
   });
 
   it('needs confirmation when it takes the day above 120%', async () => {
-    await openForm({ nutritionEntries: [buildOvernightEntry()] });
+    await openPnForm({ nutritionEntries: [buildOvernightEntry()] });
     await typeText('Given', '500');
     await pressButton('Save');
 
@@ -95,7 +78,7 @@ describe('a new entry', () => {
   });
 
   it('is removed by Undo', async () => {
-    const app = await openForm();
+    const app = await openPnForm();
     await pressButton('Save');
     await pressButton('Undo');
 
@@ -117,7 +100,7 @@ describe('an existing entry', () => {
   });
 
   async function openEntry(options = {}) {
-    const app = await openForm({ nutritionEntries: [entry], ...options });
+    const app = await openPnForm({ nutritionEntries: [entry], ...options });
     await pressButton('Already recorded');
     return app;
   }

@@ -13,9 +13,11 @@ import { RecordedEntriesCard } from '../../components/nutrition/RecordedEntriesC
 import { CATEGORY_APPEARANCE } from '../../constants/appearance';
 import {
   computeDoseProgress,
+  filterByPrescription,
   hasSeveralDoses,
+  sumGivenMl,
 } from '../../domain/nutrition/doses';
-import { findPossibleDuplicate } from '../../domain/nutrition/entryDrafts';
+import { findPossibleDuplicate } from '../../domain/nutrition/possibleDuplicate';
 import {
   type NutritionFormSource,
   useEntryDrafts,
@@ -137,6 +139,9 @@ export function NutritionForm({
         form={form}
         type={type}
         doseMl={nextDose?.givenMl ?? null}
+        otherEntriesMl={sumGivenMl(
+          filterByPrescription(day.entries, draft.prescriptionId),
+        )}
       />
       <EntryTimesCard
         form={form}

@@ -13,6 +13,7 @@ import { useSaveEntry } from '../../hooks/nutrition/useSaveEntry';
 import { useStartInfusion } from '../../hooks/nutrition/useStartInfusion';
 import { useAction } from '../../hooks/useAction';
 import { useDependencies } from '../../hooks/useDependencies';
+import { useToday } from '../../hooks/useNow';
 import { useProfile } from '../../hooks/useProfile';
 import { useServices } from '../../hooks/useServices';
 
@@ -23,6 +24,7 @@ export function NutritionSection({ summary }: Props): ReactNode {
   const { nutrition } = useServices();
   const { generateId, getCurrentTime } = useDependencies();
   const { enabledCategories } = useProfile();
+  const isToday = useToday() === summary.date;
   const runningInfusions = useRunningInfusions().data ?? [];
   const saveEntry = useSaveEntry();
   const startInfusion = useStartInfusion();
@@ -46,7 +48,7 @@ export function NutritionSection({ summary }: Props): ReactNode {
   return NUTRITION_TYPES.filter(
     type =>
       enabledCategories.includes(type) &&
-      !isCoveredByTimers(summary, type, runningInfusions),
+      !(isToday && isCoveredByTimers(summary, type, runningInfusions)),
   ).map(type => (
     <NutritionCard
       key={type}

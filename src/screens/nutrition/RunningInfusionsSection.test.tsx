@@ -34,6 +34,10 @@ async function runInfusionUntil(time) {
 
 const runUntilMorning = () => runInfusionUntil('2027-02-11T08:00:00+01:00');
 
+function getStartDayRecords({ services }) {
+  return services.nutrition.getDayRecords('PN', '2027-02-10');
+}
+
 describe('Start', () => {
   it('requests the permission for the reminder at the end', async () => {
     const { reminders } = await startInfusion({
@@ -71,16 +75,23 @@ describe('Start', () => {
     });
     await pressButton('Start: Second bag');
 
-    expect(screen.getAllByText('Running')).toHaveLength(2);
+    expect(
+      screen.getAllByRole('button', { name: /^Finish infusion/ }),
+    ).toHaveLength(2);
   });
 });
 
 describe('the running card', () => {
-  it('shows the elapsed time and the expected end', async () => {
+  it('shows the elapsed time', async () => {
     await runInfusionUntil('2027-02-10T23:15:00+01:00');
 
     expect(screen.getByText('3 h 15 min so far')).toBeOnTheScreen();
-    expect(screen.getByText('Ends about 08:00')).toBeOnTheScreen();
+  });
+
+  it('shows its start when the prescription has no hours', async () => {
+    await startInfusion({ prescriptions: [buildPrescription()] });
+
+    expect(screen.getByText('Started 20:00')).toBeOnTheScreen();
   });
 
   it('replaces the PN card', async () => {
@@ -92,13 +103,18 @@ describe('the running card', () => {
   it('is overdue after the expected end', async () => {
     await runInfusionUntil('2027-02-11T08:35:00+01:00');
 
-    expect(screen.getByText('Overdue')).toBeOnTheScreen();
-    expect(screen.getByText('35 min over')).toBeOnTheScreen();
+    expect(screen.getByText('35 min overdue')).toBeOnTheScreen();
+  });
+
+  it('dates an expected end that was yesterday', async () => {
+    await runInfusionUntil('2027-02-12T07:00:00+01:00');
+
+    expect(screen.getByText('Due to end 11 Feb, 08:00')).toBeOnTheScreen();
   });
 
   it('moves its expected end with a corrected start', async () => {
     await startInfusion();
-    await pressButton('Started 20:00');
+    await pressButton('Ends about 08:00');
     await pickTime('Time', '19:15');
     await pressButton('Save');
 
@@ -107,7 +123,7 @@ describe('the running card', () => {
 
   it('rejects a corrected start in the future', async () => {
     await startInfusion();
-    await pressButton('Started 20:00');
+    await pressButton('Ends about 08:00');
     await pickTime('Time', '20:06');
     await pressButton('Save');
 
@@ -116,11 +132,13 @@ describe('the running card', () => {
 
   it('is discarded without an entry', async () => {
     const app = await startInfusion();
-    await pressButton('Started 20:00');
+    await pressButton('Ends about 08:00');
     await pressButton('Discard this timer');
 
-    expect(screen.queryByText('Running')).toBeNull();
-    expect(await listStoredNutritionEntries(app)).toEqual([]);
+    expect(await getStartDayRecords(app)).toMatchObject({
+      entries: [],
+      runningInfusions: [],
+    });
   });
 });
 
@@ -134,6 +152,16 @@ describe('Finish', () => {
     expect(await listStoredNutritionEntries(app, '2027-02-10')).toMatchObject([
       { givenMl: 1800, kcal: 1440, endAt: '2027-02-11T08:00:00+01:00' },
     ]);
+  });
+
+  it('names the day that the bag counts on', async () => {
+    await runUntilMorning();
+    await pressButton(FINISH_BUTTON);
+    await pressButton('Save');
+
+    expect(
+      screen.getByText('Lipid bag: 2,000 mL recorded · Wednesday 10 February'),
+    ).toBeOnTheScreen();
   });
 
   it('leaves the end time empty when it was forgotten', async () => {
@@ -151,8 +179,10 @@ describe('Finish', () => {
     await pressButton('Save');
     await pressButton('Undo');
 
-    expect(screen.getByText('Started 20:00')).toBeOnTheScreen();
-    expect(await listStoredNutritionEntries(app)).toEqual([]);
+    expect(await getStartDayRecords(app)).toMatchObject({
+      entries: [],
+      runningInfusions: [{ startAt: '2027-02-10T20:00:00+01:00' }],
+    });
   });
 });
 
@@ -169,16 +199,23 @@ describe('a new entry while a bag is running', () => {
     await pickDate('Date', '2027-02-10');
     await pressButton('Save');
 
-    expect(await listStoredNutritionEntries(app)).toHaveLength(1);
-    expect(await app.services.infusions.listRunningInfusions()).toEqual([]);
+    expect(await getStartDayRecords(app)).toMatchObject({
+      entries: [{ givenMl: 2000 }],
+      runningInfusions: [],
+    });
   });
 
-  it('is saved on another date only once confirmed as another bag', async () => {
+  it('is not saved on another date without confirmation', async () => {
     const app = await openNewEntry();
     await pressButton('Save');
     expect(await listStoredNutritionEntries(app, '2027-02-11')).toEqual([]);
+  });
 
+  it('is saved once confirmed as another bag', async () => {
+    const app = await openNewEntry();
+    await pressButton('Save');
     await pressButton('It is another one');
+
     expect(await listStoredNutritionEntries(app, '2027-02-11')).toHaveLength(1);
   });
 

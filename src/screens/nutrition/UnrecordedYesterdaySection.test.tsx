@@ -1,5 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { buildActiveInfusion, buildProfile } from '../../../test/builders';
+import {
+  buildActiveInfusion,
+  buildPrescription,
+  buildProfile,
+} from '../../../test/builders';
 import {
   buildOvernightEntry,
   listStoredNutritionEntries,
@@ -31,6 +35,28 @@ it('stores no end time that is still in the future', async () => {
   expect(await listStoredNutritionEntries(app, YESTERDAY)).toMatchObject([
     { endAt: null },
   ]);
+});
+
+describe('with two unrecorded bags', () => {
+  it.each([
+    ['one bag for a double tap', '2027-02-10T14:30:00.200+01:00', 1],
+    ['both bags for two separate taps', '2027-02-10T14:30:01+01:00', 2],
+  ])('records %s', async (_description, secondTapTime, expectedCount) => {
+    const app = await renderToday({
+      now: '2027-02-10T14:30:00+01:00',
+      prescriptions: [
+        overnightPrescription,
+        buildPrescription({ product: 'Daytime bag' }),
+      ],
+    });
+    await pressButton(RECORD_BUTTON);
+    app.clock.setTime(secondTapTime);
+    await pressButton('Given as prescribed: Daytime bag');
+
+    expect(await listStoredNutritionEntries(app, YESTERDAY)).toHaveLength(
+      expectedCount,
+    );
+  });
 });
 
 it('returns after Undo', async () => {
