@@ -114,6 +114,16 @@ defineScreenshots([
   },
   { name: 'photos-viewer', options: adult, runSteps: openViewer },
   {
+    name: 'photos-viewer-loading',
+    options: { ...adult, hang: 'read:"photos"."id" = ' },
+    runSteps: openViewer,
+  },
+  {
+    name: 'photos-viewer-error',
+    options: { ...adult, fail: 'read:"photos"."id" = ' },
+    runSteps: openViewer,
+  },
+  {
     name: 'photos-viewer-zoomed',
     options: {
       ...empty,

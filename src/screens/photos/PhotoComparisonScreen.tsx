@@ -5,6 +5,7 @@ import {
   PhotoComparison,
   type ComparisonLayout,
 } from '../../components/photos/PhotoComparison';
+import { PhotoSkeleton } from '../../components/photos/PhotoSkeleton';
 import { QueryView } from '../../components/QueryView';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useLocalization } from '../../hooks/useLocalization';
@@ -37,7 +38,10 @@ export function PhotoComparisonScreen({
         />
       }
     >
-      <QueryView query={photosQuery} skeletonRowCount={2}>
+      <QueryView
+        query={photosQuery}
+        skeleton={<PhotoSkeleton columnCount={2} />}
+      >
         {([earlierPhoto, laterPhoto]) =>
           earlierPhoto && laterPhoto ? (
             <PhotoComparison

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { PhotoGrid } from '../../components/photos/PhotoGrid';
+import { PhotoSkeleton } from '../../components/photos/PhotoSkeleton';
 import { QueryView } from '../../components/QueryView';
 import { StackScreen } from '../../components/StackScreen';
 import { usePhotoPages } from '../../hooks/photos/usePhotoPages';
@@ -53,7 +54,10 @@ export function PhotoSelectionScreen({
       footer={footer}
       isScrollable={!photosQuery.isSuccess}
     >
-      <QueryView query={photosQuery}>
+      <QueryView
+        query={photosQuery}
+        skeleton={<PhotoSkeleton columnCount={3} />}
+      >
         {photos => (
           <PhotoGrid
             photos={photos}

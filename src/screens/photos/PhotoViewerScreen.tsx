@@ -5,6 +5,7 @@ import { IconButton } from '../../components/IconButton';
 import { DarkScreen } from '../../components/photos/DarkScreen';
 import { MissingPhoto } from '../../components/photos/MissingPhoto';
 import { PhotoPager } from '../../components/photos/PhotoPager';
+import { PhotoSkeleton } from '../../components/photos/PhotoSkeleton';
 import { QueryView } from '../../components/QueryView';
 import type { Photo } from '../../domain/entities/photo';
 import { useAction } from '../../hooks/useAction';
@@ -78,7 +79,7 @@ export function PhotoViewerScreen({
       footer={footer}
       isScrollable={!photo}
     >
-      <QueryView query={pageQuery} skeletonRowCount={1}>
+      <QueryView query={pageQuery} skeleton={<PhotoSkeleton columnCount={1} />}>
         {page =>
           page ? (
             <PhotoPager

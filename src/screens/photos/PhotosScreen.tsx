@@ -5,6 +5,7 @@ import { ChipRow } from '../../components/ChipRow';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { PhotoGrid } from '../../components/photos/PhotoGrid';
+import { PhotoSkeleton } from '../../components/photos/PhotoSkeleton';
 import { QueryView } from '../../components/QueryView';
 import { TabScreen } from '../../components/TabScreen';
 import { useGalleryImport } from '../../hooks/photos/useGalleryImport';
@@ -82,7 +83,12 @@ export function PhotosScreen({
           onEndReached={loadNextPage}
         />
       ) : (
-        <QueryView query={photosQuery}>{() => emptyState}</QueryView>
+        <QueryView
+          query={photosQuery}
+          skeleton={<PhotoSkeleton columnCount={3} />}
+        >
+          {() => emptyState}
+        </QueryView>
       )}
     </TabScreen>
   );

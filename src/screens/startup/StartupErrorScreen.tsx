@@ -20,17 +20,19 @@ export function StartupErrorScreen({ onRetry }: Props): ReactElement {
   return (
     <LocalizationContext value={localization}>
       <ConfirmationProvider>
-        <Screen footer={<Button label={t('common.retry')} onPress={onRetry} />}>
+        <Screen>
           <EmptyState
             icon="alert-circle-outline"
             tone="danger"
             title={t('common.errors.startTitle')}
             message={t('common.errors.startMessage')}
-          />
-          <AppText variant="caption" tone="muted" align="center">
-            {t('backup.quarantine.hint')}
-          </AppText>
-          <QuarantineButton />
+          >
+            <Button label={t('common.retry')} onPress={onRetry} />
+            <QuarantineButton />
+            <AppText variant="caption" tone="muted" align="center">
+              {t('backup.quarantine.hint')}
+            </AppText>
+          </EmptyState>
         </Screen>
       </ConfirmationProvider>
     </LocalizationContext>
