@@ -40,7 +40,7 @@ export function isChangedToFuture(
 export function createFutureLimitCheck<Key extends string>(
   key: Key,
   getCurrentTime: () => Date,
-  original: Timestamp | null = null,
+  original: Timestamp,
 ): z.core.$ZodCheck<Record<NoInfer<Key>, Timestamp>> {
   return z.refine(
     record => !isChangedToFuture(record[key], original, getCurrentTime()),
