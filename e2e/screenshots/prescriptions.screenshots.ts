@@ -7,6 +7,11 @@ async function openList({ pressControl, t }: AppDriver) {
   await pressControl(t('prescriptions.title'));
 }
 
+async function openNewForm(app: AppDriver) {
+  await openList(app);
+  await app.pressControl(app.t('prescriptions.add'));
+}
+
 async function openPrescription(app: AppDriver, product: string) {
   await openList(app);
   await app.pressControl(
@@ -59,17 +64,13 @@ defineScreenshots([
     name: 'prescriptions-form-new',
     options: { scenario: 'empty' },
     isTall: true,
-    async runSteps(app) {
-      await openList(app);
-      await app.pressControl(app.t('prescriptions.add'));
-    },
+    runSteps: openNewForm,
   },
   {
     name: 'prescriptions-form-errors',
     options: { scenario: 'empty' },
     async runSteps(app) {
-      await openList(app);
-      await app.pressControl(app.t('prescriptions.add'));
+      await openNewForm(app);
       await app.pressControl(app.t('common.save'));
     },
   },

@@ -41,9 +41,13 @@ export function EffectiveDateFields({ form, revision }: Props): ReactElement {
     control: form.control,
     name: 'effectiveDate',
   });
-  const { type, product, startDate, endDate } = revision.after;
+  const { type, product, kcal, startDate, endDate } = revision.after;
   const before = describeRegimen(revision.before, localization);
   const after = describeRegimen(revision.after, localization);
+  const isEnergyLeftUnchanged =
+    kcal !== null &&
+    before.energy === after.energy &&
+    before.volume !== after.volume;
   const laterDateOptions = [
     { value: today, label: t('common.today') },
     { value: addDaysToDate(today, 1), label: t('common.tomorrow') },
@@ -67,6 +71,14 @@ export function EffectiveDateFields({ form, revision }: Props): ReactElement {
               valueTone="primary"
             />
           ),
+        )}
+        {isEnergyLeftUnchanged && (
+          <ListRow
+            title={t('prescriptions.form.energy')}
+            subtitle={t('prescriptions.change.unchangedEnergy')}
+            value={after.energy}
+            valueTone="amber"
+          />
         )}
       </ListCard>
       <FieldCard

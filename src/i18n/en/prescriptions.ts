@@ -63,6 +63,7 @@ export const prescriptions = {
     title: 'Change prescription',
     question: 'When does this change apply?',
     previousValue: 'Before: {{value}}',
+    unchangedEnergy: 'Unchanged. Check it against the new volume.',
     effectiveDate: 'Effective date',
     fromStart: 'From the start',
     datedHint:

@@ -66,6 +66,7 @@ export const prescriptions: Translation<typeof english> = {
     title: 'Modifier la prescription',
     question: 'À partir de quand ?',
     previousValue: 'Avant : {{value}}',
+    unchangedEnergy: 'Inchangée. À vérifier avec le nouveau volume.',
     effectiveDate: 'Date d’effet',
     fromStart: 'Depuis le début',
     datedHint:
