@@ -33,6 +33,7 @@ type TimeFieldsProps = {
 
 type Props = TimeFieldsProps & {
   isNewEntry: boolean;
+  isBolus: boolean;
   onDateChange(date: LocalDate): void;
 };
 
@@ -93,6 +94,7 @@ function TimeFields({
 
 export function EntryTimesCard({
   isNewEntry,
+  isBolus,
   onDateChange,
   ...timeFieldsProps
 }: Props): ReactElement {
@@ -106,6 +108,8 @@ export function EntryTimesCard({
   });
   const isSkipped = isNewlySkipped(draft, parseWholeNumber(givenText));
   const isYesterdayUnrecorded = useIsUnrecorded(draft.type, yesterday);
+  const hasDayChips = isNewEntry && isYesterdayUnrecorded;
+  const hasStartDayHint = hasDayChips && !isBolus && date === today;
 
   function selectDate(selectedDate: LocalDate): void {
     form.changeValue('date', selectedDate);
@@ -118,11 +122,14 @@ export function EntryTimesCard({
       tone={CATEGORY_APPEARANCE[draft.type].tone}
       title={t('nutrition.form.when')}
     >
-      {isNewEntry && isYesterdayUnrecorded && (
+      {hasDayChips && (
         <ChipGroup
           accessibilityLabel={t('nutrition.form.day')}
           options={[
-            { value: yesterday, label: t('nutrition.lastNight') },
+            {
+              value: yesterday,
+              label: t(isBolus ? 'common.yesterday' : 'nutrition.lastNight'),
+            },
             { value: today, label: t('common.today') },
           ]}
           value={date}
@@ -134,6 +141,7 @@ export function EntryTimesCard({
         name="date"
         label={t('common.date')}
         isLabelHidden
+        hint={hasStartDayHint ? t('nutrition.form.startDayHint') : undefined}
         maximumDate={today}
         onValueChange={onDateChange}
       />

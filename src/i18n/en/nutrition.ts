@@ -29,6 +29,7 @@ export const nutrition = {
     start: 'Start',
     end: 'End',
     countsOn: 'counts on {{weekday}}',
+    startDayHint: 'It counts on the day it started, not the day it ended.',
     unknownEnd: 'Add the time it really ended, or leave it empty.',
     details: 'Energy, rate and notes',
     energy: 'Energy',

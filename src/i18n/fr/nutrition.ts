@@ -36,6 +36,7 @@ export const nutrition: Translation<typeof english> = {
     start: 'Début',
     end: 'Fin',
     countsOn: 'compte pour {{weekday}}',
+    startDayHint: 'C’est le jour du branchement qui compte.',
     unknownEnd: 'Indiquez l’heure de fin réelle, ou laissez-la vide.',
     details: 'Énergie, débit et notes',
     energy: 'Énergie',

@@ -147,6 +147,7 @@ export function NutritionForm({
         form={form}
         draft={draft}
         isNewEntry={!entry}
+        isBolus={isBolus}
         isFinishing={isFinishing}
         onDateChange={selectDate}
       />
