@@ -32,11 +32,23 @@ type SectionList = (Section | Section[] | false)[];
 
 const NOTICE_HEIGHT_PX = 150;
 
+function includesDoneTreatment({
+  includesSection,
+  occurrences,
+}: ReportContext): boolean {
+  return (
+    includesSection('treatments') &&
+    occurrences.some(
+      ({ event, status }) => event.kind === 'treatment' && status === 'done',
+    )
+  );
+}
+
 function listEmptyReportSections(
   context: ReportContext,
   explanation: string,
 ): SectionList {
-  const { t, includesSection, occurrences } = context;
+  const { t } = context;
   const content = html`<div
     class="notice"
     style="height: ${NOTICE_HEIGHT_PX}px"
@@ -44,14 +56,11 @@ function listEmptyReportSections(
     <strong>${t('report.pdf.noData')}</strong>
     <p class="muted">${explanation}</p>
   </div>`;
-  const hasDoneOccurrence = occurrences.some(({ status }) => status === 'done');
   return [
     createProfileHeader(context),
     { contents: [{ heightPx: NOTICE_HEIGHT_PX, content }] },
     createQuestionsSection(context),
-    includesSection('treatments') &&
-      hasDoneOccurrence &&
-      createTreatmentsSection(context),
+    includesDoneTreatment(context) && createTreatmentsSection(context),
   ];
 }
 
@@ -69,7 +78,7 @@ function listFullReportSections(context: ReportContext): SectionList {
     ],
     createAveragesSection(context),
     createQuestionsSection(context),
-    { ...createTrendOverview(context), endsFirstPage: true },
+    createTrendOverview(context),
   ];
   const details = [
     includesSection('fluids') && createCollectionSections(context),
@@ -101,12 +110,16 @@ function listFullReportSections(context: ReportContext): SectionList {
 export function listReportSections(context: ReportContext): Section[] {
   const { t, includesSection } = context;
   const observedSections = listObservedSections(context);
-  const sections = observedSections.some(includesSection)
+  const hasObservations = observedSections.length > 0;
+  const hasContent =
+    observedSections.some(includesSection) ||
+    (hasObservations && includesDoneTreatment(context));
+  const sections = hasContent
     ? listFullReportSections(context)
     : listEmptyReportSections(
         context,
         t(
-          observedSections.length > 0
+          hasObservations
             ? 'report.pdf.noDataInSections'
             : 'report.pdf.noDataInPeriod',
         ),

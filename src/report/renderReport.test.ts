@@ -25,7 +25,7 @@ describe('sections', () => {
     qolEntries: [buildQolEntry({ date: '2027-02-01', notes: 'Lonely' })],
     parameters: [buildParameter({ low: 50 })],
     parameterValues: [buildWeightOn(1, 48)],
-    events: [buildEvent({ at: '2027-02-01T20:00' })],
+    events: [buildEvent({ id: 'lock', at: '2027-02-01T20:00' })],
     photos: [
       buildPhoto({ takenAt: '2027-02-01T10:00:00+01:00', caption: 'Stoma' }),
     ],
@@ -54,6 +54,27 @@ describe('sections', () => {
 
     expect(fullReport.text).toMatch(pattern);
     expect(reducedReport.text).not.toMatch(pattern);
+  });
+
+  it('starts a report of photos alone on page one', async () => {
+    const { pages } = await buildReport({
+      ...records,
+      options: { sections: ['photos'] },
+    });
+
+    expect(pages[0]).toContain('Photo appendix');
+  });
+
+  it('does not call a report of treatments alone empty', async () => {
+    const { text } = await buildReport({
+      ...records,
+      eventOutcomes: [
+        { eventId: 'lock', occurrenceAt: '2027-02-01T20:00', status: 'done' },
+      ],
+      options: { sections: ['treatments'] },
+    });
+
+    expect(text).toContain('Sam 48 kg Treatments Treatment Done');
   });
 
   it('says that the exceptions cover only the chosen sections', async () => {

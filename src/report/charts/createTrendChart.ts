@@ -7,16 +7,11 @@ import type { ReportContext } from '../reportContext';
 import { getDayCenter, type PlotFrame, renderPlot } from './renderPlot';
 import type { Trend } from './trend.type';
 
-type ChartOptions = {
-  /** A dashed line is drawn at the start of each of these dates. */
-  markedDates?: LocalDate[];
-  minPlotHeightPx?: number;
-};
-
-const DEFAULT_MIN_PLOT_HEIGHT_PX = 60;
+const COMPACT_PLOT_HEIGHT_PX = 40;
+const PLOT_HEIGHT_PX = 60;
 const MAX_PLOT_HEIGHT_PX = 84;
 const LABEL_WIDTH_PX = 116;
-const MAX_LABEL_LENGTH = 40;
+const MAX_LABEL_LENGTH = 50;
 const VALUE_AXIS_WIDTH_PX = 50;
 const DATE_AXIS_HEIGHT_PX = 18;
 const MAX_DATE_LABEL_COUNT = 7;
@@ -74,20 +69,17 @@ function renderLabelledPlot(trend: Trend, frame: PlotFrame): Html {
 export function createTrendChart(
   trends: Trend[],
   context: ReportContext,
-  {
-    markedDates = [],
-    minPlotHeightPx = DEFAULT_MIN_PLOT_HEIGHT_PX,
-  }: ChartOptions = {},
+  markedDates: LocalDate[] = [],
 ): Block | null {
   const plottedTrends = trends.filter(trend => trend.points.length > 0);
   if (plottedTrends.length === 0 || context.trendDays.length === 1) {
     return null;
   }
 
-  function renderChart(extraHeightPx: number): Html {
+  function renderChart(maxHeightPx: number): Html {
     const plotHeightPx = Math.min(
       MAX_PLOT_HEIGHT_PX,
-      minPlotHeightPx + Math.floor(extraHeightPx / plottedTrends.length),
+      Math.floor((maxHeightPx - DATE_AXIS_HEIGHT_PX) / plottedTrends.length),
     );
     const frame = createPlotFrame(context, markedDates, plotHeightPx);
     return html`${plottedTrends.map(trend => renderLabelledPlot(trend, frame))}
@@ -95,7 +87,9 @@ export function createTrendChart(
   }
 
   return {
-    heightPx: plottedTrends.length * minPlotHeightPx + DATE_AXIS_HEIGHT_PX,
+    heightPx: plottedTrends.length * PLOT_HEIGHT_PX + DATE_AXIS_HEIGHT_PX,
+    compactHeightPx:
+      plottedTrends.length * COMPACT_PLOT_HEIGHT_PX + DATE_AXIS_HEIGHT_PX,
     content: renderChart,
   };
 }

@@ -3,11 +3,13 @@ import type { Html } from '../document/html';
 /** Content that is never split across pages. */
 export type Block = {
   heightPx: number;
-  /** A function renders a block that can grow by up to `extraHeightPx` when its page has room left. */
-  content: Html | ((extraHeightPx: number) => Html);
+  /** Replaces `heightPx` on the first page, where fitting matters more than size. */
+  compactHeightPx?: number;
+  /** A function renders a block that can grow, up to `maxHeightPx`, into its page's unused height. */
+  content: Html | ((maxHeightPx: number) => Html);
 };
 
-export type TableRow = { heightPx: number; content: Html };
+export type TableRow = Block & { content: Html };
 
 /** Splits between rows. Each part is rendered as a whole table, with its header. */
 export type Table = {

@@ -102,11 +102,30 @@ describe('paginateSections', () => {
   it('passes the unused height to a block that can grow', () => {
     const chart = {
       heightPx: 30,
-      content: extraHeightPx => html`chart +${extraHeightPx}`,
+      content: maxHeightPx => html`chart ${maxHeightPx}`,
     };
 
     expect(
       listPageContents([{ contents: [buildBlock('text'), chart] }]),
-    ).toEqual([['text', 'chart +60']]);
+    ).toEqual([['text', 'chart 90']]);
+  });
+
+  it('fits a block on the first page at its compact height', () => {
+    const chart = { ...buildBlock('chart', 60), compactHeightPx: 40 };
+
+    expect(
+      listPageContents([{ contents: [buildBlock('text', 60), chart] }]),
+    ).toEqual([['text', 'chart']]);
+  });
+
+  it('gives that block its full height on a later page', () => {
+    const chart = { ...buildBlock('chart', 60), compactHeightPx: 40 };
+    const contents = [buildBlock('text', 100), chart, buildBlock('notes', 60)];
+
+    expect(listPageContents([{ contents }])).toEqual([
+      ['text'],
+      ['chart'],
+      ['notes'],
+    ]);
   });
 });

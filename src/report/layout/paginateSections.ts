@@ -23,6 +23,10 @@ function listItems({ contents }: Section): Item[] {
   });
 }
 
+function toCompactItem(item: Item): Item {
+  return { ...item, heightPx: item.compactHeightPx ?? item.heightPx };
+}
+
 function sumHeights(blocks: Block[]): number {
   return sumNumbers(blocks.map(block => block.heightPx));
 }
@@ -74,9 +78,9 @@ function renderPage(blocks: Block[], pageHeightPx: number): Html[] {
     ({ content }) => typeof content === 'function',
   ).length;
   const unusedHeightPx = Math.max(0, pageHeightPx - sumHeights(blocks));
-  return blocks.map(({ content }) =>
+  return blocks.map(({ content, heightPx }) =>
     typeof content === 'function'
-      ? content(unusedHeightPx / growableCount)
+      ? content(heightPx + unusedHeightPx / growableCount)
       : content,
   );
 }
@@ -98,11 +102,13 @@ export function paginateSections(
   }
 
   for (const section of sections) {
-    const items = listItems(section);
+    const pendingItems = listItems(section);
     const footnotes = section.footnote ? [section.footnote] : [];
     let isContinuation = false;
 
-    while (items.length > 0) {
+    while (pendingItems.length > 0) {
+      const items =
+        pages.length === 1 ? pendingItems.map(toCompactItem) : pendingItems;
       const headings = section.title
         ? [createHeading(section.title, isContinuation)]
         : [];
@@ -117,12 +123,13 @@ export function paginateSections(
       if (itemCount > 0) {
         page.push(
           ...headings,
-          ...mergeRows(items.splice(0, itemCount)),
+          ...mergeRows(items.slice(0, itemCount)),
           ...footnotes,
         );
+        pendingItems.splice(0, itemCount);
         isContinuation = true;
       }
-      if (items.length > 0) {
+      if (pendingItems.length > 0) {
         startPage();
       }
     }

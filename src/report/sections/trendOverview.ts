@@ -9,8 +9,6 @@ import type { ReportContext } from '../reportContext';
 
 const NUTRITION_METRICS = ['PN', 'EN'] as const;
 const OUTPUT_METRICS = ['urine', 'stool', 'nappy'] as const;
-/** Lower than on later pages, so that the chart fits on page one. */
-const MIN_PLOT_HEIGHT_PX = 40;
 
 /** Returns the dates whose prescriptions differ from those of the day before. Entering the first one is no change. */
 function listPrescriptionChangeDates({
@@ -59,14 +57,12 @@ export function createTrendOverview(context: ReportContext): Section {
   const changeDates = includesSection('nutrition')
     ? listPrescriptionChangeDates(context)
     : [];
+  const chart = createTrendChart(trends, context, changeDates);
   return {
     title: t('report.pdf.trends.title'),
-    contents: [
-      createTrendChart(trends, context, {
-        markedDates: changeDates,
-        minPlotHeightPx: MIN_PLOT_HEIGHT_PX,
-      }),
-    ],
+    contents: [chart],
     footnote: createTrendLegend(trends, context, changeDates),
+    // Without trends, as in a report of photos alone, page one would be nearly blank.
+    endsFirstPage: chart !== null,
   };
 }
