@@ -1,4 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import type { FormSubmission } from '../../hooks/useAppForm';
 import { useLocalization } from '../../hooks/useLocalization';
 import { Banner } from '../Banner';
@@ -40,14 +41,16 @@ export function FormScreen({
 }: Props): ReactElement {
   const { t } = useLocalization();
   const [footerHeight, setFooterHeight] = useState(0);
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
 
   const deleteButton = onDelete && <DeleteButton onPress={onDelete} />;
   const failureBanner = form.hasSaveFailed && (
     <Banner variant="danger" title={t('common.errors.saveFailed')} />
   );
+  // The footer moves up with the keyboard, where a banner could cover the focused field.
   const footer = (
     <>
-      {status ?? failureBanner}
+      {!isKeyboardVisible && (status ?? failureBanner)}
       <ButtonRow>
         {secondaryAction}
         <Button
