@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { IconName } from '../constants/appearance';
 import { spacing } from '../constants/layout';
+import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
 import { useLocalization } from '../hooks/useLocalization';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -37,6 +38,22 @@ export function ConfirmationSheet({
   onHidden,
 }: Props): ReactElement {
   const { t } = useLocalization();
+  const isCompact = useIsCompactLayout();
+  const buttons = (
+    <ButtonRow>
+      <Button
+        variant="secondary"
+        label={cancelLabel ?? t('common.cancel')}
+        onPress={() => onAnswer(false)}
+      />
+      <Button
+        variant={isDestructive ? 'danger' : 'primary'}
+        label={confirmLabel}
+        onPress={() => onAnswer(true)}
+      />
+    </ButtonRow>
+  );
+
   return (
     <Sheet
       isVisible={isVisible}
@@ -44,9 +61,12 @@ export function ConfirmationSheet({
       isTitleHidden
       onClose={() => onAnswer(false)}
       onHidden={onHidden}
+      footer={buttons}
     >
       <View style={styles.question}>
-        <IconBadge icon={icon} tone={isDestructive ? 'danger' : 'amber'} />
+        {!isCompact && (
+          <IconBadge icon={icon} tone={isDestructive ? 'danger' : 'amber'} />
+        )}
         <AppText role="heading" variant="heading" align="center">
           {title}
         </AppText>
@@ -56,18 +76,6 @@ export function ConfirmationSheet({
           </AppText>
         )}
       </View>
-      <ButtonRow>
-        <Button
-          variant="secondary"
-          label={cancelLabel ?? t('common.cancel')}
-          onPress={() => onAnswer(false)}
-        />
-        <Button
-          variant={isDestructive ? 'danger' : 'primary'}
-          label={confirmLabel}
-          onPress={() => onAnswer(true)}
-        />
-      </ButtonRow>
     </Sheet>
   );
 }

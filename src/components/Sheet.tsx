@@ -20,6 +20,8 @@ type Props = {
   onClose(): void;
   /** Called after the closing animation. */
   onHidden?(): void;
+  /** Stays on screen while `children` scroll. */
+  footer?: ReactNode;
   children: ReactNode | ((closeAndRun: CloseAndRun) => ReactNode);
 };
 
@@ -29,6 +31,7 @@ export function Sheet({
   isTitleHidden = false,
   onClose,
   onHidden,
+  footer,
   children,
 }: Props): ReactElement | null {
   const styles = useStyles();
@@ -77,7 +80,11 @@ export function Sheet({
       style={styles.modal}
     >
       {!isAppLocked && (
-        <SheetPanel title={isTitleHidden ? undefined : title} onClose={onClose}>
+        <SheetPanel
+          title={isTitleHidden ? undefined : title}
+          footer={footer}
+          onClose={onClose}
+        >
           {typeof children === 'function' ? children(closeAndRun) : children}
         </SheetPanel>
       )}

@@ -9,14 +9,27 @@ import { createThemedStyles } from '../hooks/useTheme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
-type Props = { title?: string; onClose(): void; children: ReactNode };
+type Props = {
+  title?: string;
+  footer?: ReactNode;
+  onClose(): void;
+  children: ReactNode;
+};
 
 /** The visible part of `Sheet`. It mounts each time the sheet opens. */
-export function SheetPanel({ title, onClose, children }: Props): ReactElement {
+export function SheetPanel({
+  title,
+  footer,
+  onClose,
+  children,
+}: Props): ReactElement {
   const { t } = useLocalization();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { dragOffset, dragHandlers } = useDragToDismiss(onClose);
+  const safeAreaStyle = {
+    paddingBottom: Math.max(insets.bottom + spacing.sm, spacing.md),
+  };
 
   return (
     <KeyboardAvoidingView
@@ -43,13 +56,11 @@ export function SheetPanel({ title, onClose, children }: Props): ReactElement {
         <ScrollView
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[
-            styles.content,
-            { paddingBottom: Math.max(insets.bottom + spacing.sm, spacing.md) },
-          ]}
+          contentContainerStyle={[styles.content, !footer && safeAreaStyle]}
         >
           {children}
         </ScrollView>
+        {footer && <View style={[styles.footer, safeAreaStyle]}>{footer}</View>}
       </Animated.View>
     </KeyboardAvoidingView>
   );
@@ -77,4 +88,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.handle,
   },
   content: { gap: spacing.sm, paddingHorizontal: spacing.md },
+  footer: { paddingTop: spacing.sm, paddingHorizontal: spacing.md },
 }));
