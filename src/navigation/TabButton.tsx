@@ -63,7 +63,6 @@ const styles = StyleSheet.create({
   tab: {
     flex: 1,
     alignItems: 'center',
-    justifyContent: 'center',
     gap: 1,
     paddingHorizontal: 3,
     paddingTop: 9,
