@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { MAX_HEADER_FONT_SCALE } from '../../constants/typography';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useCurrentMinute } from '../../hooks/useNow';
 import { AppText } from '../AppText';
@@ -24,9 +25,10 @@ export function TodayHeader({
 }: Props): ReactElement {
   const { t } = useLocalization();
   const dayPeriod = getDayPeriod(useCurrentMinute().getHours());
+  const isCompact = useIsCompactLayout();
   return (
     <View style={screenStyles.header}>
-      <Avatar name={alias} />
+      {!isCompact && <Avatar name={alias} />}
       <View accessible role="heading" style={screenStyles.headerTitle}>
         <AppText
           variant="caption"
