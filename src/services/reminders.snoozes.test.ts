@@ -132,6 +132,23 @@ describe('after an edit of its series', () => {
   });
 });
 
+it('survives a change of its prescription from today', async () => {
+  const before = buildPrescription({
+    hoursStart: '22:00',
+    reminderMin: 0,
+    startDate: '2027-01-01',
+    endDate: '2027-02-01',
+  });
+  const app = await snoozeReminder({ prescriptions: [before] });
+
+  await app.services.prescriptions.changePrescription(
+    { before, after: { ...before, volumeMl: 1500 } },
+    '2027-02-01',
+  );
+
+  expect(listPendingTimes(app)).toEqual(['2027-02-01T21:10Z']);
+});
+
 it.each([
   [
     'a prescription',
