@@ -148,6 +148,7 @@ defineScreenshots([
   {
     name: 'reminder-settings-denied',
     options: { ...adult, notifications: 'denied', exactAlarms: 'denied' },
+    isTall: true,
     runSteps: openReminderSettings,
   },
   {

@@ -59,6 +59,7 @@ defineScreenshots([
   {
     name: 'occurrence-appointment',
     options: adult,
+    isTall: true,
     runSteps: app => openOccurrence(app, 'Nutrition clinic'),
   },
   {

@@ -3,10 +3,11 @@ import { View } from 'react-native';
 import type { CalendarProps, DateData } from 'react-native-calendars';
 import { radii } from '../../constants/layout';
 import { EVENT_KINDS } from '../../domain/entities/event';
+import { useIconScale } from '../../hooks/useIconScale';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
-import { KindMarker } from './KindMarker';
+import { KindMarker, MARKER_SIZE } from './KindMarker';
 
 /** The `key` of each of its `dots` is an event kind. */
 export type DayMarking = NonNullable<CalendarProps['markedDates']>[string];
@@ -26,6 +27,7 @@ export function CalendarDay({
   onPress,
 }: Props): ReactElement {
   const styles = useStyles();
+  const markerRowHeight = MARKER_SIZE * useIconScale();
   const {
     selected: isSelected = false,
     today: isToday,
@@ -56,7 +58,7 @@ export function CalendarDay({
       >
         {date?.day}
       </AppText>
-      <View style={styles.markers}>
+      <View style={[styles.markers, { height: markerRowHeight }]}>
         {kinds.map(kind => (
           <KindMarker key={kind} kind={kind} />
         ))}
@@ -79,5 +81,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   today: { borderColor: colors.brand },
   selected: { backgroundColor: colors.primarySurface },
-  markers: { height: 6, flexDirection: 'row', gap: 3 },
+  markers: { flexDirection: 'row', gap: 3 },
 }));

@@ -53,14 +53,14 @@ export function EventReminderFields({
           preview?.hasFirstPassed || isDenied ? undefined : nextReminderText
         }
       />
-      {preview?.hasFirstPassed && (
+      {preview?.hasFirstPassed && !isDenied && (
         <Banner
           icon="bell-off-outline"
           title={t('agenda.form.reminderPassed')}
           message={nextReminderText ?? t('agenda.form.noReminderSent')}
         />
       )}
-      {preview?.nextTime && isDenied && <RemindersOffBanner />}
+      {preview && isDenied && <RemindersOffBanner />}
     </FieldCard>
   );
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/layout';
 import type { Occurrence } from '../../domain/agenda/occurrences';
 import { capitalizeText } from '../../helpers/text.helper';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useToday } from '../../hooks/useNow';
 import {
@@ -27,13 +28,14 @@ export function OccurrenceDetails({
   const localization = useLocalization();
   const { t, format } = localization;
   const today = useToday();
+  const isCompact = useIsCompactLayout();
   const { title, place, endDate, reminderMin, notes } = event;
   const repeatRule = formatRepeatRule(event, localization);
 
   return (
     <>
       <Card style={styles.summary}>
-        <IconBadge {...getEventAppearance(event)} size={64} />
+        {!isCompact && <IconBadge {...getEventAppearance(event)} size={64} />}
         <View style={styles.titles}>
           <AppText role="heading" variant="title" align="center">
             {title}

@@ -34,15 +34,14 @@ export const reminders = {
   },
   banners: {
     offTitle: 'Reminders are off',
-    offMessage:
-      'Everything you entered is saved, but this phone won’t alert you.',
+    offMessage: 'Your agenda still works, but this phone won’t alert you.',
     allow: 'Turn on reminders',
     inexactTitle: 'Reminders may be late',
     inexactMessage:
       'Allow “Alarms & reminders” for Steadyline so that they arrive on time.',
     failedTitle: 'Some reminders could not be set',
     failedMessage:
-      'Everything you entered is saved, but this phone may not alert you.',
+      'Nothing is lost, but this phone may not alert you when something is due.',
   },
   settings: {
     on: 'On',

@@ -40,15 +40,13 @@ export const reminders: Translation<typeof english> = {
   },
   banners: {
     offTitle: 'Les rappels sont désactivés',
-    offMessage:
-      'Vos saisies sont enregistrées, mais ce téléphone ne vous préviendra pas.',
+    offMessage: 'Votre agenda fonctionne, mais sans alerte.',
     allow: 'Activer les rappels',
-    inexactTitle: 'Les rappels peuvent arriver en retard',
+    inexactTitle: 'Les rappels peuvent tarder',
     inexactMessage:
-      'Autorisez « Alarmes et rappels » pour Steadyline afin qu’ils arrivent à l’heure.',
-    failedTitle: 'Certains rappels n’ont pas pu être programmés',
-    failedMessage:
-      'Vos saisies sont enregistrées, mais ce téléphone risque de ne pas vous prévenir.',
+      'Autorisez « Alarmes et rappels » pour les recevoir à l’heure.',
+    failedTitle: 'Rappels non programmés',
+    failedMessage: 'Rien n’est perdu, mais des alertes peuvent manquer.',
   },
   settings: {
     on: 'Activés',
@@ -66,7 +64,7 @@ export const reminders: Translation<typeof english> = {
     next: 'Prochain rappel',
     nonePlanned: 'Aucun rappel prévu',
     nonePlannedHint: 'Ajoutez-en un à un événement ou à une prescription.',
-    sendTest: 'Envoyer un rappel de test',
+    sendTest: 'Tester un rappel',
     testSent: 'Un rappel de test arrivera dans {{seconds}} secondes',
     notice:
       'Les rappels arrivent même quand l’application est fermée. Après un changement de fuseau horaire, ils peuvent sonner à la mauvaise heure tant que vous ne l’avez pas ouverte.',
