@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Svg } from 'react-native-svg';
 import type { DayMarker } from '../../domain/charts/dayBar';
+import { useIconScale } from '../../hooks/useIconScale';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from '../AppText';
 import {
@@ -14,6 +15,7 @@ import {
 import { getFlagColor } from './chartTheme';
 
 const SYMBOL_SIZE = 14;
+const VIEW_BOX = `0 0 ${SYMBOL_SIZE} ${SYMBOL_SIZE}`;
 const CENTER = { x: SYMBOL_SIZE / 2, y: SYMBOL_SIZE / 2 };
 const BAR_FRAME = { x: 3.5, y: 0.5, width: 7, height: 13 };
 
@@ -44,6 +46,7 @@ function SymbolMark({ symbol, color }: SymbolProps): ReactElement {
 }
 
 export function ChartLegend({ items, color }: Props): ReactElement | null {
+  const size = SYMBOL_SIZE * useIconScale();
   if (items.length === 0) {
     return null;
   }
@@ -52,7 +55,7 @@ export function ChartLegend({ items, color }: Props): ReactElement | null {
       {items.map(({ symbol, label }) => (
         <View key={symbol} style={styles.item}>
           <View aria-hidden>
-            <Svg width={SYMBOL_SIZE} height={SYMBOL_SIZE}>
+            <Svg width={size} height={size} viewBox={VIEW_BOX}>
               <SymbolMark symbol={symbol} color={color} />
             </Svg>
           </View>

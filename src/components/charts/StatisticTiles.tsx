@@ -32,7 +32,7 @@ export function StatisticTiles({
         label={t('charts.tiles.recorded')}
         value={
           rangeDayCount === null
-            ? t('report.dayCount', { count: recordedDayCount })
+            ? t('charts.tiles.recordedDays', { count: recordedDayCount })
             : t('charts.fraction', {
                 part: recordedDayCount,
                 total: rangeDayCount,

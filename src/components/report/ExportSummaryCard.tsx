@@ -4,6 +4,7 @@ import type { IconName } from '../../constants/appearance';
 import { spacing } from '../../constants/layout';
 import type { DateRange } from '../../domain/time/localDate';
 import { joinDetails } from '../../helpers/text.helper';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useLocalization } from '../../hooks/useLocalization';
 import { formatDateRange, formatRangeLength } from '../../i18n/text/reportText';
 import { AppText } from '../AppText';
@@ -18,10 +19,11 @@ export function ExportSummaryCard({
   detail = '',
 }: Props): ReactElement {
   const localization = useLocalization();
+  const isCompact = useIsCompactLayout();
   return (
     <SummaryCard>
       <View style={styles.content}>
-        <IconBadge icon={icon} size={56} />
+        {!isCompact && <IconBadge icon={icon} size={56} />}
         <AppText variant="heading" align="center">
           {formatDateRange(
             range,

@@ -120,10 +120,12 @@ export function useValueForm({
     async onSave(output) {
       const toast = await storeValue(output);
       const { value, parameter } = output;
-      leaveActionRef.current = requiresFeverAlert(value, parameter, profile)
+      const isFever = requiresFeverAlert(value, parameter, profile);
+      leaveActionRef.current = isFever
         ? StackActions.replace('FeverAlert', { value, unit: parameter.unit })
         : StackActions.pop();
-      return toast;
+      // At large text sizes, a longer toast would cover the fever message.
+      return isFever ? { ...toast, message: t('common.saved') } : toast;
     },
     onLeave: () => navigation.dispatch(leaveActionRef.current),
   });

@@ -30,6 +30,8 @@ export const charts = {
     lowest: 'Lowest',
     highest: 'Highest',
     recorded: 'Recorded',
+    recordedDays_one: '{{count}} day',
+    recordedDays_other: '{{count}} days',
     adherence: 'Given of prescribed',
     unrecorded: 'Not recorded',
   },

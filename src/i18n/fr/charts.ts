@@ -34,6 +34,8 @@ export const charts: Translation<typeof english> = {
     lowest: 'Minimum',
     highest: 'Maximum',
     recorded: 'Jours notés',
+    recordedDays_one: '{{count}}',
+    recordedDays_other: '{{count}}',
     adherence: 'Reçu sur prescrit',
     unrecorded: 'Non notées',
   },

@@ -2,7 +2,6 @@ import { screen } from '@testing-library/react-native';
 import { renderWeekChart } from '../../../test/charts/chartDriver';
 import {
   buildValueOf,
-  temperature,
   weight,
 } from '../../../test/parameters/parameterFixtures';
 

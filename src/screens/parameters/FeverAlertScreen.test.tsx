@@ -71,6 +71,16 @@ it('shows the message when the value could not be saved', async () => {
   expect(queryFeverMessage()).toBeOnTheScreen();
 });
 
+it('undoes a mistyped fever', async () => {
+  const { services } = await saveTemperature('38.6', '°C');
+
+  await pressButton('Undo');
+
+  expect(await services.parameters.listRecentValues('temperature', 1)).toEqual(
+    [],
+  );
+});
+
 it('calls the team', async () => {
   const app = await saveTemperature('39', '°C', { teamPhone: '02079460123' });
 

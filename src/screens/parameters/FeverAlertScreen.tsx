@@ -6,6 +6,7 @@ import { FieldCard } from '../../components/FieldCard';
 import { Icon } from '../../components/Icon';
 import { StackScreen } from '../../components/StackScreen';
 import { spacing } from '../../constants/layout';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useProfile } from '../../hooks/useProfile';
 import { createThemedStyles } from '../../hooks/useTheme';
@@ -18,6 +19,7 @@ export function FeverAlertScreen({
 }: RootScreenProps<'FeverAlert'>): ReactElement {
   const { t, format } = useLocalization();
   const styles = useStyles();
+  const isCompact = useIsCompactLayout();
   const { teamInstructions } = useProfile();
   const temperature = format.quantity(route.params.value, route.params.unit);
 
@@ -27,7 +29,9 @@ export function FeverAlertScreen({
       footer={<CallTeamButton />}
     >
       <Card accessible role="alert" style={styles.alert}>
-        <Icon name="thermometer-alert" tone="danger" size={52} />
+        {!isCompact && (
+          <Icon name="thermometer-alert" tone="danger" size={52} />
+        )}
         <AppText variant="title" align="center">
           {t('parameters.fever.heading')}
         </AppText>
