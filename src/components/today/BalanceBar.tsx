@@ -71,7 +71,12 @@ export function BalanceBar({
   );
 
   return (
-    <View accessible role="img" aria-label={description}>
+    <View
+      accessible
+      role="img"
+      aria-label={description}
+      style={!isInline && styles.stacked}
+    >
       <View style={styles.row}>
         <AppText
           variant="caption"
@@ -95,6 +100,7 @@ export function BalanceBar({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  stacked: { gap: 2, marginBottom: spacing.xs },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

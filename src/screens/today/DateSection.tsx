@@ -39,5 +39,9 @@ export function DateSection(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  todayButton: { alignSelf: 'center', marginVertical: -spacing.sm },
+  todayButton: {
+    alignSelf: 'center',
+    marginVertical: -spacing.sm,
+    paddingVertical: spacing.sm,
+  },
 });
