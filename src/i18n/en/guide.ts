@@ -45,7 +45,7 @@ export const guide = {
     },
     adherence: {
       title: 'Given of prescribed (%)',
-      text: 'The volume given divided by the volume prescribed, which teams call adherence: 1,800 of 2,000 mL is 90%. Several bags or doses of one prescription count that prescription once.\n\nA skipped infusion counts as 0%. One that is not recorded is left out, and counted beside the percentage. IV fluids are not part of the parenteral percentage.',
+      text: 'The volume given divided by the volume prescribed, which teams call adherence: 1,800 of 2,000 mL is 90%. Several bags or doses of one prescription count that prescription once. A bag connected after midnight counts on the new day, which can then read 200%.\n\nA skipped infusion counts as 0%. One that is not recorded is left out, and counted beside the percentage. IV fluids are not part of the parenteral percentage.',
     },
     averages: {
       title: 'Daily averages',

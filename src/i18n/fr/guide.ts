@@ -46,7 +46,7 @@ export const guide: Translation<typeof english> = {
     },
     adherence: {
       title: 'Reçu sur prescrit (%)',
-      text: 'Le volume reçu divisé par le volume prescrit, ce que les équipes appellent l’observance\u00a0: 1\u00a0800 sur 2\u00a0000\u00a0mL font 90\u00a0%. Une prescription passée en plusieurs poches ou prises ne compte qu’une fois.\n\nUne perfusion non passée compte pour 0\u00a0%. Une perfusion non notée est exclue, et indiquée à côté du pourcentage. L’hydratation IV n’entre pas dans le pourcentage de la parentérale.',
+      text: 'Le volume reçu divisé par le volume prescrit, ce que les équipes appellent l’observance\u00a0: 1\u00a0800 sur 2\u00a0000\u00a0mL font 90\u00a0%. Une prescription passée en plusieurs poches ou prises ne compte qu’une fois. Une poche branchée après minuit compte pour le nouveau jour, qui peut alors afficher 200\u00a0%.\n\nUne perfusion non passée compte pour 0\u00a0%. Une perfusion non notée est exclue, et indiquée à côté du pourcentage. L’hydratation IV n’entre pas dans le pourcentage de la parentérale.',
     },
     averages: {
       title: 'Moyennes par jour',
