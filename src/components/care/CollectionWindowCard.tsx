@@ -15,7 +15,7 @@ import { useNow } from '../../hooks/useNow';
 import { formatDayAndTime } from '../../i18n/text/agendaText';
 import { formatCollectionEnd } from '../../i18n/text/collectionText';
 import { AppText } from '../AppText';
-import { Button } from '../Button';
+import { IconButton } from '../IconButton';
 import { ProgressBar } from '../ProgressBar';
 import { SummaryCard } from '../SummaryCard';
 
@@ -49,9 +49,8 @@ export function CollectionWindowCard({
           </AppText>
           <AppText variant="title">{status}</AppText>
         </View>
-        <Button
-          variant="outline"
-          label={t('common.edit')}
+        <IconButton
+          icon="pencil-outline"
           accessibilityLabel={t('care.collection.edit')}
           onPress={onEditPress}
         />
@@ -78,12 +77,6 @@ export function CollectionWindowCard({
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.xs,
-  },
-  title: { flexShrink: 1 },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  title: { flex: 1 },
 });
