@@ -35,10 +35,15 @@ async function chooseBackup(
 
 async function restoreBackup(
   app: AppDriver,
-  contents: string | Uint8Array = BACKUP,
+  contents: string | Uint8Array,
 ): Promise<void> {
   await chooseBackup(app, contents);
   await app.pressControl(new RegExp(`^${app.t('backup.restore.confirm')}$`));
+}
+
+async function restoreWithReminders(app: AppDriver): Promise<void> {
+  await restoreBackup(app, BACKUP);
+  await app.pressControl('Allow');
 }
 
 async function openErase({
@@ -113,7 +118,7 @@ defineScreenshots([
   {
     name: 'restore-running',
     options: { hang: 'write:insert into "events"' },
-    runSteps: restoreBackup,
+    runSteps: restoreWithReminders,
   },
   {
     name: 'restore-without-lock',
@@ -124,7 +129,7 @@ defineScreenshots([
   {
     name: 'restore-failed',
     options: { fail: 'write:insert' },
-    runSteps: restoreBackup,
+    runSteps: restoreWithReminders,
   },
   {
     name: 'quarantine-confirmation',

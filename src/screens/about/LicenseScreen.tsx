@@ -9,6 +9,11 @@ import { useLocalization } from '../../hooks/useLocalization';
 import type { RootScreenProps } from '../../types/navigation.type';
 import licenses from './licenses.json';
 
+function allowBreakAfterScope(packageName: string): string {
+  const zeroWidthSpace = '\u200b';
+  return packageName.replace('/', `/${zeroWidthSpace}`);
+}
+
 export function LicenseScreen({
   route,
 }: RootScreenProps<'License'>): ReactElement {
@@ -37,7 +42,7 @@ export function LicenseScreen({
         items={license.components}
         keyExtractor={({ name }) => name}
         renderRow={({ name, copyright }) => (
-          <ListRow title={name} subtitle={copyright} />
+          <ListRow title={allowBreakAfterScope(name)} subtitle={copyright} />
         )}
       />
     </StackScreen>
