@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 /** Runs in the page, so it can use nothing from this module. */
 function inspectWords(): string[] {
   // A no-break space is part of a word, so a number and its unit count as one.
-  const WORD_PATTERN = /[^ \n\-/–]+/g;
+  const WORD_PATTERN = /[^ \u200b\n\-/–]+/g;
   const problems = new Set<string>();
   const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
 
