@@ -23,6 +23,7 @@ defineScreenshots([
   },
   {
     name: 'diary-stool',
+    isTall: true,
     options: { scenario: 'adult' },
     runSteps: ({ pressControl, t }) =>
       pressControl(t('diary.stoolOfType', { bristol: 6 })),

@@ -45,25 +45,30 @@ defineScreenshots([
   ...Object.entries(PN_STATES).map(([state, options]) => ({
     name: `nutrition-card-${state}`,
     options,
+    isTall: true,
   })),
   {
     name: 'nutrition-card-not-recorded',
+    isTall: true,
     options: PN_STATES.yesterday,
     runSteps: selectThursday,
   },
   {
     name: 'nutrition-card-past-running',
+    isTall: true,
     options: PN_STATES.morning,
     runSteps: selectThursday,
   },
   {
     name: 'nutrition-card-second-due',
+    isTall: true,
     options: createPnDiary('09:40', {
       prescriptions: twoBags.map(bag => ({ ...bag, startDate: '2027-01-08' })),
     }),
   },
   {
     name: 'nutrition-card-second-not-recorded',
+    isTall: true,
     options: createPnDiary('09:40', { prescriptions: twoBags }),
     runSteps: selectThursday,
   },
@@ -122,6 +127,7 @@ defineScreenshots([
   },
   {
     name: 'nutrition-form-day-error',
+    isTall: true,
     options: PN_STATES.yesterday,
     async runSteps(app) {
       await fillLastNight(app, '1800');

@@ -77,6 +77,7 @@ defineScreenshots([
   {
     name: 'prescriptions-change',
     options: { scenario: 'adult' },
+    isTall: true,
     runSteps: changeLipidBag,
   },
   {

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../constants/layout';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { AppText } from '../AppText';
 
@@ -11,6 +12,7 @@ type Props = { product: string; status: string; children?: ReactNode };
 /** One prescription inside a nutrition card, with its one-tap button. */
 export function PlannedRow({ product, status, children }: Props): ReactElement {
   const styles = useStyles();
+  const isCompact = useIsCompactLayout();
   const flexBasis = MIN_TEXT_WIDTH * useWindowDimensions().fontScale;
   return (
     <View style={styles.row}>
@@ -20,7 +22,7 @@ export function PlannedRow({ product, status, children }: Props): ReactElement {
         </AppText>
         <AppText variant="bodyStrong">{status}</AppText>
       </View>
-      <View>{children}</View>
+      <View style={isCompact && styles.fullWidth}>{children}</View>
     </View>
   );
 }
@@ -36,5 +38,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopWidth: 1,
     borderTopColor: colors.divider,
   },
+  fullWidth: { width: '100%', flexDirection: 'row' },
   texts: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -60,7 +60,7 @@ export const diary = {
     scoreLabel: 'Score: {{score}} out of 100',
     noScoreLabel: 'Rate all five to see your score',
     choice: '{{dimension}} {{rating}}: {{word}}',
-    scale: '1 {{lowest}} · 5 {{highest}}',
+    scale: '1\u00a0{{lowest}} · 5\u00a0{{highest}}',
     saved: 'Score of {{score}} saved for {{date}}',
     replaceTitle: 'This day is already rated',
     replaceMessage:

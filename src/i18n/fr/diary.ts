@@ -64,7 +64,7 @@ export const diary: Translation<typeof english> = {
     scoreLabel: 'Score : {{score}} sur 100',
     noScoreLabel: 'Répondez aux cinq questions pour voir votre score',
     choice: '{{dimension}} {{rating}} : {{word}}',
-    scale: '1 {{lowest}} · 5 {{highest}}',
+    scale: '1\u00a0{{lowest}} · 5\u00a0{{highest}}',
     saved: 'Score de {{score}} enregistré pour le {{date}}',
     replaceTitle: 'Cette journée est déjà évaluée',
     replaceMessage:

@@ -104,6 +104,6 @@ export const nutrition: Translation<typeof english> = {
     stillRunning: '{{product}} est encore en cours',
     finishInstead:
       'S’il s’agit de la même poche, terminez-la plutôt, pour qu’elle ne compte qu’une fois.',
-    saveSeparately: 'C’en est une autre',
+    saveSeparately: 'Autre poche',
   },
 };

@@ -22,7 +22,7 @@ export const prescriptions: Translation<typeof english> = {
   empty: {
     title: 'Aucune prescription',
     message:
-      'Recopiez ce que votre équipe soignante a prescrit. Chaque poche se note ensuite en un ou deux gestes.',
+      'Recopiez votre ordonnance pour noter chaque poche en un ou deux gestes.',
   },
   weekly: {
     title: '{{category}} par semaine',
@@ -59,7 +59,7 @@ export const prescriptions: Translation<typeof english> = {
     dates: 'Dates',
     startDate: 'Date de début',
     endDate: 'Date de fin',
-    noEndDate: 'Pas de date de fin',
+    noEndDate: 'Aucune',
     saved: 'Prescription enregistrée',
   },
   change: {
@@ -82,8 +82,7 @@ export const prescriptions: Translation<typeof english> = {
   end: {
     action: 'Arrêter cette prescription',
     title: 'Arrêter cette prescription aujourd’hui ?',
-    message:
-      'Elle ne sera plus à passer et ne préremplira plus vos saisies. Elle reste dans votre historique.',
+    message: 'Elle ne sera plus proposée, mais restera dans votre historique.',
     confirm: 'Arrêter',
     done: 'Prescription arrêtée',
   },

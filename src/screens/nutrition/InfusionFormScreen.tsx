@@ -60,7 +60,6 @@ function InfusionForm({ infusion }: Props): ReactElement {
 
   return (
     <FormScreen title={t('nutrition.timer.title')} form={form}>
-      {expectedEnd && <ReminderBanner />}
       <ListCard>
         <ListRow
           {...CATEGORY_APPEARANCE[infusion.type]}
@@ -80,6 +79,7 @@ function InfusionForm({ infusion }: Props): ReactElement {
         />
         <OtherZoneNote timestamp={draftInfusion.startAt} />
       </FieldCard>
+      {expectedEnd && <ReminderBanner />}
       <ListCard>
         <ListRow
           icon="timer-off-outline"
