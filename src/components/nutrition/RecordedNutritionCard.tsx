@@ -1,11 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { CATEGORY_APPEARANCE } from '../../constants/appearance';
 import type { NutritionType } from '../../domain/entities/category';
 import { getPerKgWeight } from '../../domain/diary/bodySize';
 import type { DailySummary } from '../../domain/summary/dailySummary';
 import { joinDetails } from '../../helpers/text.helper';
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useProfile } from '../../hooks/useProfile';
 import {
@@ -34,13 +32,12 @@ export function RecordedNutritionCard({
 }: Props): ReactElement {
   const localization = useLocalization();
   const { t } = localization;
-  const isCompact = useIsCompactLayout();
   const weightKg = getPerKgWeight(useProfile(), day);
   const summary = day.nutrition[type];
   const { icon, tone } = CATEGORY_APPEARANCE[type];
   const { adherencePercent } = summary;
   const isSkipped = summary.state === 'skipped';
-  const count = summary.unrecordedPrescriptions.length;
+  const unrecordedCount = summary.unrecordedPrescriptions.length;
   const volumeText = formatGivenVolume(summary, localization);
   const energyText = formatGivenEnergy(summary, localization);
   const hasProgress = !isSkipped && adherencePercent !== null;
@@ -51,25 +48,6 @@ export function RecordedNutritionCard({
         weightKg !== null && formatGivenPerKg(summary, weightKg, localization),
       ];
 
-  const badge = (
-    <View style={[styles.adherence, isCompact && styles.adherenceBelowValue]}>
-      <AdherenceBadge
-        givenMl={summary.givenMl ?? 0}
-        prescribedMl={summary.prescribedMl ?? 0}
-        tone={tone}
-      />
-      {count > 0 && (
-        <AppText variant="small" tone={day.isPastDay ? 'amber' : 'muted'}>
-          {t(
-            day.isPastDay
-              ? 'nutrition.card.unrecordedCount'
-              : 'nutrition.card.dueCount',
-            { count },
-          )}
-        </AppText>
-      )}
-    </View>
-  );
   const progressRow = hasProgress && (
     <ProgressRow
       fraction={adherencePercent / 100}
@@ -92,13 +70,34 @@ export function RecordedNutritionCard({
       caption={t(`common.categories.${type}`)}
       value={isSkipped ? t('nutrition.skipped') : volumeText}
       detail={
-        !!detailText && (
-          <AppText variant="caption" tone="muted">
-            {detailText}
-          </AppText>
-        )
+        <>
+          {!!detailText && (
+            <AppText variant="caption" tone="muted">
+              {detailText}
+            </AppText>
+          )}
+          {unrecordedCount > 0 && (
+            <AppText
+              variant="captionStrong"
+              tone={day.isPastDay ? 'amber' : 'muted'}
+            >
+              {t(
+                day.isPastDay
+                  ? 'nutrition.card.unrecordedCount'
+                  : 'nutrition.card.dueCount',
+                { count: unrecordedCount },
+              )}
+            </AppText>
+          )}
+        </>
       }
-      badge={badge}
+      badge={
+        <AdherenceBadge
+          givenMl={summary.givenMl ?? 0}
+          prescribedMl={summary.prescribedMl ?? 0}
+          tone={tone}
+        />
+      }
       onPress={onPress}
       footer={
         progressRow ? (
@@ -113,8 +112,3 @@ export function RecordedNutritionCard({
     />
   );
 }
-
-const styles = StyleSheet.create({
-  adherence: { alignItems: 'flex-end', gap: 2 },
-  adherenceBelowValue: { alignItems: 'flex-start' },
-});
