@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   type Appearance,
   CATEGORY_APPEARANCE,
 } from '../../constants/appearance';
+import { spacing } from '../../constants/layout';
 import { useLocalization } from '../../hooks/useLocalization';
 import type {
   EmergencyCardText,
@@ -53,7 +54,7 @@ function SectionContent({ section }: { section: EmergencySection }): ReactNode {
 export function EmergencyCardView({ text }: Props): ReactElement {
   return (
     <>
-      <SummaryCard accessible>
+      <SummaryCard accessible style={styles.patient}>
         <AppText variant="display">{text.name}</AppText>
         {text.patientLines.map(line => (
           <AppText key={line} variant="lead">
@@ -73,3 +74,7 @@ export function EmergencyCardView({ text }: Props): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  patient: { gap: spacing.xs },
+});
