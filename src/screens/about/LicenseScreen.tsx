@@ -9,6 +9,9 @@ import { useLocalization } from '../../hooks/useLocalization';
 import type { RootScreenProps } from '../../types/navigation.type';
 import licenses from './licenses.json';
 
+/** Above this scale, "MERCHANTABILITY" does not fit a line at 320 dp. */
+const MAX_LICENSE_FONT_SCALE = 1.8;
+
 function allowBreakAfterScope(packageName: string): string {
   const zeroWidthSpace = '\u200b';
   return packageName.replace('/', `/${zeroWidthSpace}`);
@@ -30,7 +33,12 @@ export function LicenseScreen({
         icon="file-document-outline"
         title={t('about.licenseText')}
       >
-        <AppText variant="caption">{license.text}</AppText>
+        <AppText
+          variant="caption"
+          maxFontSizeMultiplier={MAX_LICENSE_FONT_SCALE}
+        >
+          {license.text}
+        </AppText>
       </CollapsibleRow>
     </ListCard>
   );
