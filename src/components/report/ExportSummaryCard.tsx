@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { IconName } from '../../constants/appearance';
 import { spacing } from '../../constants/layout';
-import type { DateRange } from '../../domain/time/localDate';
+import type { DateRange, LocalDate } from '../../domain/time/localDate';
 import { joinDetails } from '../../helpers/text.helper';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useLocalization } from '../../hooks/useLocalization';
@@ -20,16 +20,15 @@ export function ExportSummaryCard({
 }: Props): ReactElement {
   const localization = useLocalization();
   const isCompact = useIsCompactLayout();
+  const formatUnbreakableDate = (date: LocalDate): string =>
+    localization.format.shortDateWithYear(date).replace(/ /g, '\u00a0');
+
   return (
     <SummaryCard>
       <View style={styles.content}>
         {!isCompact && <IconBadge icon={icon} size={56} />}
         <AppText variant="heading" align="center">
-          {formatDateRange(
-            range,
-            localization,
-            localization.format.shortDateWithYear,
-          )}
+          {formatDateRange(range, localization, formatUnbreakableDate)}
         </AppText>
         <AppText variant="caption" tone="muted" align="center">
           {joinDetails([formatRangeLength(range, localization), detail])}
