@@ -61,7 +61,12 @@ export function RecordedNutritionCard({
       )}
     </ProgressRow>
   );
-  const detailText = joinDetails(details);
+  const detailText = joinDetails([
+    ...details,
+    unrecordedCount > 0 &&
+      !day.isPastDay &&
+      t('nutrition.card.dueCount', { count: unrecordedCount }),
+  ]);
 
   return (
     <CategoryCard
@@ -76,17 +81,9 @@ export function RecordedNutritionCard({
               {detailText}
             </AppText>
           )}
-          {unrecordedCount > 0 && (
-            <AppText
-              variant="captionStrong"
-              tone={day.isPastDay ? 'amber' : 'muted'}
-            >
-              {t(
-                day.isPastDay
-                  ? 'nutrition.card.unrecordedCount'
-                  : 'nutrition.card.dueCount',
-                { count: unrecordedCount },
-              )}
+          {unrecordedCount > 0 && day.isPastDay && (
+            <AppText variant="captionStrong" tone="amber">
+              {t('nutrition.card.unrecordedCount', { count: unrecordedCount })}
             </AppText>
           )}
         </>
