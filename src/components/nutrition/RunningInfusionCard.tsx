@@ -1,3 +1,4 @@
+import { minutesInDay } from 'date-fns/constants';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CATEGORY_APPEARANCE } from '../../constants/appearance';
@@ -9,17 +10,19 @@ import {
 } from '../../domain/nutrition/infusion';
 import { toLocalDate } from '../../domain/time/localDate';
 import { toClockTime } from '../../domain/time/wallClock';
-import { joinDetails, joinWithCommas } from '../../helpers/text.helper';
+import { joinDetails } from '../../helpers/text.helper';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useNow } from '../../hooks/useNow';
 import { AppText } from '../AppText';
-import { ProgressBar } from '../ProgressBar';
-import { CardButton } from '../today/CardButton';
+import { Badge } from '../Badge';
+import { Button } from '../Button';
+import { Icon } from '../Icon';
+import { ProgressRow } from '../ProgressRow';
 import { CategoryCard } from '../today/CategoryCard';
+import { Touchable } from '../Touchable';
 
 type Props = { infusion: ActiveInfusion; onEdit(): void; onFinish(): void };
 
-/** It is as tall as the due card that it replaces, so that the quick-add buttons stay on screen. */
 export function RunningInfusionCard({
   infusion,
   onEdit,
@@ -29,79 +32,109 @@ export function RunningInfusionCard({
   const now = useNow();
   const { type, product, prescribedMl, expectedDurationMin } = infusion;
   const elapsedMin = computeElapsedMin(infusion, now);
+  const expectedEnd = getExpectedEnd(infusion);
   const isOverdue =
     expectedDurationMin !== null && elapsedMin > expectedDurationMin;
+  const state = isOverdue ? 'overdue' : 'running';
   const tone = isOverdue ? 'amber' : CATEGORY_APPEARANCE[type].tone;
+  const elapsedText = t('nutrition.timer.elapsed', {
+    duration: format.duration(elapsedMin),
+  });
+  const finishLabel = t(`nutrition.timer.finish.${type}`);
 
-  function formatHeadline(): string {
-    const expectedEnd = getExpectedEnd(infusion);
-    if (expectedEnd === null) {
-      const time = format.time(toClockTime(new Date(infusion.startAt)));
-      return t('nutrition.timer.startedAt', { time });
-    }
-    const endDate = toLocalDate(expectedEnd);
-    const time = joinWithCommas([
-      endDate < toLocalDate(now) && format.shortDate(endDate),
-      format.time(toClockTime(expectedEnd)),
-    ]);
-    return t(
-      isOverdue ? 'nutrition.timer.dueToEnd' : 'nutrition.timer.endsAbout',
-      { time },
-    );
+  function formatInstant(instant: Date, includesDate: boolean): string {
+    const time = format.time(toClockTime(instant));
+    return includesDate
+      ? `${format.shortDate(toLocalDate(instant))}, ${time}`
+      : time;
   }
 
-  const durationText = isOverdue
-    ? t('nutrition.timer.overdue', {
-        duration: format.duration(elapsedMin - expectedDurationMin),
-      })
-    : t('nutrition.timer.elapsed', { duration: format.duration(elapsedMin) });
+  const startText = formatInstant(
+    new Date(infusion.startAt),
+    elapsedMin >= minutesInDay,
+  );
+  const endText =
+    expectedEnd &&
+    formatInstant(expectedEnd, toLocalDate(expectedEnd) < toLocalDate(now));
 
-  return (
-    <CategoryCard
-      icon={CATEGORY_APPEARANCE[type].icon}
-      tone={tone}
-      isHighlighted
-      caption={joinDetails([product, format.volume(prescribedMl)])}
-      value={formatHeadline()}
-      detail={
-        <View style={styles.progress}>
-          <AppText variant="caption" tone={isOverdue ? 'amber' : 'muted'}>
-            {durationText}
+  const footer = (
+    <>
+      {expectedDurationMin !== null && (
+        <ProgressRow
+          fraction={elapsedMin / expectedDurationMin}
+          tone={tone}
+          accessibilityLabel={t('nutrition.timer.progress')}
+        >
+          <AppText variant="caption" tone="muted">
+            {t(`nutrition.timer.${state}.duration`, {
+              duration: format.duration(
+                Math.abs(expectedDurationMin - elapsedMin),
+              ),
+            })}
           </AppText>
-          {expectedDurationMin !== null && (
-            <ProgressBar
-              fraction={elapsedMin / expectedDurationMin}
-              tone={tone}
-              accessibilityLabel={undefined}
-              style={styles.bar}
-            />
+        </ProgressRow>
+      )}
+      <View style={styles.actions}>
+        <Touchable
+          accessibilityLabel={undefined}
+          accessibilityHint={t('nutrition.timer.edit')}
+          onPress={onEdit}
+          style={styles.start}
+        >
+          <View style={styles.startLine}>
+            <AppText variant="captionStrong" tone="primary">
+              {t('nutrition.timer.startedAt', {
+                time: startText,
+              })}
+            </AppText>
+            <Icon name="pencil-outline" size={14} />
+          </View>
+          {endText !== null && (
+            <AppText variant="caption" tone="muted">
+              {elapsedText}
+            </AppText>
           )}
-        </View>
-      }
-      buttons={
-        <CardButton
-          tone="primary"
-          isFilled
-          label={t('nutrition.card.finish')}
+        </Touchable>
+        <Button
+          label={finishLabel}
           accessibilityLabel={t('nutrition.productAction', {
-            action: t(`nutrition.timer.finish.${type}`),
+            action: finishLabel,
             product,
           })}
           onPress={onFinish}
+          style={styles.finish}
         />
+      </View>
+    </>
+  );
+
+  return (
+    <CategoryCard
+      {...CATEGORY_APPEARANCE[type]}
+      isHighlighted
+      caption={joinDetails([product, format.volume(prescribedMl)])}
+      value={
+        endText
+          ? t(`nutrition.timer.${state}.end`, {
+              time: endText,
+            })
+          : elapsedText
       }
+      badge={<Badge label={t(`nutrition.timer.${state}.label`)} tone={tone} />}
       onPress={onEdit}
+      footer={footer}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  progress: {
+  actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.sm,
-    paddingRight: 4,
+    gap: spacing.sm,
+    paddingBottom: 4,
   },
-  bar: { flexGrow: 1, flexBasis: 48, marginVertical: 3 },
+  start: { flexGrow: 1, flexShrink: 1, justifyContent: 'center' },
+  startLine: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  finish: { flexGrow: 1 },
 });

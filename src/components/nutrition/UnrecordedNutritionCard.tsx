@@ -34,7 +34,7 @@ function describeState(
   }
   if (state === 'running') {
     return {
-      value: t('nutrition.card.running'),
+      value: t('nutrition.timer.running.label'),
       detail: t('nutrition.card.runningHint'),
     };
   }

@@ -53,7 +53,7 @@ function InfusionForm({ infusion }: Props): ReactElement {
   const expectedEnd = getExpectedEnd(draftInfusion);
   const weekday = format.weekday(getWeekday(start.date), 'long');
   const endHint = expectedEnd
-    ? t('nutrition.timer.endsAbout', {
+    ? t('nutrition.timer.running.end', {
         time: format.time(toClockTime(expectedEnd)),
       })
     : undefined;

@@ -103,7 +103,7 @@ describe('the running card', () => {
   it('is overdue after the expected end', async () => {
     await runInfusionUntil('2027-02-11T08:35:00+01:00');
 
-    expect(screen.getByText('35 min overdue')).toBeOnTheScreen();
+    expect(screen.getByText('35 min over')).toBeOnTheScreen();
   });
 
   it('dates an expected end that was yesterday', async () => {
@@ -114,7 +114,7 @@ describe('the running card', () => {
 
   it('moves its expected end with a corrected start', async () => {
     await startInfusion();
-    await pressButton('Ends about 08:00');
+    await pressButton('Started 20:00');
     await pickTime('Time', '19:15');
     await pressButton('Save');
 
@@ -123,7 +123,7 @@ describe('the running card', () => {
 
   it('rejects a corrected start in the future', async () => {
     await startInfusion();
-    await pressButton('Ends about 08:00');
+    await pressButton('Started 20:00');
     await pickTime('Time', '20:06');
     await pressButton('Save');
 
@@ -132,7 +132,7 @@ describe('the running card', () => {
 
   it('is discarded without an entry', async () => {
     const app = await startInfusion();
-    await pressButton('Ends about 08:00');
+    await pressButton('Started 20:00');
     await pressButton('Discard this timer');
 
     expect(await getStartDayRecords(app)).toMatchObject({

@@ -31,22 +31,25 @@ const DayContent = memo(function DayContent({
   const { summary, previousSummary, intakeOutputs } = overview;
   const isToday = useToday() === date;
   const openForm = useOpenEntryForm(date);
+  const yesterdaySection = isToday && (
+    <UnrecordedYesterdaySection yesterday={previousSummary} today={summary} />
+  );
+  // Together with a running card, yesterday's would push the quick-add buttons off screen.
+  const hasRunningInfusion = Object.values(summary.nutrition).some(
+    ({ runningCount }) => runningCount > 0,
+  );
 
   return (
     <>
       <BalanceSection summary={summary} />
-      {isToday && (
-        <UnrecordedYesterdaySection
-          yesterday={previousSummary}
-          today={summary}
-        />
-      )}
+      {!hasRunningInfusion && yesterdaySection}
       <NutritionSection summary={summary} />
       <DiaryCardsSection
         overview={overview}
         quickAddCardsRef={quickAddCardsRef}
         onOpenForm={openForm}
       />
+      {hasRunningInfusion && yesterdaySection}
       {afterCards}
       {/* The entries start off screen and cost more than everything above them. */}
       <Deferred>

@@ -52,7 +52,7 @@ describe('an infusion started on tomorrow’s date', () => {
   });
 
   it('has its local start time in the form', async () => {
-    await pressButton('Ends about 22:30');
+    await pressButton('Started 18:30');
 
     expect(screen.getByText(/00:30 there is 18:30 here/)).toBeOnTheScreen();
   });
