@@ -5,7 +5,7 @@ import type { CollectionMeasure } from '../../domain/care/collection';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useLocalization } from '../../hooks/useLocalization';
 import type { Localization } from '../../i18n/localization';
-import { getMeasureName } from '../../i18n/text/collectionText';
+import { formatMeasureName } from '../../i18n/text/collectionText';
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
 import { ListRow } from '../ListRow';
@@ -63,7 +63,7 @@ export function CollectionMeasureRow({
   return (
     <ListRow
       {...CATEGORY_APPEARANCE[kind]}
-      title={getMeasureName(measure, t)}
+      title={formatMeasureName(measure, t)}
       subtitle={details.join('\n')}
       trailing={
         volumeMl !== null && (

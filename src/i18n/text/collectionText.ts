@@ -21,7 +21,7 @@ export function formatCollectionEnd(
   });
 }
 
-export function getMeasureName(
+export function formatMeasureName(
   { kind, nappyContent }: MeasureKey,
   t: Translate,
 ): string {

@@ -3,7 +3,7 @@ import type {
   CollectionResult,
 } from '../../domain/care/collection';
 import { getDatePart, getTimePart } from '../../domain/time/wallClock';
-import { getMeasureName } from '../../i18n/text/collectionText';
+import { formatMeasureName } from '../../i18n/text/collectionText';
 import type { Section } from '../layout/block.type';
 import { type Column, createTable } from '../layout/createTable';
 import type { ReportContext } from '../reportContext';
@@ -21,7 +21,7 @@ function listColumns(
     {
       label: '',
       isText: true,
-      getCell: measure => getMeasureName(measure, t),
+      getCell: measure => formatMeasureName(measure, t),
     },
     {
       label: t('report.pdf.collections.total'),
