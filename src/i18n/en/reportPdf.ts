@@ -89,6 +89,7 @@ export const reportPdf = {
     scheduled: '{{volume}} scheduled',
     deviation: '{{type}} given: {{percent}}',
     deviations: '{{type}} outside 80–120% of prescribed',
+    lateStart: 'Includes a start after midnight',
     fever: 'Fever',
     none: 'None, against the ranges and targets set in the app.',
     summary:
@@ -122,6 +123,8 @@ export const reportPdf = {
     previousPeriod_one: 'Previous day',
     previousPeriod_other: 'Previous {{count}} days',
     weeklyMethod: 'PN per week adds up the Monday to Sunday averages.',
+    lateStartMethod:
+      'A day whose bag started after midnight counts as 0, because the next day includes that bag.',
     doseMethod: 'A day’s doses of one prescription count as one feed.',
     method:
       'An infusion counts on its start date. Days with no record, partial balances and the unfinished day (unless it is the only one) are left out; a day with no nutrition scheduled counts as 0. Balance is recorded intake minus recorded output.',

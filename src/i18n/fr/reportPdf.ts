@@ -92,6 +92,7 @@ export const reportPdf: Translation<typeof english> = {
     scheduled: '{{volume}} prévus',
     deviation: '{{type}} reçue\u00a0: {{percent}}',
     deviations: '{{type}} hors de 80–120\u00a0% du prescrit',
+    lateStart: 'Dont un branchement après minuit',
     fever: 'Fièvre',
     none: 'Aucun, d’après les seuils et objectifs définis dans l’application.',
     summary:
@@ -126,6 +127,8 @@ export const reportPdf: Translation<typeof english> = {
     previousPeriod_other: '{{count}} jours précédents',
     weeklyMethod:
       'NP par semaine\u00a0: somme des moyennes du lundi au dimanche.',
+    lateStartMethod:
+      'Un jour dont la poche est branchée après minuit compte pour 0, car elle est comptée le lendemain.',
     doseMethod:
       'Les prises d’un même jour et d’une même prescription comptent pour une nutrition.',
     method:

@@ -8,6 +8,7 @@ import {
 import {
   computeMetricStatistics,
   countUnknownEnergyDays,
+  listZeroFilledDays,
   type MetricStatistics,
 } from '../../domain/summary/metricStatistics';
 import {
@@ -152,10 +153,22 @@ function listColumns(context: ReportContext): Column<AverageRow>[] {
   ];
 }
 
+/** True when a day without an entry counts as 0, because its bag started after midnight. */
+function countsUnrecordedDay({ period }: ReportContext): boolean {
+  return (['PN', 'EN'] as const).some(type =>
+    listZeroFilledDays(period, type).some(
+      day => day.nutrition[type].state === 'notRecorded',
+    ),
+  );
+}
+
 export function createAveragesSection(context: ReportContext): Section {
   const { t, period, prescriptions, includesSection, widthPx } = context;
   const methods = [
     t('report.pdf.averages.method'),
+    includesSection('nutrition') &&
+      countsUnrecordedDay(context) &&
+      t('report.pdf.averages.lateStartMethod'),
     includesSection('nutrition') &&
       !!computeAverageWeeklyVolume(period) &&
       t('report.pdf.averages.weeklyMethod'),

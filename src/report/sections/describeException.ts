@@ -109,7 +109,11 @@ export function describeException(
           type: abbreviation,
         }),
         finding: { text, style: 'strong' },
-        detail: joinDetails([volumes, quoteFirstNote(entries, context)]),
+        detail: joinDetails([
+          volumes,
+          summary.hasLateStart && t('report.pdf.exceptions.lateStart'),
+          quoteFirstNote(entries, context),
+        ]),
       };
     }
     case 'skipped': {
