@@ -84,6 +84,30 @@ describe('three nightly bags of 2000 mL, the second connected at 00:30', () => {
   });
 });
 
+it('leaves an unrecorded night out of the average when an extra feed follows at 05:30', async () => {
+  const feed = { type: 'EN', prescriptionId: 'overnight', givenMl: 500 };
+  const period = await loadPeriod(
+    { from: '2027-02-01', to: '2027-02-03' },
+    {
+      prescriptions: [
+        buildPrescription({ id: 'overnight', type: 'EN', hoursStart: '20:00' }),
+      ],
+      nutritionEntries: [
+        buildNutritionEntry({ ...feed, date: '2027-02-01' }),
+        buildNutritionEntry({ ...feed, date: '2027-02-03' }),
+        buildNutritionEntry({
+          type: 'EN',
+          date: '2027-02-03',
+          givenMl: 40,
+          startAt: '2027-02-03T05:30:00+01:00',
+        }),
+      ],
+    },
+  );
+
+  expect(computeMetricStatistics(period, 'EN').average).toBe(520);
+});
+
 describe('the PN energy average', () => {
   it.each([
     ['no bag', null],

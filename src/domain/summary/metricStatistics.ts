@@ -1,6 +1,8 @@
 import { sumNumbers } from '../../helpers/array.helper';
 import type { NutritionType } from '../entities/category';
-import { startsAfterNoon } from '../nutrition/lateStart';
+import type { Prescription } from '../entities/prescription';
+import { filterByPrescription } from '../nutrition/doses';
+import { isLateStart, startsAfterNoon } from '../nutrition/lateStart';
 import {
   type DailyMetric,
   getMetricValue,
@@ -44,13 +46,19 @@ function isCountedOnNextDay(
     return false;
   }
   const { state, unrecordedPrescriptions } = day.nutrition[type];
-  const { hasLateStart, runningCount } = nextDay.nutrition[type];
+  const hasLateEntry = (prescription: Prescription): boolean =>
+    prescription.type === type &&
+    filterByPrescription(nextDay.nutritionEntries, prescription.id).some(
+      entry => isLateStart(entry, [prescription]),
+    );
   return (
     state === 'notRecorded' &&
     unrecordedPrescriptions.length === 1 &&
     unrecordedPrescriptions.every(startsAfterNoon) &&
-    hasLateStart &&
-    runningCount === 0
+    nextDay.nutrition[type].runningCount === 0 &&
+    [...day.prescriptions, ...nextDay.prescriptions]
+      .filter(startsAfterNoon)
+      .some(hasLateEntry)
   );
 }
 
