@@ -68,6 +68,14 @@ describe('changing the volume', () => {
     ]);
   });
 
+  it('offers no Undo once the new prescription is open', async () => {
+    await submitNewVolume();
+    await pressButton('Apply');
+    await pressButton(/1,500/);
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  });
+
   it('asks for the date again after Cancel', async () => {
     await submitNewVolume();
     await pressButton('Cancel');

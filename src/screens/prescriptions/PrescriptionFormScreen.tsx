@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
+import { useDispatch } from 'react-redux';
 import { Button } from '../../components/Button';
 import { FormScreen } from '../../components/form/FormScreen';
 import { EffectiveDateFields } from '../../components/prescriptions/EffectiveDateFields';
@@ -21,6 +22,7 @@ import { useToday } from '../../hooks/useNow';
 import { useProfile } from '../../hooks/useProfile';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { useServices } from '../../hooks/useServices';
+import { setToast } from '../../store/toast.slice';
 import type { RootScreenProps } from '../../types/navigation.type';
 
 type Props = { title: string; stored: Prescription | null };
@@ -125,6 +127,7 @@ export function PrescriptionFormScreen({
   route,
 }: RootScreenProps<'PrescriptionForm'>): ReactElement {
   const { t } = useLocalization();
+  const dispatch = useDispatch();
   const { prescriptionId } = route.params;
   const title = t(
     prescriptionId
@@ -137,6 +140,12 @@ export function PrescriptionFormScreen({
       prescriptionId ? prescriptions.findPrescription(prescriptionId) : null,
     { isSnapshot: true },
   );
+
+  // Removes a pending Undo, after which Save would store the reverted prescription again.
+  useEffect(() => {
+    dispatch(setToast(null));
+  }, [dispatch]);
+
   return (
     <QueryScreen title={title} query={prescriptionQuery}>
       {stored => <PrescriptionForm title={title} stored={stored} />}
