@@ -17,7 +17,7 @@ type Props = {
   form: NutritionAppForm;
   type: NutritionType;
   doseMl: number | null;
-  /** The volume of the day's other entries for the same prescription. */
+  /** The volume of the day's other entries for the same prescription, without a late start. */
   otherEntriesMl: number;
 };
 

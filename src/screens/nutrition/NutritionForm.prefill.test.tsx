@@ -109,6 +109,13 @@ describe('the volume', () => {
     expect(screen.getByRole('radio', { name: 'Skipped' })).toBeDisabled();
   });
 
+  it('can be skipped in the evening after a bag started at 00:30', async () => {
+    const startAt = '2027-02-10T00:30:00+01:00';
+    await openForm({ nutritionEntries: [buildOvernightEntry({ startAt })] });
+
+    expect(screen.getByRole('radio', { name: 'Skipped' })).toBeEnabled();
+  });
+
   it('does not overwrite a typed energy', async () => {
     await openForm();
     await pressButton('Energy, rate and notes');

@@ -17,6 +17,7 @@ import {
   hasSeveralDoses,
   sumGivenMl,
 } from '../../domain/nutrition/doses';
+import { omitLateStarts } from '../../domain/nutrition/lateStart';
 import { findPossibleDuplicate } from '../../domain/nutrition/possibleDuplicate';
 import {
   type NutritionFormSource,
@@ -140,7 +141,10 @@ export function NutritionForm({
         type={type}
         doseMl={nextDose?.givenMl ?? null}
         otherEntriesMl={sumGivenMl(
-          filterByPrescription(day.entries, draft.prescriptionId),
+          filterByPrescription(
+            omitLateStarts(day.entries, day.prescriptions),
+            draft.prescriptionId,
+          ),
         )}
       />
       <EntryTimesCard
