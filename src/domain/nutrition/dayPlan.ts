@@ -18,7 +18,7 @@ export function listStartablePrescriptions(
 }
 
 /** Returns the unrecorded prescriptions of `day`, without a bag that started late and so counts on `nextDay`. */
-export function listMissingPrescriptions(
+export function listPrescriptionsToRecord(
   day: DailySummary,
   nextDay: DailySummary,
   type: NutritionType,

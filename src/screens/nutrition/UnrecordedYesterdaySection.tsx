@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { UnrecordedYesterdayCard } from '../../components/nutrition/UnrecordedYesterdayCard';
 import { NUTRITION_TYPES } from '../../domain/entities/category';
-import { listMissingPrescriptions } from '../../domain/nutrition/dayPlan';
+import { listPrescriptionsToRecord } from '../../domain/nutrition/dayPlan';
 import type { DailySummary } from '../../domain/summary/dailySummary';
 import { useRecordAsPrescribed } from '../../hooks/nutrition/useRecordAsPrescribed';
 import { useProfile } from '../../hooks/useProfile';
@@ -18,7 +18,7 @@ export function UnrecordedYesterdaySection({
   const recordAsPrescribed = useRecordAsPrescribed(yesterday.date);
 
   return NUTRITION_TYPES.filter(type => enabledCategories.includes(type))
-    .flatMap(type => listMissingPrescriptions(yesterday, today, type))
+    .flatMap(type => listPrescriptionsToRecord(yesterday, today, type))
     .map(prescription => (
       <UnrecordedYesterdayCard
         key={prescription.id}
