@@ -7,7 +7,7 @@ export const charts: Translation<typeof english> = {
   rangeDays: '{{dayCount}} jours',
   balance: 'Bilan',
   fluidBalance: 'Bilan hydrique',
-  archivedParameter: '{{name}} (archive)',
+  archivedParameter: '{{name}} (archivée)',
   quantity: 'Valeur à afficher',
   quantities: { volume: 'Volume', energy: 'Énergie', count: 'Nombre' },
   average: '{{name}} · moyenne',
@@ -54,7 +54,7 @@ export const charts: Translation<typeof english> = {
     },
     stool: {
       solid: 'Selles',
-      pale: 'Couches avec selles',
+      pale: 'Couches avec selles seules',
       target: 'Objectif de votre équipe : jusqu’à {{volume}}',
     },
     partial: 'Incomplet, hors moyenne',

@@ -60,10 +60,10 @@ export const common: Translation<typeof english> = {
       'Enregistrement impossible. Votre saisie est conservée. Réessayez.',
     actionFailed: 'Cela n’a pas fonctionné. Veuillez réessayer.',
     loadTitle: 'Chargement impossible',
-    loadMessage: 'Vos données n’ont pas été modifiées. Veuillez réessayer.',
+    loadMessage: 'Votre journal n’a pas été modifié. Veuillez réessayer.',
     startTitle: 'Steadyline n’a pas pu démarrer',
     startMessage:
-      'Vos données n’ont pas été modifiées. Vérifiez qu’il reste de la place sur votre téléphone, puis réessayez.',
+      'Votre journal n’a pas été modifié. Vérifiez qu’il reste de la place sur votre téléphone, puis réessayez.',
     renderTitle: 'Un problème est survenu',
   },
   categories: {

@@ -5,7 +5,7 @@ export const diary: Translation<typeof english> = {
   stoolOfType: 'Selle · type {{bristol}}',
   nappyNames: {
     wet: 'Couche mouillée',
-    stool: 'Couche avec selles',
+    stool: 'Couche avec selles seules',
     mixed: 'Couche mixte',
   },
   bristolMeanings: {

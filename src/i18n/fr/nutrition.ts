@@ -60,7 +60,7 @@ export const nutrition: Translation<typeof english> = {
   card: {
     add: {
       PN: 'Ajouter une perfusion',
-      EN: 'Ajouter une prise',
+      EN: 'Ajouter une nutrition',
       IV: 'Ajouter une hydratation',
     },
     due: '{{volume}} à passer',

@@ -33,7 +33,7 @@ export const parameters: Translation<typeof english> = {
     history: 'Historique',
     emptyMessage:
       'Les valeurs ajoutées apparaissent ici, dans les courbes et dans les rapports.',
-    removed: 'Cette mesure a été retirée',
+    removed: 'Cette mesure a été supprimée',
   },
   archive: {
     title: 'Archivées',

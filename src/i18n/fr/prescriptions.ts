@@ -22,7 +22,7 @@ export const prescriptions: Translation<typeof english> = {
   empty: {
     title: 'Aucune prescription',
     message:
-      'Recopiez votre ordonnance pour noter chaque poche en un ou deux gestes.',
+      'Recopiez votre prescription pour noter chaque poche en un ou deux gestes.',
   },
   weekly: {
     title: '{{category}} par semaine',

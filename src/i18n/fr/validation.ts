@@ -11,7 +11,7 @@ export const validation: Translation<typeof english> = {
   futureDate: 'Cette date est dans le futur',
   endBeforeStart: 'La fin ne peut pas précéder le début',
   volumeRange: 'Saisissez un volume de 0 à 5\u00a0000\u00a0mL',
-  kcalRange: 'Saisissez un apport de 0 à 10\u00a0000\u00a0kcal',
+  kcalRange: 'Saisissez une énergie de 0 à 10\u00a0000\u00a0kcal',
   rateRange: 'Saisissez un débit de 0 à 5\u00a0000\u00a0mL/h',
   weightRange: 'Saisissez un poids de 0,2 à 400\u00a0kg',
   heightRange: 'Saisissez une taille de 20 à 260\u00a0cm',
