@@ -3,9 +3,9 @@ import { buildReport } from '../../test/report/buildReport';
 import { buildInfusionOn } from '../../test/report/februaryRecords';
 
 /** Each start is a day of February and a clock time. */
-async function buildFirstPage(starts) {
+async function buildFirstPage(starts, to = '2027-02-03') {
   const { pages } = await buildReport({
-    options: { range: { from: '2027-02-01', to: '2027-02-03' } },
+    options: { range: { from: '2027-02-01', to } },
     prescriptions: [buildPrescription({ id: 'lipid', hoursStart: '20:00' })],
     nutritionEntries: starts.map(([day, time]) =>
       buildInfusionOn(day, 2000, {
@@ -45,4 +45,15 @@ it('mentions no start after midnight when every bag started in the evening', asy
   ]);
 
   expect(page).not.toContain('after midnight');
+});
+
+it('gives 14 L a week for nine nightly bags, the second connected at 00:30', async () => {
+  const eveningStarts = [1, 3, 4, 5, 6, 7, 8, 9].map(day => [day, '20:00']);
+
+  const page = await buildFirstPage(
+    [...eveningStarts, [3, '00:30']],
+    '2027-02-09',
+  );
+
+  expect(page).toContain('PN given per week 14 L');
 });

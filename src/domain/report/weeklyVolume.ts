@@ -1,5 +1,6 @@
 import { daysInWeek } from 'date-fns/constants';
 import { groupByKey, sumNumbers } from '../../helpers/array.helper';
+import { computeLateVolume } from '../summary/lateVolume';
 import { listCountedDays } from '../summary/metricStatistics';
 import type { PeriodSummary } from '../summary/periodSummary';
 import { getWeekday, type DateRange } from '../time/localDate';
@@ -11,6 +12,23 @@ type WeekTotal = {
   isPartial: boolean;
 };
 
+/** A bag connected after midnight goes to its scheduled weekday, because weekdays have unequal day counts. */
+function listWeekdayVolumes(
+  period: PeriodSummary,
+): { weekday: number; volumeMl: number }[] {
+  const { days } = period;
+  return listCountedDays(period, 'PN').map(({ day, value }) => {
+    const index = days.indexOf(day);
+    return {
+      weekday: getWeekday(day.date),
+      volumeMl:
+        value +
+        computeLateVolume(day, days[index + 1], 'PN') -
+        computeLateVolume(days[index - 1], day, 'PN'),
+    };
+  });
+}
+
 /**
  * Sums the PN average of each weekday. Seven times the daily average would depend on how many
  * nights off the range happens to hold. Returns null when a weekday has no counted day.
@@ -18,11 +36,12 @@ type WeekTotal = {
 export function computeAverageWeeklyVolume(
   period: PeriodSummary,
 ): number | null {
-  const daysByWeekday = groupByKey(listCountedDays(period, 'PN'), ({ day }) =>
-    getWeekday(day.date),
+  const daysByWeekday = groupByKey(
+    listWeekdayVolumes(period),
+    ({ weekday }) => weekday,
   );
   const averages = [...daysByWeekday.values()].map(
-    days => sumNumbers(days.map(({ value }) => value)) / days.length,
+    days => sumNumbers(days.map(({ volumeMl }) => volumeMl)) / days.length,
   );
   return averages.length === daysInWeek ? sumNumbers(averages) : null;
 }

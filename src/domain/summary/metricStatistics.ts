@@ -1,14 +1,11 @@
 import { sumNumbers } from '../../helpers/array.helper';
-import type { NutritionType } from '../entities/category';
-import type { Prescription } from '../entities/prescription';
-import { filterByPrescription } from '../nutrition/doses';
-import { isLateStart, startsAfterNoon } from '../nutrition/lateStart';
 import {
   type DailyMetric,
   getMetricValue,
   getZeroFillType,
 } from './dailyMetrics';
 import type { DailySummary } from './dailySummary';
+import { computeLateVolume } from './lateVolume';
 import type { PeriodSummary } from './periodSummary';
 
 export type Statistics = { average: number; lowest: number; highest: number };
@@ -36,32 +33,6 @@ export function computeStatistics(values: number[]): Statistics | null {
   };
 }
 
-/** True when the only bag of `day` was connected after midnight, and is in the total of `nextDay`. */
-function isCountedOnNextDay(
-  day: DailySummary,
-  nextDay: DailySummary | undefined,
-  type: NutritionType,
-): boolean {
-  if (!nextDay?.isPastDay) {
-    return false;
-  }
-  const { state, unrecordedPrescriptions } = day.nutrition[type];
-  const hasLateEntry = (prescription: Prescription): boolean =>
-    prescription.type === type &&
-    filterByPrescription(nextDay.nutritionEntries, prescription.id).some(
-      entry => isLateStart(entry, [prescription]),
-    );
-  return (
-    state === 'notRecorded' &&
-    unrecordedPrescriptions.length === 1 &&
-    unrecordedPrescriptions.every(startsAfterNoon) &&
-    nextDay.nutrition[type].runningCount === 0 &&
-    [...day.prescriptions, ...nextDay.prescriptions]
-      .filter(startsAfterNoon)
-      .some(hasLateEntry)
-  );
-}
-
 /** Returns the days without a value on which nothing was given, from the type's first entry onward. */
 export function listZeroFilledDays(
   { days, firstEntryDates }: PeriodSummary,
@@ -77,7 +48,7 @@ export function listZeroFilledDays(
     const isNothingGiven =
       state === 'notPrescribed' ||
       state === 'skipped' ||
-      isCountedOnNextDay(day, days[index + 1], type);
+      computeLateVolume(day, days[index + 1], type) > 0;
     return (
       isNothingGiven &&
       day.date >= firstEntryDate &&
