@@ -51,7 +51,7 @@ export function getAppSubject(
 export function findOccurrenceSubject(
   occurrence: Occurrence,
 ): ReminderSubject | null {
-  if (hasOutcome(occurrence)) {
+  if (occurrence.event.reminderMin === null || hasOutcome(occurrence)) {
     return null;
   }
   return {
@@ -67,8 +67,9 @@ export function findPrescriptionSubject(
   date: LocalDate,
   records: NutritionRecords,
 ): ReminderSubject | null {
-  const { id, product, hoursStart } = prescription;
+  const { id, product, hoursStart, reminderMin } = prescription;
   if (
+    reminderMin === null ||
     hoursStart === null ||
     !isScheduledOn(prescription, date) ||
     !isAwaitingStart(prescription, date, records)

@@ -132,21 +132,45 @@ describe('after an edit of its series', () => {
   });
 });
 
-it('survives a change of its prescription from today', async () => {
-  const before = buildPrescription({
-    hoursStart: '22:00',
-    reminderMin: 0,
-    startDate: '2027-01-01',
-    endDate: '2027-02-01',
+it('is dropped when the reminder of a single event is removed', async () => {
+  const event = { ...editedValues, repeat: 'none', endDate: null };
+  const app = await snoozeReminder({ events: [event] });
+
+  await app.services.agenda.editEvent(snoozedKey, {
+    ...event,
+    reminderMin: null,
   });
-  const app = await snoozeReminder({ prescriptions: [before] });
 
-  await app.services.prescriptions.changePrescription(
-    { before, after: { ...before, volumeMl: 1500 } },
-    '2027-02-01',
-  );
+  expect(listPendingTimes(app)).toEqual([]);
+});
 
-  expect(listPendingTimes(app)).toEqual(['2027-02-01T21:10Z']);
+describe('after a change of its prescription from today', () => {
+  async function changeSnoozedPrescription(changes) {
+    const before = buildPrescription({
+      hoursStart: '22:00',
+      reminderMin: 0,
+      startDate: '2027-01-01',
+      endDate: '2027-02-01',
+    });
+    const app = await snoozeReminder({ prescriptions: [before] });
+    await app.services.prescriptions.changePrescription(
+      { before, after: { ...before, ...changes } },
+      '2027-02-01',
+    );
+    return app;
+  }
+
+  it('survives a new volume', async () => {
+    const app = await changeSnoozedPrescription({ volumeMl: 1500 });
+
+    expect(listPendingTimes(app)).toEqual(['2027-02-01T21:10Z']);
+  });
+
+  it('is dropped when the reminder was removed', async () => {
+    const app = await changeSnoozedPrescription({ reminderMin: null });
+
+    expect(listPendingTimes(app)).toEqual([]);
+  });
 });
 
 it.each([
