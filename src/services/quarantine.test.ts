@@ -60,6 +60,17 @@ it('keeps the app lock on', async () => {
   expect(services.preferences.getPreferences().isAppLockEnabled).toBe(true);
 });
 
+it('clears the last backup date', async () => {
+  const app = await createUnreadableDiary();
+  await app.services.preferences.updatePreferences({
+    lastBackupAt: '2027-02-09T09:00:00+01:00',
+  });
+
+  const { services } = await quarantineAndRestart(app);
+
+  expect(services.preferences.getPreferences().lastBackupAt).toBeNull();
+});
+
 it('saves the files as they are', async () => {
   const app = await quarantineAndRestart(await createUnreadableDiary());
 

@@ -4,6 +4,7 @@ import type { AppDependencies } from '../types/dependencies.type';
 import type { FileSystem } from '../types/files.type';
 import { discardPath } from './cleanup';
 import { setEraseStarted } from './eraseFlag';
+import { createPreferencesService } from './preferences.service';
 
 const ARCHIVE_NAME = 'steadyline-unreadable-diary.zip';
 
@@ -13,14 +14,15 @@ function getQuarantineDirectory({ dataDirectory }: FileSystem): string {
 }
 
 /** Moves the database, its journal and the stored files in one rename, then restarts with an empty diary. */
-export async function quarantineDiary({
-  fileSystem,
-  flagStore,
-  generateId,
-  system,
-}: AppDependencies): Promise<void> {
+export async function quarantineDiary(
+  dependencies: AppDependencies,
+): Promise<void> {
+  const { fileSystem, flagStore, generateId, system } = dependencies;
   // After a failed erase, the next launch would take the empty diary for an erased one.
   await setEraseStarted(flagStore, false);
+  // Otherwise the next diary would appear to be backed up.
+  const preferences = await createPreferencesService(dependencies);
+  await preferences.updatePreferences({ lastBackupAt: null });
   const directory = getQuarantineDirectory(fileSystem);
   await fileSystem.createDirectory(directory);
   await fileSystem.moveFile(
