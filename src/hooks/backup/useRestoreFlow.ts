@@ -40,13 +40,14 @@ export function useRestoreFlow(onRestored: () => void): RestoreFlow {
 
   const chooseAction = useAction(
     async () => {
+      // First, because only `prepareRestore` deletes the picked copy after a failure.
+      const currentContents = await backup.getDiaryContents();
       const path = await documentPicker.pickDocument();
       if (path === null) {
         return false;
       }
       setProgress(0);
       setState({ status: 'checking' });
-      const currentContents = await backup.getDiaryContents();
       const preparedRestore = await restore.prepareRestore(path, setProgress);
       setState({ status: 'prepared', preparedRestore, currentContents });
     },

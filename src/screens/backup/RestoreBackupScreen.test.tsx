@@ -157,6 +157,15 @@ it('deletes the staged files when the user leaves', async () => {
   expect(app.fileSystem.listFilePaths()).toEqual([]);
 });
 
+it('keeps no copy of the file when the current diary cannot be read', async () => {
+  const app = await openRestoreFromSettings();
+  app.database.failStatements(/./);
+
+  await chooseFile(app, BACKUP);
+
+  expect(app.fileSystem.listFilePaths()).toEqual([]);
+});
+
 it('says that nothing changed after a failed restore', async () => {
   const app = await openRestoreFromSettings();
   await chooseFile(app, BACKUP);
