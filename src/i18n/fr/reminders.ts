@@ -40,13 +40,13 @@ export const reminders: Translation<typeof english> = {
   },
   banners: {
     offTitle: 'Les rappels sont désactivés',
-    offMessage: 'Votre agenda fonctionne, mais sans alerte.',
+    offMessage: 'Votre agenda fonctionne, mais sans rappel.',
     allow: 'Activer les rappels',
     inexactTitle: 'Les rappels peuvent tarder',
     inexactMessage:
       'Autorisez « Alarmes et rappels » pour les recevoir à l’heure.',
     failedTitle: 'Rappels non programmés',
-    failedMessage: 'Rien n’est perdu, mais des alertes peuvent manquer.',
+    failedMessage: 'Rien n’est perdu, mais des rappels peuvent manquer.',
   },
   settings: {
     on: 'Activés',

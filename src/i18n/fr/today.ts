@@ -41,7 +41,7 @@ export const today: Translation<typeof english> = {
     drink: 'Noter une boisson',
     urine: 'Noter des urines',
     stool: 'Noter une selle',
-    vomit: 'Noter une perte',
+    vomit: 'Noter vomi ou drain',
     nappy: 'Noter une couche',
     qol: 'Évaluer la journée',
   },
