@@ -34,11 +34,11 @@ function isEarlyStart(
 }
 
 /** A late start counts on its own date in the totals, but it is the bag that was due the evening before. */
-function listRecordsDueOn<Record extends NutritionEntry | ActiveInfusion>(
+function listRecordsDueOn<Item extends NutritionEntry | ActiveInfusion>(
   date: LocalDate,
   scheduledPrescriptions: Prescription[],
-  listRecordsStartedOn: (startDate: LocalDate) => Record[],
-): Record[] {
+  listRecordsStartedOn: (startDate: LocalDate) => Item[],
+): Item[] {
   const nextDayRecords = listRecordsStartedOn(addDaysToDate(date, 1));
   const dueNextDay = omitLateStarts(nextDayRecords, scheduledPrescriptions);
   return [
