@@ -62,7 +62,7 @@ async function runWithFault({ createApp, runAction, fault }, faultIndex) {
   const operations = [];
   let hasLaunched = false;
   let reportKill;
-  const killed = new Promise(resolve => (reportKill = () => resolve('killed')));
+  const killed = new Promise(resolve => (reportKill = resolve));
 
   async function beforeOperation(description) {
     if (!hasLaunched) {
@@ -87,8 +87,11 @@ async function runWithFault({ createApp, runAction, fault }, faultIndex) {
     () => 'resolved',
     () => 'rejected',
   );
-  const result = await Promise.race([settled, killed]);
+  await Promise.race([settled, killed]);
   const operationCount = operations.length;
+  // The kill can hit a background operation that starts just as the action resolves.
+  const isKilled = fault === 'kill' && operationCount > faultIndex;
+  const result = isKilled ? 'killed' : await settled;
 
   await app.restartServices();
   return {
