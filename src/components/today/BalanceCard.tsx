@@ -105,11 +105,7 @@ export function BalanceCard({
       )}
       {isPartial && (
         <AppText variant="caption" tone="neutral">
-          {formatPartialBalance(
-            partialReasons,
-            { isPastDay: summary.isPastDay, usesNappies },
-            t,
-          )}
+          {formatPartialBalance(summary, usesNappies, t)}
         </AppText>
       )}
     </SummaryCard>

@@ -1,25 +1,16 @@
-import type { PartialBalanceReason } from '../../domain/summary/fluidBalance';
+import type { DailySummary } from '../../domain/summary/dailySummary';
+import { listPartialReasonKeys } from '../../domain/summary/partialReasonKeys';
 import type { Translate } from '../translation.type';
-
-type Context = { isPastDay: boolean; usesNappies: boolean };
-
-function getReasonKey(
-  reason: PartialBalanceReason,
-  { isPastDay, usesNappies }: Context,
-): PartialBalanceReason | 'dueNutrition' | 'noNappy' {
-  if (reason === 'unrecordedNutrition' && !isPastDay) {
-    return 'dueNutrition';
-  }
-  return reason === 'noUrine' && usesNappies ? 'noNappy' : reason;
-}
 
 /** Several reasons become a list, which keeps to one line and leaves the quick-add buttons in view. */
 export function formatPartialBalance(
-  reasons: PartialBalanceReason[],
-  context: Context,
+  day: DailySummary,
+  usesNappies: boolean,
   t: Translate,
 ): string {
-  const keys = reasons.map(reason => getReasonKey(reason, context));
+  const keys = listPartialReasonKeys(day).map(key =>
+    key === 'noUrine' && usesNappies ? 'noNappy' : key,
+  );
   if (keys.length === 1) {
     return t(`today.balance.reasons.${keys[0]!}`);
   }

@@ -5,7 +5,7 @@ import {
   getTargetStatus,
   isEnergyMetric,
 } from '../../domain/charts/dayBar';
-import { listPartialReasonKeys } from '../../domain/charts/partialReasonKeys';
+import { listPartialReasonKeys } from '../../domain/summary/partialReasonKeys';
 import type { NutritionType } from '../../domain/entities/category';
 import { groupValuesByDate } from '../../domain/parameters/parameterStatistics';
 import type { RangeFlag } from '../../domain/parameters/rangeFlag';

@@ -1,4 +1,4 @@
-import { listPartialReasonKeys } from '../../domain/charts/partialReasonKeys';
+import { listPartialReasonKeys } from '../../domain/summary/partialReasonKeys';
 import type { DailySummary } from '../../domain/summary/dailySummary';
 import type { Column } from '../layout/createTable';
 import type { ReportContext } from '../reportContext';

@@ -1,5 +1,5 @@
-import type { DailySummary } from '../summary/dailySummary';
-import type { PartialBalanceReason } from '../summary/fluidBalance';
+import type { DailySummary } from './dailySummary';
+import type { PartialBalanceReason } from './fluidBalance';
 
 /** Returns why the day's balance is partial. Today's scheduled nutrition is due, not unrecorded. */
 export function listPartialReasonKeys({
