@@ -24,6 +24,8 @@ const commonOptions = {
 
 module.exports = {
   testTimeout: 120_000,
+  // An unrestarted worker grows past 1 GB, and then cannot exit within the 500 ms that Jest allows.
+  workerIdleMemoryLimit: '300MB',
   projects: [
     {
       ...commonOptions,
