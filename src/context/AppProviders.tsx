@@ -2,6 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { Provider as StoreProvider } from 'react-redux';
 import type { Profile } from '../domain/entities/profile';
 import { useAppForeground } from '../hooks/useAppForeground';
+import { useClockTimer } from '../hooks/useNow';
 import { useServices } from '../hooks/useServices';
 import { useTimeZoneReload } from '../hooks/useTimeZoneReload';
 import { useToastLifecycle } from '../hooks/useToast';
@@ -22,6 +23,7 @@ type Props = {
 function AppEffects(): null {
   const { reminders } = useServices();
   useAppForeground(reminders.reconcileReminders);
+  useClockTimer();
   useToastLifecycle();
   useTimeZoneReload();
   return null;
@@ -36,8 +38,8 @@ export function AppProviders({
   return (
     <ServicesContext value={services}>
       <StoreProvider store={store}>
-        <AppEffects />
         <QueryProvider>
+          <AppEffects />
           <PreferencesProvider>
             <ProfileProvider initialProfile={initialProfile}>
               {children}
