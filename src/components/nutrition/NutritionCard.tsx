@@ -6,7 +6,7 @@ import {
   listBolusPrescriptions,
   listStartablePrescriptions,
 } from '../../domain/nutrition/dayPlan';
-import type { DailySummary } from '../../domain/summary/dailySummary';
+import type { DailyNutrition } from '../../domain/summary/dailySummary';
 import { joinDetails } from '../../helpers/text.helper';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useToday } from '../../hooks/useNow';
@@ -19,7 +19,7 @@ import { StartButton } from './StartButton';
 import { UnrecordedNutritionCard } from './UnrecordedNutritionCard';
 
 type Props = {
-  day: DailySummary;
+  day: DailyNutrition;
   type: NutritionType;
   onPress(): void;
   onStart(prescription: Prescription): void;

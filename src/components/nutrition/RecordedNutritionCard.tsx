@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { CATEGORY_APPEARANCE } from '../../constants/appearance';
 import type { NutritionType } from '../../domain/entities/category';
 import { getPerKgWeight } from '../../domain/diary/bodySize';
-import type { DailySummary } from '../../domain/summary/dailySummary';
+import type { DailyNutrition } from '../../domain/summary/dailySummary';
 import { joinDetails } from '../../helpers/text.helper';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useProfile } from '../../hooks/useProfile';
@@ -17,7 +17,7 @@ import { CategoryCard } from '../today/CategoryCard';
 import { AdherenceBadge } from './AdherenceBadge';
 
 type Props = {
-  day: DailySummary;
+  day: DailyNutrition;
   type: NutritionType;
   onPress(): void;
   plannedRows: ReactNode;

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { CATEGORY_APPEARANCE } from '../../constants/appearance';
 import type { NutritionType } from '../../domain/entities/category';
-import type { DailySummary } from '../../domain/summary/dailySummary';
+import type { DailyNutrition } from '../../domain/summary/dailySummary';
 import { sumNumbers } from '../../helpers/array.helper';
 import { joinDetails } from '../../helpers/text.helper';
 import { useLocalization } from '../../hooks/useLocalization';
@@ -11,7 +11,7 @@ import { CardButton } from '../today/CardButton';
 import { CategoryCard } from '../today/CategoryCard';
 
 type Props = {
-  day: DailySummary;
+  day: DailyNutrition;
   type: NutritionType;
   onPress(): void;
   plannedRows: ReactNode;
@@ -20,7 +20,7 @@ type Props = {
 type StateText = { value: string; detail?: string };
 
 function describeState(
-  day: DailySummary,
+  day: DailyNutrition,
   type: NutritionType,
   { t, format }: Localization,
 ): StateText {

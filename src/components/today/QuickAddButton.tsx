@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { CATEGORY_APPEARANCE } from '../../constants/appearance';
 import type { EntryTemplate } from '../../domain/diary/quickAdd';
 import { isKnownDrinkType } from '../../domain/entities/intakeOutput';
@@ -25,7 +25,10 @@ function formatCaption(
   return drinkType ?? undefined;
 }
 
-export function QuickAddButton({ template }: Props): ReactElement {
+/** Memoized, so that a new total skips the buttons beside it. */
+export const QuickAddButton = memo(function QuickAddButton({
+  template,
+}: Props): ReactElement {
   const localization = useLocalization();
   const { diary } = useServices();
   const addToDayOverview = useAddToDayOverview();
@@ -59,4 +62,4 @@ export function QuickAddButton({ template }: Props): ReactElement {
       onPress={addAction.run}
     />
   );
-}
+});

@@ -2,12 +2,12 @@ import type { ActiveInfusion } from '../entities/activeInfusion';
 import type { NutritionType } from '../entities/category';
 import type { Prescription } from '../entities/prescription';
 import { isScheduledOn } from '../prescriptions/prescriptionSchedule';
-import type { DailySummary } from '../summary/dailySummary';
+import type { DailyNutrition } from '../summary/dailySummary';
 import { hasSeveralDoses } from './doses';
 
 /** Returns the bags and continuous feeds that are neither recorded nor running, earliest first. */
 export function listStartablePrescriptions(
-  day: DailySummary,
+  day: DailyNutrition,
   type: NutritionType,
 ): Prescription[] {
   return day.nutrition[type].unrecordedPrescriptions
@@ -19,8 +19,8 @@ export function listStartablePrescriptions(
 
 /** Returns the unrecorded prescriptions of `day`, without a bag that started late and so counts on `nextDay`. */
 export function listPrescriptionsToRecord(
-  day: DailySummary,
-  nextDay: DailySummary,
+  day: DailyNutrition,
+  nextDay: DailyNutrition,
   type: NutritionType,
 ): Prescription[] {
   const { unrecordedPrescriptions } = day.nutrition[type];
@@ -30,7 +30,7 @@ export function listPrescriptionsToRecord(
 }
 
 export function listBolusPrescriptions(
-  day: DailySummary,
+  day: DailyNutrition,
   type: NutritionType,
 ): Prescription[] {
   return day.prescriptions.filter(
@@ -46,7 +46,7 @@ export function listBolusPrescriptions(
  * is recorded, and each due bag follows one that is running from an earlier day.
  */
 export function isCoveredByTimers(
-  day: DailySummary,
+  day: DailyNutrition,
   type: NutritionType,
   runningInfusions: ActiveInfusion[],
 ): boolean {

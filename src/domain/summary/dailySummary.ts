@@ -54,6 +54,17 @@ export type DailySummary = DayRecords & {
   targets: TargetStatuses;
 };
 
+/** The part of a summary that no drink or output changes. */
+export type DailyNutrition = Pick<
+  DailySummary,
+  | 'date'
+  | 'isPastDay'
+  | 'weightKg'
+  | 'prescriptions'
+  | 'nutritionEntries'
+  | 'nutrition'
+>;
+
 /** Adds the figures that depend on `day.subtotals`. */
 function addFluidFigures(
   day: Omit<DailySummary, 'totals' | 'balance' | 'targets'>,

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { NutritionCard } from '../../components/nutrition/NutritionCard';
 import { NUTRITION_TYPES } from '../../domain/entities/category';
 import type { Prescription } from '../../domain/entities/prescription';
 import { isCoveredByTimers } from '../../domain/nutrition/dayPlan';
 import { computeDoseProgress } from '../../domain/nutrition/doses';
 import { createPrescribedEntry } from '../../domain/nutrition/entryFactories';
-import type { DailySummary } from '../../domain/summary/dailySummary';
+import type { DailyNutrition } from '../../domain/summary/dailySummary';
 import { toLocalDate } from '../../domain/time/localDate';
 import { useRunningInfusions } from '../../hooks/nutrition/useRunningInfusions';
 import { useSaveEntry } from '../../hooks/nutrition/useSaveEntry';
@@ -17,9 +17,10 @@ import { useToday } from '../../hooks/useNow';
 import { useProfile } from '../../hooks/useProfile';
 import { useServices } from '../../hooks/useServices';
 
-type Props = { summary: DailySummary };
-
-export function NutritionSection({ summary }: Props): ReactNode {
+/** Memoized, so that a quick add skips it. */
+export const NutritionSection = memo(function NutritionSection(
+  summary: DailyNutrition,
+): ReactNode {
   const navigation = useNavigation();
   const { nutrition } = useServices();
   const { generateId, getCurrentTime } = useDependencies();
@@ -61,4 +62,4 @@ export function NutritionSection({ summary }: Props): ReactNode {
       onAddDose={addDoseAction.run}
     />
   ));
-}
+});

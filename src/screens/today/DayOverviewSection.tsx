@@ -43,7 +43,14 @@ const DayContent = memo(function DayContent({
     <>
       <BalanceSection summary={summary} />
       {!hasRunningInfusion && yesterdaySection}
-      <NutritionSection summary={summary} />
+      <NutritionSection
+        date={summary.date}
+        isPastDay={summary.isPastDay}
+        weightKg={summary.weightKg}
+        prescriptions={summary.prescriptions}
+        nutritionEntries={summary.nutritionEntries}
+        nutrition={summary.nutrition}
+      />
       <DiaryCardsSection
         overview={overview}
         quickAddCardsRef={quickAddCardsRef}
