@@ -156,7 +156,7 @@ export const backup = {
     profile: 'Profile',
     prescriptions: 'Prescriptions',
     nutritionEntries: 'Nutrition',
-    activeInfusions: 'Infusions in progress',
+    activeInfusions: 'Running infusions',
     intakeOutputs: 'Drinks and output',
     qolEntries: 'Quality of life',
     parameters: 'Parameters',

@@ -33,7 +33,7 @@ export const backupFields = {
   kind: 'Type',
   lineAndTube: 'Line and tube',
   low: 'Low limit',
-  maxOtherDrinksMl: 'Drink limit',
+  maxOtherDrinksMl: 'Limit on drinks',
   maxStoolMl: 'Stool target',
   minUrineMl: 'Urine target',
   mood: 'Mood',

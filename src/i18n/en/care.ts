@@ -85,7 +85,7 @@ export const care = {
     saved: 'Emergency card saved',
     call: 'Call my team',
     addPhone: 'Add your team’s number',
-    callFailed: 'This device could not start the call. Dial {{phone}}.',
+    callFailed: 'This phone could not start the call. Dial {{phone}}.',
     pdfTitle: 'One-page PDF',
     pdfMessage: 'To print, or to send to someone who cares for you.',
     fileName: 'emergency-card',

@@ -56,10 +56,10 @@ export const common = {
     saveFailed: 'Could not save. What you entered is still here. Try again.',
     actionFailed: 'That did not work. Please try again.',
     loadTitle: 'Could not load this',
-    loadMessage: 'Your records have not been changed. Please try again.',
+    loadMessage: 'Your diary has not been changed. Please try again.',
     startTitle: 'Steadyline could not start',
     startMessage:
-      'Your records have not been changed. Check that your phone has some free storage, then try again.',
+      'Your diary has not been changed. Check that your phone has some free storage, then try again.',
     renderTitle: 'Something went wrong',
   },
   categories: {

@@ -2,7 +2,7 @@ export const diary = {
   stoolOfType: 'Stool · type {{bristol}}',
   nappyNames: {
     wet: 'Wet nappy',
-    stool: 'Nappy with stool',
+    stool: 'Stool-only nappy',
     mixed: 'Mixed nappy',
   },
   bristolMeanings: {

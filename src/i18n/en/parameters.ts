@@ -29,7 +29,7 @@ export const parameters = {
     trend: 'Trend',
     history: 'History',
     emptyMessage: 'The values you add appear here, in Charts and in reports.',
-    removed: 'This parameter was removed',
+    removed: 'This parameter was deleted',
   },
   archive: {
     title: 'Archived',
@@ -54,7 +54,7 @@ export const parameters = {
     low: 'Low',
     high: 'High',
     rangeHint:
-      'A value outside this range is flagged and listed in your report. You can fill in just one side.',
+      'A value outside this range is marked Low or High and listed in your report. You can fill in just one side.',
     existingTitle: 'You already have this parameter',
     existingMessage: 'Saving updates it and keeps its values.',
     archivedMessage: 'It is archived. Saving restores it with its values.',

@@ -8,7 +8,7 @@ export const photos = {
   emptyMessage:
     'Keep an eye on your line site or stoma. Photos stay in this app and never appear in your gallery.',
   unreadable: 'This photo cannot be shown',
-  missing: 'This photo has been deleted',
+  missing: 'This photo was deleted',
   galleryDeniedTitle: 'Gallery access is off',
   galleryDeniedMessage:
     'To import a photo, allow access to your photos in your phone’s settings.',

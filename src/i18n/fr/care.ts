@@ -89,7 +89,7 @@ export const care: Translation<typeof english> = {
     call: 'Appeler mon équipe',
     addPhone: 'Ajouter le numéro',
     callFailed:
-      'Cet appareil n’a pas pu lancer l’appel. Composez le {{phone}}.',
+      'Ce téléphone n’a pas pu lancer l’appel. Composez le {{phone}}.',
     pdfTitle: 'PDF d’une page',
     pdfMessage: 'À imprimer, ou à envoyer à un proche aidant.',
     fileName: 'carte-urgence',
