@@ -63,6 +63,9 @@ export async function createBrowserDevice(
   const dependencies: AppDependencies = {
     async openSqlDriver() {
       await applyFaults('start');
+      await applyFaults('databaseFile').catch(() => {
+        throw new Error('file is not a database');
+      });
       return addSqlFaults(sqlDriver);
     },
     getCurrentTime: () => new Date(),

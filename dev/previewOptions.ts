@@ -4,6 +4,7 @@ const SCENARIO_NAMES = ['empty', 'adult', 'child', 'tenYears'] as const;
 
 const operationSchema = z.enum([
   'start',
+  'databaseFile',
   'read',
   'write',
   'pdf',

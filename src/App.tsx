@@ -36,10 +36,7 @@ export function App({ dependencies }: Props): ReactElement {
         </ErrorBoundary>
       </AppProviders>
     ) : (
-      <StartupScreen
-        hasFailed={startup.status === 'failed'}
-        onRetry={startup.retryStartup}
-      />
+      <StartupScreen status={startup.status} onRetry={startup.retryStartup} />
     );
 
   return (

@@ -133,13 +133,13 @@ defineScreenshots([
   },
   {
     name: 'quarantine-confirmation',
-    options: { fail: 'start' },
+    options: { fail: 'databaseFile' },
     runSteps: ({ pressControl, t }) =>
       pressControl(t('backup.quarantine.start')),
   },
   {
     name: 'quarantine-files',
-    options: { fail: 'start' },
+    options: { fail: 'databaseFile' },
     isTall: true,
     async runSteps(app) {
       await app.pressControl(app.t('backup.quarantine.start'));

@@ -28,6 +28,7 @@ async function openLaterStep(
 defineScreenshots([
   { name: 'welcome' },
   { name: 'startup-error', options: { fail: 'start' } },
+  { name: 'startup-corrupt', options: { fail: 'databaseFile' } },
   { name: 'setup-name', runSteps: answerName },
   { name: 'setup-nutrition', runSteps: answerNutrition },
   {

@@ -2,10 +2,14 @@ import { useEffect, useState } from 'react';
 import type { Profile } from '../domain/entities/profile';
 import type { Services } from '../services/createServices';
 import { loadServices } from '../services/loadServices';
+import { isCorruptionError } from '../storage/isCorruptionError';
 import type { AppDependencies } from '../types/dependencies.type';
 
+/** Only a corrupt database is known to fail again. */
+export type StartupFailure = 'failed' | 'corrupt';
+
 type StartupState =
-  | { status: 'loading' | 'failed' }
+  | { status: 'loading' | StartupFailure }
   | { status: 'ready'; services: Services; profile: Profile | null };
 
 async function startApp(dependencies: AppDependencies): Promise<StartupState> {
@@ -16,8 +20,8 @@ async function startApp(dependencies: AppDependencies): Promise<StartupState> {
       services,
       profile: await services.profile.findProfile(),
     };
-  } catch {
-    return { status: 'failed' };
+  } catch (error) {
+    return { status: isCorruptionError(error) ? 'corrupt' : 'failed' };
   }
 }
 

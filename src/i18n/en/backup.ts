@@ -101,7 +101,8 @@ export const backup = {
     erased: 'All data erased',
   },
   quarantine: {
-    hint: 'If trying again does not help, set this diary aside. You can then restore a backup.',
+    startMessage:
+      'The diary on this phone is damaged. If trying again does not help, set it aside. You can then restore a backup.',
     damaged:
       'The diary on this phone is damaged and cannot be replaced. Set it aside, then restore your backup.',
     start: 'Set this diary aside',

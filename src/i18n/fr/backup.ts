@@ -104,7 +104,8 @@ export const backup: Translation<typeof english> = {
     erased: 'Toutes les données sont effacées',
   },
   quarantine: {
-    hint: 'Si le problème persiste, mettez ce journal de côté. Vous pourrez alors restaurer une sauvegarde.',
+    startMessage:
+      'Le journal de ce téléphone est abîmé. Si le problème persiste, mettez-le de côté. Vous pourrez alors restaurer une sauvegarde.',
     damaged:
       'Le journal de ce téléphone est abîmé et ne peut pas être remplacé. Mettez-le de côté, puis restaurez votre sauvegarde.',
     start: 'Mettre ce journal de côté',

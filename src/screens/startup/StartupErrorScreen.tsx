@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { AppText } from '../../components/AppText';
 import { QuarantineButton } from '../../components/backup/QuarantineButton';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -9,9 +8,13 @@ import { ConfirmationProvider } from '../../context/ConfirmationProvider';
 import { useDependencies } from '../../hooks/useDependencies';
 import { createLocalization } from '../../i18n/localization';
 
-type Props = { onRetry(): void };
+type Props = { isDatabaseCorrupt: boolean; onRetry(): void };
 
-export function StartupErrorScreen({ onRetry }: Props): ReactElement {
+/** Quarantine cannot be undone, so a failure that may be transient does not offer it. */
+export function StartupErrorScreen({
+  isDatabaseCorrupt,
+  onRetry,
+}: Props): ReactElement {
   const { getLocaleSettings } = useDependencies();
   const [localization] = useState(() =>
     createLocalization('system', getLocaleSettings()),
@@ -25,13 +28,14 @@ export function StartupErrorScreen({ onRetry }: Props): ReactElement {
             icon="alert-circle-outline"
             tone="danger"
             title={t('common.errors.startTitle')}
-            message={t('common.errors.startMessage')}
+            message={t(
+              isDatabaseCorrupt
+                ? 'backup.quarantine.startMessage'
+                : 'common.errors.startMessage',
+            )}
           >
             <Button label={t('common.retry')} onPress={onRetry} />
-            <QuarantineButton />
-            <AppText variant="caption" tone="muted" align="center">
-              {t('backup.quarantine.hint')}
-            </AppText>
+            {isDatabaseCorrupt && <QuarantineButton />}
           </EmptyState>
         </Screen>
       </ConfirmationProvider>

@@ -4,10 +4,10 @@ import { createFakeDependencies } from '../../../test/fakes/createFakeDependenci
 import { launchApp, renderApp } from '../../../test/renderApp';
 import { pressButton } from '../../../test/userActions';
 
-async function launchWithFailingDatabase() {
+async function launchWithFailingDatabase(message = 'database or disk is full') {
   const fakes = createFakeDependencies();
   await seedRecords(fakes.dependencies);
-  fakes.database.failStatements(/./);
+  fakes.database.setStatementListener(() => Promise.reject(new Error(message)));
   await launchApp(fakes.dependencies);
   return fakes;
 }
@@ -34,8 +34,17 @@ it('opens the existing diary on Retry', async () => {
 });
 
 describe('quarantine', () => {
+  const launchWithCorruptDatabase = () =>
+    launchWithFailingDatabase('file is not a database');
+
+  it('is not offered when storage is full', async () => {
+    await launchWithFailingDatabase('database or disk is full');
+
+    expect(screen.queryByText('Set this diary aside')).toBeNull();
+  });
+
   it('restarts the app once confirmed', async () => {
-    const { system } = await launchWithFailingDatabase();
+    const { system } = await launchWithCorruptDatabase();
     await pressButton('Set this diary aside');
 
     await pressButton('Set aside');
@@ -44,7 +53,7 @@ describe('quarantine', () => {
   });
 
   it('moves nothing when cancelled', async () => {
-    const { fileSystem } = await launchWithFailingDatabase();
+    const { fileSystem } = await launchWithCorruptDatabase();
     await fileSystem.writeText('/data/steadyline.sqlite', 'damaged pages');
     await pressButton('Set this diary aside');
 
@@ -54,7 +63,7 @@ describe('quarantine', () => {
   });
 
   it('reports a failed move', async () => {
-    const { fileSystem } = await launchWithFailingDatabase();
+    const { fileSystem } = await launchWithCorruptDatabase();
     jest.spyOn(fileSystem, 'moveFile').mockRejectedValue(new Error('ENOSPC'));
     await pressButton('Set this diary aside');
 
