@@ -89,6 +89,14 @@ defineScreenshots([
     },
   },
   {
+    name: 'prescriptions-delete-change',
+    options: { scenario: 'adult' },
+    async runSteps(app) {
+      await openPrescription(app, 'Lipid bag');
+      await app.pressControl(app.t('common.delete'));
+    },
+  },
+  {
     name: 'prescriptions-end',
     options: { scenario: 'adult' },
     async runSteps(app) {

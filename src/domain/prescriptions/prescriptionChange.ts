@@ -60,6 +60,24 @@ export function truncatePrescription(
   return { ...prescription, endDate, status: 'active' };
 }
 
+/** Returns the prescription that a change ended in order to start `prescription`. */
+export function findPredecessor(
+  { type, product, startDate }: Prescription,
+  prescriptions: Prescription[],
+): Prescription | null {
+  const endDate = addDaysToDate(startDate, -1);
+  const candidates = prescriptions.filter(
+    other =>
+      other.type === type &&
+      other.status === 'active' &&
+      other.endDate === endDate,
+  );
+  // A change can also rename the product.
+  return (
+    candidates.find(other => other.product === product) ?? candidates[0] ?? null
+  );
+}
+
 /** Points `record` at the revised prescription. A prescribed volume that the user typed is kept. */
 export function reassignRecord<Entity extends PrescribedValues>(
   record: Entity,

@@ -88,6 +88,8 @@ export const prescriptions = {
     title: 'Delete this prescription?',
     message:
       'The entries you recorded with it are kept. If your team stopped it, end it instead, so that it stays in your history.',
+    changeMessage:
+      'The earlier “{{product}}” will not resume: its last day stays {{date}}. To continue it, open it and remove its end date. Your entries are kept.',
     done: 'Prescription deleted',
   },
 } as const;

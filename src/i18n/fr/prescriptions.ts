@@ -91,6 +91,8 @@ export const prescriptions: Translation<typeof english> = {
     title: 'Supprimer cette prescription ?',
     message:
       'Vos saisies sont conservées. Si votre équipe y a mis fin, arrêtez-la plutôt : elle restera dans votre historique.',
+    changeMessage:
+      'La précédente ({{product}}) ne reprendra pas : son dernier jour reste le {{date}}. Pour la poursuivre, ouvrez-la et retirez sa date de fin. Vos saisies sont conservées.',
     done: 'Prescription supprimée',
   },
 };

@@ -159,6 +159,28 @@ describe('deleting a prescription', () => {
     return app;
   }
 
+  it('warns that the prescription before a change stays ended', async () => {
+    const predecessor = {
+      ...overnightPrescription,
+      id: 'earlier',
+      product: 'Earlier bag',
+      endDate: '2027-02-10',
+    };
+    await openLipidBag({
+      prescriptions: [
+        predecessor,
+        { ...overnightPrescription, startDate: '2027-02-11' },
+      ],
+    });
+    await pressButton('Delete');
+
+    expect(
+      screen.getByText(
+        /“Earlier bag” will not resume: its last day stays Wednesday 10 February/,
+      ),
+    ).toBeOnTheScreen();
+  });
+
   it('keeps its entries', async () => {
     const app = await deleteLipidBag();
 

@@ -12,7 +12,9 @@ import {
   type NutritionType,
 } from '../../domain/entities/category';
 import type { Prescription } from '../../domain/entities/prescription';
+import { findPredecessor } from '../../domain/prescriptions/prescriptionChange';
 import { getPrescriptionPhase } from '../../domain/prescriptions/prescriptionOverview';
+import { isPrescriptionEnded } from '../../domain/prescriptions/prescriptionSchedule';
 import { listNutritionTypesInUse } from '../../domain/profile/profileForm';
 import { usePrescriptionForm } from '../../hooks/prescriptions/usePrescriptionForm';
 import { useAction } from '../../hooks/useAction';
@@ -28,7 +30,7 @@ import type { RootScreenProps } from '../../types/navigation.type';
 type Props = { title: string; stored: Prescription | null };
 
 function PrescriptionForm({ title, stored }: Props): ReactElement {
-  const { t } = useLocalization();
+  const { t, format } = useLocalization();
   const { prescriptions } = useServices();
   const requestConfirmation = useConfirmation();
   const today = useToday();
@@ -45,11 +47,30 @@ function PrescriptionForm({ title, stored }: Props): ReactElement {
     types[0] ?? 'PN',
   );
 
+  /** A user who deletes a change expects the earlier prescription to resume. It does not. */
+  async function loadDeleteMessage(
+    prescription: Prescription,
+  ): Promise<string> {
+    const predecessor = findPredecessor(
+      prescription,
+      await prescriptions.listPrescriptions(),
+    );
+    return predecessor?.endDate && !isPrescriptionEnded(prescription, today)
+      ? t('prescriptions.delete.changeMessage', {
+          product: predecessor.product,
+          date: format.longDate(predecessor.endDate),
+        })
+      : t('prescriptions.delete.message');
+  }
+
   const removeAction = useAction(
     async (operation: 'end' | 'delete', prescription: Prescription) => {
       const isConfirmed = await requestConfirmation({
         title: t(`prescriptions.${operation}.title`),
-        message: t(`prescriptions.${operation}.message`),
+        message:
+          operation === 'end'
+            ? t('prescriptions.end.message')
+            : await loadDeleteMessage(prescription),
         confirmLabel: t(`prescriptions.${operation}.confirm`),
         isDestructive: true,
       });
