@@ -92,7 +92,9 @@ defineScreenshots([
     name: 'prescriptions-delete-change',
     options: { scenario: 'adult' },
     async runSteps(app) {
-      await openPrescription(app, 'Lipid bag');
+      await changeLipidBag(app);
+      await app.pressControl(app.t('prescriptions.change.apply'));
+      await app.pressControl(app.t('prescriptions.phases.upcoming'));
       await app.pressControl(app.t('common.delete'));
     },
   },

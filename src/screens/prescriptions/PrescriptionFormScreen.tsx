@@ -14,7 +14,6 @@ import {
 import type { Prescription } from '../../domain/entities/prescription';
 import { findPredecessor } from '../../domain/prescriptions/prescriptionChange';
 import { getPrescriptionPhase } from '../../domain/prescriptions/prescriptionOverview';
-import { isPrescriptionEnded } from '../../domain/prescriptions/prescriptionSchedule';
 import { listNutritionTypesInUse } from '../../domain/profile/profileForm';
 import { usePrescriptionForm } from '../../hooks/prescriptions/usePrescriptionForm';
 import { useAction } from '../../hooks/useAction';
@@ -47,7 +46,7 @@ function PrescriptionForm({ title, stored }: Props): ReactElement {
     types[0] ?? 'PN',
   );
 
-  /** A user who deletes a change expects the earlier prescription to resume. It does not. */
+  /** A user who deletes a new change expects the earlier prescription to resume. It does not. */
   async function loadDeleteMessage(
     prescription: Prescription,
   ): Promise<string> {
@@ -55,7 +54,7 @@ function PrescriptionForm({ title, stored }: Props): ReactElement {
       prescription,
       await prescriptions.listPrescriptions(),
     );
-    return predecessor?.endDate && !isPrescriptionEnded(prescription, today)
+    return predecessor?.endDate && prescription.startDate >= today
       ? t('prescriptions.delete.changeMessage', {
           product: predecessor.product,
           date: format.longDate(predecessor.endDate),
