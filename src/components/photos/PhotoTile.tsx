@@ -49,7 +49,7 @@ export function PhotoTile({ photo, isSelected, onPress }: Props): ReactElement {
         )}
       </View>
       <AppText variant="captionStrong">
-        {localization.format.shortDate(getDatePart(photo.takenAt))}
+        {localization.format.shortDateWithYear(getDatePart(photo.takenAt))}
       </AppText>
       {!!photo.caption && (
         <AppText variant="caption" tone="muted" numberOfLines={1}>
