@@ -13,6 +13,15 @@ async function openOccurrence(app: AppDriver, title: string): Promise<void> {
   await app.page.getByRole('button', { name: title }).first().click();
 }
 
+async function openOccurrenceWithFault(
+  app: AppDriver,
+  fault: 'fail' | 'hang',
+): Promise<void> {
+  await app.getText('Line lock').waitFor();
+  await app.setFaults({ [fault]: 'read:event_outcomes' });
+  await app.getText('Line lock').click();
+}
+
 defineScreenshots([
   { name: 'event-form', options: adult, isTall: true, runSteps: openEventForm },
   {
@@ -92,12 +101,13 @@ defineScreenshots([
     },
   },
   {
+    name: 'occurrence-loading',
+    options: adult,
+    runSteps: app => openOccurrenceWithFault(app, 'hang'),
+  },
+  {
     name: 'occurrence-error',
     options: adult,
-    async runSteps(app) {
-      await app.getText('Line lock').waitFor();
-      await app.setFaults({ fail: 'read:event_outcomes' });
-      await app.getText('Line lock').click();
-    },
+    runSteps: app => openOccurrenceWithFault(app, 'fail'),
   },
 ]);
