@@ -9,6 +9,7 @@ import {
   createLocalization,
   type Localization,
 } from '../../src/i18n/localization';
+import { waitForIdle } from './waitForIdle';
 
 const CONTROL_ROLES = [
   'button',
@@ -49,6 +50,13 @@ function locateControls(
     .filter({ visible: true });
 }
 
+/** A sheet that moves between the mouse's press and its release receives no click. */
+async function waitForSheetAnimation(page: Page): Promise<void> {
+  if ((await page.locator('[aria-modal]').count()) > 0) {
+    await waitForIdle(page);
+  }
+}
+
 /**
  * Holds an exact match by its element, because a row's name grows when its subtitle loads.
  * Matches again if a render replaces that element first.
@@ -59,6 +67,7 @@ async function actOnBestMatch(
 ): Promise<void> {
   const partialMatch = locateMatches(false).last();
   await partialMatch.waitFor();
+  await waitForSheetAnimation(partialMatch.page());
   await expect(async () => {
     const exactMatches = await locateMatches(true).elementHandles();
     await performAction(exactMatches.at(-1) ?? partialMatch);

@@ -8,8 +8,7 @@ async function openForm(
   category: Category,
 ): Promise<void> {
   await pressControl(t('common.addEntry'));
-  const name = t(`common.categoriesShort.${category}`);
-  await page.getByRole('button', { name, exact: true }).click();
+  await pressControl(t(`common.categoriesShort.${category}`));
   await page
     .getByRole('button', { name: t('common.save'), exact: true })
     .waitFor();
